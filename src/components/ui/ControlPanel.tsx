@@ -1,0 +1,125 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../theme/appearance';
+import { corner, space } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface ControlPanelProps {
+  /** The strip above the controls; its children are spread along a row. */
+  status?: ReactNode;
+  children: ReactNode;
+}
+
+export function ControlPanel({
+  status,
+  children,
+}: ControlPanelProps): ReactElement {
+  const palette = usePalette();
+  const border = { borderColor: palette.hairline };
+  return (
+    <View style={[styles.panel, border, { backgroundColor: palette.card }]}>
+      {status !== undefined && (
+        <View style={[styles.status, border]}>{status}</View>
+      )}
+      <View style={styles.controls}>{children}</View>
+    </View>
+  );
+}
+
+interface PanelButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress(): void;
+  isDisabled?: boolean;
+}
+
+export function PanelButton({
+  icon: Icon,
+  label,
+  onPress,
+  isDisabled,
+  isActive,
+}: PanelButtonProps & {
+  /** When given, the button is a switch. */
+  isActive?: boolean;
+}): ReactElement {
+  const palette = usePalette();
+  const tone = isActive ? 'accent' : 'text';
+  return (
+    <Touchable
+      role={isActive === undefined ? 'button' : 'switch'}
+      aria-checked={isActive}
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <Icon size={22} color={palette[tone]} />
+      <AppText
+        variant="micro"
+        tone={tone}
+        maxFontSizeMultiplier={1.2}
+        isCentered
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function PanelMainButton({
+  icon: Icon,
+  label,
+  onPress,
+  isDisabled,
+  fill = 'accentFill',
+}: PanelButtonProps & { fill?: 'accentFill' | 'dangerFill' }): ReactElement {
+  const palette = usePalette();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.mainButton, { backgroundColor: palette[fill] }]}
+    >
+      <Icon size={26} color={palette.onAccent} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { borderRadius: corner.panel, borderWidth: 1 },
+  status: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    borderBottomWidth: 1,
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    gap: space.xs,
+    padding: space.sm,
+  },
+  button: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+  mainButton: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.pill,
+  },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+} from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}
+
+/** A TextField bound to one value of a react-hook-form form. */
+export function FormField<Values extends FieldValues>({
+  control,
+  name,
+  ...fieldProps
+}: FormFieldProps<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      {...fieldProps}
+      ref={field.ref}
+      value={field.value}
+      errorMessage={fieldState.error?.message}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+    />
+  );
+}

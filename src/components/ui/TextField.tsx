@@ -1,0 +1,83 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAppearance } from '../../theme/appearance';
+import { corner, fontFamily, space, typeScale } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  hint?: string;
+  errorMessage?: string | null;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  errorMessage,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { palette, isDark } = useAppearance();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? palette.accent : palette.hairline;
+  const note = errorMessage ?? hint;
+  return (
+    <View style={styles.field}>
+      <AppText variant="captionBold" tone="quiet">
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        placeholderTextColor={palette.quiet}
+        maxFontSizeMultiplier={2}
+        {...inputProps}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          {
+            color: palette.text,
+            backgroundColor: palette.field,
+            borderColor: errorMessage ? palette.danger : validBorderColor,
+          },
+          style,
+        ]}
+      />
+      {note ? (
+        <AppText
+          role={errorMessage ? 'alert' : undefined}
+          variant="caption"
+          tone={errorMessage ? 'danger' : 'quiet'}
+        >
+          {note}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  input: {
+    minHeight: 48,
+    padding: space.md,
+    borderWidth: 1,
+    borderRadius: corner.md,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: fontFamily.regular,
+    fontSize: typeScale.dialogue.fontSize,
+  },
+  multiline: { minHeight: 128, maxHeight: 280, textAlignVertical: 'top' },
+});

@@ -1,0 +1,23 @@
+import { createContext, useContext } from 'react';
+import { darkPalette, type Palette } from './palettes';
+
+export interface Appearance {
+  palette: Palette;
+  isDark: boolean;
+  /** Multiplies the size of script text, on top of the system's text size. */
+  scriptTextScale: number;
+}
+
+export const AppearanceContext = createContext<Appearance>({
+  palette: darkPalette,
+  isDark: true,
+  scriptTextScale: 1,
+});
+
+export function useAppearance(): Appearance {
+  return useContext(AppearanceContext);
+}
+
+export function usePalette(): Palette {
+  return useAppearance().palette;
+}
