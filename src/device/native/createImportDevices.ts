@@ -1,0 +1,5 @@
+import type { ImportDevices } from '../importDevices';
+
+export function createImportDevices(): ImportDevices {
+  return {};
+}

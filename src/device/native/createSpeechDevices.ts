@@ -1,0 +1,5 @@
+import type { SpeechDevices } from '../speechDevices';
+
+export function createSpeechDevices(): SpeechDevices {
+  return {};
+}

@@ -1,0 +1,43 @@
+import type { Devices } from '../device/Devices';
+import { AuthService } from './account/AuthService';
+import { FirebaseBackend } from './backend/FirebaseBackend';
+import type { FirebaseClient } from './backend/firebaseClient';
+import { SessionManager } from './session/SessionManager';
+import { sessionModules } from './session/sessionModules';
+import {
+  displaySettingsDefinition,
+  type DisplaySettings,
+} from './settings/displaySettings';
+import { JsonStorage } from './storage/JsonStorage';
+import { StoredValue } from './storage/StoredValue';
+
+/** What an entry point hands to App. */
+export interface Services {
+  devices: Devices;
+  firebase: FirebaseClient;
+  auth: AuthService;
+  sessions: SessionManager;
+  displaySettings: StoredValue<DisplaySettings>;
+}
+
+export function createServices(
+  firebase: FirebaseClient,
+  devices: Devices,
+): Services {
+  const deviceStorage = new JsonStorage(devices.storage, 'cuelight/device/');
+  const auth = new AuthService(firebase.auth, devices.appleSignIn);
+  return {
+    devices,
+    firebase,
+    auth,
+    displaySettings: new StoredValue(deviceStorage, displaySettingsDefinition),
+    sessions: new SessionManager({
+      auth,
+      devices,
+      deviceStorage,
+      modules: sessionModules,
+      createBackend: userId =>
+        new FirebaseBackend(firebase, userId, devices.connectivity),
+    }),
+  };
+}

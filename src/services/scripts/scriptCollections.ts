@@ -1,0 +1,71 @@
+import {
+  characterSchema,
+  lineSchema,
+  roleSchema,
+  sceneSchema,
+  scriptSchema,
+  type Character,
+  type Line,
+  type Role,
+  type Scene,
+  type Script,
+} from '../../types/script';
+import type { CollectionDefinition } from '../sync/operations';
+
+export function defineOwnedScripts(
+  userId: string,
+): CollectionDefinition<Script> {
+  return {
+    key: 'ownedScripts',
+    query: {
+      path: 'scripts',
+      filters: [
+        ['ownerId', '==', userId],
+        ['isUploaded', '==', true],
+      ],
+    },
+    schema: scriptSchema,
+  };
+}
+
+export function defineSharedScripts(
+  userId: string,
+): CollectionDefinition<Script> {
+  return {
+    key: 'sharedScripts',
+    query: {
+      path: 'scripts',
+      filters: [['memberIds', 'array-contains', userId]],
+    },
+    schema: scriptSchema,
+    mode: 'snapshot',
+  };
+}
+
+export function defineRoles(userId: string): CollectionDefinition<Role> {
+  return {
+    key: 'roles',
+    query: { path: `users/${userId}/roles` },
+    schema: roleSchema,
+  };
+}
+
+export type ContentCollections = {
+  characters: CollectionDefinition<Character>;
+  scenes: CollectionDefinition<Scene>;
+  lines: CollectionDefinition<Line>;
+};
+
+export function defineScriptContent(scriptId: string): ContentCollections {
+  const getLocation = (
+    name: string,
+  ): { key: string; query: { path: string } } => {
+    const path = `scripts/${scriptId}/${name}`;
+    return { key: path, query: { path } };
+  };
+  return {
+    characters: { ...getLocation('characters'), schema: characterSchema },
+    scenes: { ...getLocation('scenes'), schema: sceneSchema },
+    lines: { ...getLocation('lines'), schema: lineSchema },
+  };
+}

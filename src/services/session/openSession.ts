@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import type { Devices } from '../../device/Devices';
+import type { Backend } from '../backend/Backend';
+import { JsonStorage } from '../storage/JsonStorage';
+import { StoredValues } from '../storage/StoredValue';
+import { callPayloadSchema } from '../sync/operations';
+import { Outbox } from '../sync/Outbox';
+import { RecordStore } from '../sync/RecordStore';
+import type { OperationHandler, Session, SessionModule } from './Session';
+
+const GENERIC_HANDLERS: Record<string, OperationHandler> = {
+  write: ({ backend }, { patches }) => backend.write(patches),
+  async call({ backend }, { payload }) {
+    const { name, request, refusals } = callPayloadSchema.parse(payload);
+    await backend.call(
+      { name, refusals, request: z.unknown(), response: z.unknown() },
+      request,
+    );
+  },
+};
+
+interface SessionOptions {
+  userId: string;
+  devices: Devices;
+  backend: Backend;
+  modules: readonly SessionModule[];
+}
+
+/** The root of everything that key-value storage holds for one account. */
+export function getAccountStorage(
+  { storage }: Pick<Devices, 'storage'>,
+  userId: string,
+): JsonStorage {
+  return new JsonStorage(storage, `cuelight/accounts/${userId}/`);
+}
+
+export async function openSession({
+  userId,
+  devices,
+  backend,
+  modules,
+}: SessionOptions): Promise<Session> {
+  const { clock, connectivity } = devices;
+  const storage = getAccountStorage(devices, userId);
+  const outbox = new Outbox(storage.createScope('outbox'), clock);
+  await outbox.load();
+  const store = new RecordStore(storage.createScope('records'), {
+    outbox,
+    backend,
+    clock,
+  });
+
+  const stopCallbacks = [
+    () => outbox.stop(),
+    connectivity.subscribe(() => {
+      if (connectivity.isOnline()) {
+        void backend.reconnect().finally(() => outbox.retryNow());
+      }
+    }),
+  ];
+  const session: Session = {
+    userId,
+    devices,
+    backend,
+    store,
+    outbox,
+    localValues: new StoredValues(storage.createScope('local')),
+    close() {
+      stopCallbacks.splice(0).forEach(stop => stop());
+      store.close();
+    },
+  };
+
+  const handlers = { ...GENERIC_HANDLERS };
+  for (const { operationHandlers, start } of modules) {
+    Object.assign(handlers, operationHandlers);
+    if (start) {
+      stopCallbacks.push(start(session));
+    }
+  }
+  outbox.start(async operation => {
+    const handleOperation = handlers[operation.type];
+    if (!handleOperation) {
+      throw new Error(`No handler for operation.type ${operation.type}`);
+    }
+    await handleOperation(session, operation);
+    await store.refreshDocuments(operation.patches);
+  });
+  return session;
+}

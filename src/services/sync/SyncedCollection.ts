@@ -1,0 +1,166 @@
+import { createStore } from 'zustand/vanilla';
+import type { Clock, Unsubscribe } from '../../types/clock';
+import type { SyncedRecord } from '../../types/records';
+import type { Backend, ServerSnapshot } from '../backend/Backend';
+import type { DocumentCache } from './DocumentCache';
+import type { CollectionDefinition, Operation, Patch } from './operations';
+import type { Outbox } from './Outbox';
+import { getRetryDelayMs } from './retryDelay';
+
+export interface CollectionState<T> {
+  /** True once the phone's copy has been read. */
+  isLoaded: boolean;
+  /** True once the phone has had a complete copy, now or in an earlier run. */
+  hasSynced: boolean;
+  /** Records that are not deleted, in no particular order. */
+  records: readonly T[];
+  recordsById: ReadonlyMap<string, T>;
+}
+
+interface CollectionDependencies {
+  cache: DocumentCache;
+  outbox: Outbox;
+  backend: Backend;
+  clock: Clock;
+}
+
+/** What screens read: the cached documents with the outbox's patches applied over them. */
+export class SyncedCollection<T extends SyncedRecord> {
+  readonly state = createStore<CollectionState<T>>(() => ({
+    isLoaded: false,
+    hasSynced: false,
+    records: [],
+    recordsById: new Map(),
+  }));
+  readonly loaded: Promise<void>;
+  private patchesById = new Map<string, Patch[]>();
+  private retainCount = 0;
+  private stopListener: Unsubscribe | null = null;
+
+  constructor(
+    private readonly definition: CollectionDefinition<T>,
+    private readonly dependencies: CollectionDependencies,
+  ) {
+    this.loaded = this.loadRecords();
+  }
+
+  /** Returns the record even if it is deleted. */
+  findRecord(id: string): T | undefined {
+    let document = this.dependencies.cache.getDocument(id);
+    for (const { fields } of this.patchesById.get(id) ?? []) {
+      document = { ...document, ...fields, id };
+    }
+    return document && this.definition.schema.safeParse(document).data;
+  }
+
+  /** Keeps the collection in sync with the server until the result is called. */
+  retain(): Unsubscribe {
+    this.retainCount++;
+    void this.loaded.then(() => {
+      if (this.retainCount > 0 && !this.stopListener) {
+        this.startListener(0);
+      }
+    });
+    return () => {
+      if (--this.retainCount <= 0) {
+        this.close();
+      }
+    };
+  }
+
+  close(): void {
+    this.retainCount = 0;
+    this.stopListener?.();
+    this.stopListener = null;
+  }
+
+  private async loadRecords(): Promise<void> {
+    const { cache, outbox } = this.dependencies;
+    await cache.loaded;
+    const patchedIds = this.indexPatches(outbox.operations.getState());
+    this.refreshRecords([
+      ...cache.listDocuments().map(({ id }) => id),
+      ...patchedIds,
+    ]);
+    cache.onChange = changedIds => this.refreshRecords(changedIds);
+    outbox.operations.subscribe(operations => {
+      const changedIds = this.indexPatches(operations);
+      if (changedIds.length > 0) {
+        this.refreshRecords(changedIds);
+      }
+    });
+  }
+
+  /** Returns the ids whose list of patches changed. */
+  private indexPatches(operations: readonly Operation[]): string[] {
+    const previous = this.patchesById;
+    const current = new Map<string, Patch[]>();
+    for (const { patches } of operations.filter(
+      ({ refusal }) => refusal === null,
+    )) {
+      for (const patch of patches.filter(
+        ({ collectionKey }) => collectionKey === this.definition.key,
+      )) {
+        current.set(patch.id, [...(current.get(patch.id) ?? []), patch]);
+      }
+    }
+    this.patchesById = current;
+    // One outbox update only adds or only removes patches, so lengths are enough to compare.
+    return [...new Set([...previous.keys(), ...current.keys()])].filter(
+      id => previous.get(id)?.length !== current.get(id)?.length,
+    );
+  }
+
+  private refreshRecords(ids: readonly string[]): void {
+    const recordsById = new Map(this.state.getState().recordsById);
+    for (const id of ids) {
+      const record = this.findRecord(id);
+      if (record && !record.isDeleted) {
+        recordsById.set(id, record);
+      } else {
+        recordsById.delete(id);
+      }
+    }
+    this.state.setState({
+      isLoaded: true,
+      hasSynced: this.dependencies.cache.cursor !== null,
+      records: [...recordsById.values()],
+      recordsById,
+    });
+  }
+
+  private startListener(failureCount: number): void {
+    const { cache, backend, clock } = this.dependencies;
+    const { query, mode } = this.definition;
+    this.stopListener = backend.listen(
+      mode === 'snapshot'
+        ? query
+        : { ...query, updatedAfter: cache.cursor ?? 0 },
+      snapshot => this.storeSnapshot(snapshot),
+      () => {
+        this.stopListener = clock.schedule(
+          () => this.startListener(failureCount + 1),
+          getRetryDelayMs(failureCount),
+        );
+      },
+    );
+  }
+
+  private storeSnapshot({ changed, getAll }: ServerSnapshot): void {
+    const { cache } = this.dependencies;
+    const cursor = changed.reduce(
+      (latest, { updatedAt }) => Math.max(latest, Number(updatedAt ?? 0)),
+      cache.cursor ?? 0,
+    );
+    let removedIds: string[] = [];
+    if (this.definition.mode === 'snapshot') {
+      const matchingIds = new Set(getAll().map(({ id }) => id));
+      removedIds = cache
+        .listDocuments()
+        .map(({ id }) => id)
+        .filter(id => !matchingIds.has(id));
+    }
+    // A failed save leaves the stored cursor behind, so the next run downloads these again.
+    cache.applyChanges(changed, { removedIds, cursor }).catch(() => undefined);
+  }
+}

@@ -1,0 +1,32 @@
+/** A failure with a technical `message` and a `userMessage` fit for display. */
+export class AppError extends Error {
+  constructor(
+    readonly code: string,
+    message: string,
+    readonly userMessage: string,
+  ) {
+    super(message);
+    this.name = 'AppError';
+  }
+}
+
+/** A failure that the same request can recover from later. */
+export class TransientError extends AppError {
+  constructor(message: string) {
+    super(
+      'unavailable',
+      message,
+      "Can't reach Cuelight. Check your connection and try again.",
+    );
+  }
+}
+
+export function getUserMessage(error: unknown): string {
+  return error instanceof AppError
+    ? error.userMessage
+    : 'Something went wrong. Try again.';
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof AppError && error.code === code;
+}
