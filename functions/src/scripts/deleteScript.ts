@@ -1,0 +1,42 @@
+import { scriptSchema } from '../../../src/types/script';
+import { deleteScriptCallable } from '../../../src/types/scriptEdits';
+import type { CoreContext } from '../shared/CoreContext';
+import {
+  createCallable,
+  createRefusal,
+  type Callable,
+} from '../shared/createCallable';
+import { addTimestamp, parseSnapshot } from '../shared/documents';
+
+export function createDeleteScript(context: CoreContext): Callable {
+  const { firestore } = context;
+  return createCallable(
+    context,
+    deleteScriptCallable,
+    async ({ scriptId }, account) => {
+      const reference = firestore.doc(`scripts/${scriptId}`);
+      const script = parseSnapshot(await reference.get(), scriptSchema);
+      if (script?.ownerId !== account.id) {
+        throw createRefusal(
+          deleteScriptCallable,
+          'not-owner',
+          `scriptId ${scriptId} is not owned by the caller`,
+        );
+      }
+      // The tombstone informs other devices, and keeps the id from being reused.
+      await reference.update(
+        addTimestamp({
+          isDeleted: true,
+          isUploaded: true,
+          title: 'Deleted script',
+          troupeId: null,
+          memberIds: [],
+        }),
+      );
+      for (const collection of await reference.listCollections()) {
+        await firestore.recursiveDelete(collection);
+      }
+      return {};
+    },
+  );
+}
