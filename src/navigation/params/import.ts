@@ -1,0 +1,4 @@
+export type ImportParams = {
+  /** With `draftOfScriptId`, the import becomes a new draft of that script. */
+  Import: { draftOfScriptId?: string } | undefined;
+};

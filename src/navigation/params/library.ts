@@ -1,0 +1,4 @@
+export type LibraryParams = {
+  Library: undefined;
+  Script: { scriptId: string; lineId?: string };
+};
