@@ -1,0 +1,5 @@
+import type { ImportDevices } from '../../src/device/importDevices';
+
+export function createImportDevices(): ImportDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SpeechDevices } from '../../src/device/speechDevices';
+
+export function createSpeechDevices(): SpeechDevices {
+  return {};
+}

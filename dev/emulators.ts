@@ -1,0 +1,25 @@
+import { connectAuthEmulator, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import {
+  createFirebaseClient,
+  type FirebaseClient,
+} from '../src/services/backend/firebaseClient';
+import { HOST, PROJECT_ID, ports } from './ports';
+
+export function createEmulatorClient(
+  persistence: Persistence,
+  appName?: string,
+): FirebaseClient {
+  const client = createFirebaseClient(
+    { projectId: PROJECT_ID, apiKey: 'emulator' },
+    persistence,
+    appName,
+  );
+  connectAuthEmulator(client.auth, `http://${HOST}:${ports.auth}`, {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(client.firestore, HOST, ports.firestore);
+  connectFunctionsEmulator(client.functions, HOST, ports.functions);
+  return client;
+}

@@ -1,0 +1,28 @@
+import { portOffset } from '../ports';
+
+/** `isOptimized` selects React's production build, which tests and benchmarks use. */
+export function getBundlePath(isOptimized: boolean): string {
+  return `/dev/browser/index.bundle?platform=web&dev=${!isOptimized}&minify=false&lazy=false`;
+}
+
+export function renderPreviewPage(isOptimized: boolean): string {
+  return `<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark light" />
+    <title>Cuelight</title>
+    <link rel="icon" href="data:image/svg+xml,<svg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 2 2'><circle cx='1' cy='1' r='.7' fill='%2330D158'/></svg>" />
+    <style>
+      html, body, #root { height: 100%; margin: 0; overflow: hidden; }
+      #root { display: flex; }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script>var previewPortOffset = ${portOffset};</script>
+    <script src="${getBundlePath(isOptimized)}"></script>
+  </body>
+</html>`;
+}

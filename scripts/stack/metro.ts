@@ -1,0 +1,50 @@
+import { once } from 'node:events';
+import { get, type IncomingMessage } from 'node:http';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
+import { HOST, ports } from '../../dev/ports';
+import { getBundlePath } from '../../dev/server/previewPage';
+import { startService } from './processes';
+
+const METRO_URL = `http://${HOST}:${ports.metro}`;
+
+/** Keeps the Expo CLI from contacting any outside host. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+};
+
+/** Starts Metro and builds the preview's bundle once, so that the first page load is quick. */
+export async function startMetro(
+  runDirectory: string,
+  isOptimized: boolean,
+): Promise<void> {
+  await startService({
+    command: 'expo',
+    args: ['start', '--localhost', `--port=${ports.metro}`],
+    // Metro binds to "localhost", which must resolve to the address that the proxy uses.
+    env: {
+      ...EXPO_ENVIRONMENT,
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
+    },
+    logPath: join(runDirectory, 'metro.log'),
+    isReady: () =>
+      fetch(`${METRO_URL}/status`).then(
+        response => response.ok,
+        () => false,
+      ),
+  });
+  // Unlike fetch, http.get has no header timeout for a slow first build to exceed.
+  const [response] = (await once(
+    get(METRO_URL + getBundlePath(isOptimized)),
+    'response',
+  )) as [IncomingMessage];
+  const body = await text(response);
+  if (response.statusCode !== 200) {
+    throw new Error(
+      `Metro could not bundle the preview: ${body.slice(0, 2000)}`,
+    );
+  }
+}

@@ -1,0 +1,31 @@
+import { mkdirSync, rmSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { emulatorEnvironment, ports } from '../../dev/ports';
+import { startPreviewServer } from '../../dev/server/previewServer';
+import { startEmulators } from './emulators';
+import { startMetro } from './metro';
+import { checkPrerequisites } from './prerequisites';
+
+interface StackOptions {
+  /** Where the emulators keep their data between runs; omitted for tests. */
+  dataDirectory?: string;
+  isOptimized: boolean;
+}
+
+/** Starts the emulators, Metro and the preview server. Call it inside `runScript`. */
+export async function startStack({
+  dataDirectory,
+  isOptimized,
+}: StackOptions): Promise<void> {
+  await checkPrerequisites();
+  const runDirectory = resolve('.cache', `stack-${ports.preview}`);
+  rmSync(runDirectory, { recursive: true, force: true });
+  mkdirSync(runDirectory, { recursive: true });
+  console.log(`Starting the emulators and Metro. Logs are in ${runDirectory}`);
+  await Promise.all([
+    startEmulators(runDirectory, dataDirectory),
+    startMetro(runDirectory, isOptimized),
+    startPreviewServer(),
+  ]);
+  Object.assign(process.env, emulatorEnvironment);
+}
