@@ -1,0 +1,32 @@
+import sortBy from 'lodash/sortBy';
+
+export function getDeviceLocale(): string {
+  return Intl.DateTimeFormat().resolvedOptions().locale;
+}
+
+export function getBaseLanguage(locale: string): string {
+  return locale.replace(/[-_].*/, '').toLowerCase();
+}
+
+export function isSameLocale(a: string, b: string): boolean {
+  const normalizeLocale = (locale: string): string =>
+    locale.replace(/_/g, '-').toLowerCase();
+  return normalizeLocale(a) === normalizeLocale(b);
+}
+
+/** Keeps the items in `language`: its exact locale first, then the phone's, then its home region. */
+export function rankByLocale<Item>(
+  items: readonly Item[],
+  getLocale: (item: Item) => string,
+  language: string,
+): Item[] {
+  const baseLanguage = getBaseLanguage(language);
+  const homeLocale =
+    baseLanguage === 'en' ? 'en-US' : `${baseLanguage}-${baseLanguage}`;
+  return sortBy(
+    items.filter(item => getBaseLanguage(getLocale(item)) === baseLanguage),
+    [language, getDeviceLocale(), homeLocale].map(
+      locale => (item: Item) => !isSameLocale(getLocale(item), locale),
+    ),
+  );
+}
