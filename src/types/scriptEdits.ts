@@ -15,7 +15,7 @@ export const MAX_CHANGES_PER_EDIT = 200;
 const changeBase = { id: idSchema, baseVersion: z.int().min(0) };
 const deletable = { isDeleted: z.boolean() };
 
-const scriptChangeSchema = z.discriminatedUnion('target', [
+export const scriptChangeSchema = z.discriminatedUnion('target', [
   z.object({
     ...changeBase,
     target: z.literal('script'),
