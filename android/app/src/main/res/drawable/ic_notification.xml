@@ -1,0 +1,6 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+  android:width="24dp" android:height="24dp"
+  android:viewportWidth="24" android:viewportHeight="24">
+  <path android:pathData="M2,12a10,10 0 1,0 20,0a10,10 0 1,0 -20,0z" android:strokeColor="#FFFFFF" android:strokeWidth="1.8" />
+  <path android:pathData="M5.5,12a6.5,6.5 0 1,0 13,0a6.5,6.5 0 1,0 -13,0z" android:fillColor="#FFFFFF" />
+</vector>

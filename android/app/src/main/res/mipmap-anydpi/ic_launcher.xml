@@ -1,0 +1,8 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+  <item>
+    <shape android:shape="oval">
+      <solid android:color="@android:color/black" />
+    </shape>
+  </item>
+  <item android:drawable="@drawable/cue_lamp" />
+</layer-list>

@@ -1,0 +1,4 @@
+<paths>
+  <files-path name="files" path="." />
+  <cache-path name="cache" path="." />
+</paths>
