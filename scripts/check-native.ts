@@ -107,7 +107,9 @@ async function buildBundle(platform: Platform): Promise<string> {
     ENTRY_PATH,
     sources.map(source => source.replace(/^\//, '')),
   );
-  console.log(`${platform}: ${sources.length} modules, none from dev/ or test/`);
+  console.log(
+    `${platform}: ${sources.length} modules, none from dev/ or test/`,
+  );
   return bundlePath;
 }
 

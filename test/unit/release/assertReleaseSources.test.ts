@@ -7,7 +7,11 @@ test.each(['dev/ports.ts', 'test/firebase.json'])('rejects %s', path => {
 });
 
 test('accepts nested directories named dev or test', () => {
-  const paths = ['index.js', 'src/components/test/A.tsx', 'node_modules/a/dev/b.js'];
+  const paths = [
+    'index.js',
+    'src/components/test/A.tsx',
+    'node_modules/a/dev/b.js',
+  ];
   expect(() => assertReleaseSources('index.js', paths)).not.toThrow();
 });
 

@@ -87,7 +87,10 @@ export const LIBRARY_REQUIREMENTS = {
   'react-native-safe-area-context': {},
   'react-native-screens': {
     androidSettings: [
-      ['app/src/main/java/app/cuelight/MainActivity.kt', 'super.onCreate(null)'],
+      [
+        'app/src/main/java/app/cuelight/MainActivity.kt',
+        'super.onCreate(null)',
+      ],
     ],
   },
   'react-native-share': {

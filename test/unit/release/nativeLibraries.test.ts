@@ -107,12 +107,13 @@ describe('advertising', () => {
     );
   });
 
-  test.each(['ios/Podfile', 'android/build.gradle', 'android/gradle.properties'])(
-    "%s leaves react-native-video's ad SDK off",
-    path => {
-      expect(readText(path)).not.toMatch(/UseGoogleIMA|useExoplayerIMA/);
-    },
-  );
+  test.each([
+    'ios/Podfile',
+    'android/build.gradle',
+    'android/gradle.properties',
+  ])("%s leaves react-native-video's ad SDK off", path => {
+    expect(readText(path)).not.toMatch(/UseGoogleIMA|useExoplayerIMA/);
+  });
 
   test('the Android manifest removes the advertising id permission', () => {
     expect(manifest['uses-permission']).toContainEqual({
