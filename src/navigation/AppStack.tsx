@@ -6,6 +6,7 @@ import {
 import { useMemo, type ReactElement } from 'react';
 import { useAppearance } from '../theme/appearance';
 import { IncomingFileListener } from './IncomingFileListener';
+import { editingRoutes } from './routes/editingRoutes';
 import { importRoutes } from './routes/importRoutes';
 import { libraryRoutes } from './routes/libraryRoutes';
 import { rehearsalRoutes } from './routes/rehearsalRoutes';
@@ -26,6 +27,7 @@ export function AppStack(): ReactElement {
         screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
       >
         {libraryRoutes}
+        {editingRoutes}
         {importRoutes}
         {rehearsalRoutes}
         {settingsRoutes}

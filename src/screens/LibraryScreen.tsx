@@ -3,6 +3,7 @@ import Library from 'lucide-react-native/icons/library';
 import Menu from 'lucide-react-native/icons/menu';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState, type ReactElement } from 'react';
 import { RefusedChanges } from '../components/library/RefusedChanges';
 import { ScriptList } from '../components/library/ScriptList';
@@ -22,13 +23,13 @@ import { useIsOnline } from '../hooks/useIsOnline';
 interface LibraryScreenProps {
   onImport(): void;
   onOpenScript(scriptId: string): void;
-  onOpenSettings(): void;
+  onOpenSection(section: 'notes' | 'settings'): void;
 }
 
 export function LibraryScreen({
   onImport,
   onOpenScript,
-  onOpenSettings,
+  onOpenSection,
 }: LibraryScreenProps): ReactElement {
   const { isLoaded, entries } = useLibrary();
   const starterOffer = useStarterOffer();
@@ -51,9 +52,18 @@ export function LibraryScreen({
           icon: Library,
           onPress: () => setIsPanelOpen(false),
         },
+        {
+          title: 'Notes',
+          icon: StickyNote,
+          onPress: () => onOpenSection('notes'),
+        },
       ]}
       footerDestinations={[
-        { title: 'Settings', icon: Settings, onPress: onOpenSettings },
+        {
+          title: 'Settings',
+          icon: Settings,
+          onPress: () => onOpenSection('settings'),
+        },
       ]}
     >
       <Screen

@@ -13,7 +13,6 @@ interface SceneLinesProps extends OpenScript {
   lines: readonly Line[];
   /** The line to outline, and to scroll to on mount. */
   focusedLineId: string | undefined;
-  footer?: ReactElement;
   renderBadges?(line: Line): ReactNode;
   onPressLine(line: Line): void;
 }
@@ -23,7 +22,6 @@ export function SceneLines({
   role,
   lines,
   focusedLineId,
-  footer,
   renderBadges,
   onPressLine,
 }: SceneLinesProps): ReactElement {
@@ -41,7 +39,6 @@ export function SceneLines({
         initialScrollIndex > 0 ? initialScrollIndex : undefined
       }
       contentContainerStyle={styles.content}
-      ListFooterComponent={footer}
       renderItem={({ item: line }) => (
         <Touchable
           accessibilityHint="Opens the actions for this line"

@@ -1,64 +1,66 @@
-import Drama from 'lucide-react-native/icons/drama';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import Mic from 'lucide-react-native/icons/mic';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Search from 'lucide-react-native/icons/search';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { useScriptEditor } from '../../hooks/editing/useScriptEditor';
+import { useNotesByLineId } from '../../hooks/notes/useNotes';
 import { useScriptPosition } from '../../hooks/scripts/useScriptPosition';
-import { useSession } from '../../hooks/useServices';
-import { deleteScript, renameScript } from '../../services/scripts/editScript';
-import { titleSchema, type PracticeTarget } from '../../types/script';
-import {
-  AppText,
-  ConfirmSheet,
-  ControlPanel,
-  IconButton,
-  MenuSheet,
-  PanelButton,
-  PromptSheet,
-  Screen,
-} from '../ui';
+import type { Line, PracticeTarget } from '../../types/script';
+import { IconButton, Screen } from '../ui';
+import { LineActions } from './LineActions';
+import { LineBadges } from './LineBadges';
 import { LineSearchSheet } from './LineSearchSheet';
 import { RolePickerSheet } from './RolePickerSheet';
 import { SceneBar } from './SceneBar';
 import { SceneLines } from './SceneLines';
 import { ScenePickerSheet } from './ScenePickerSheet';
 import type { OpenScript } from './ScriptGate';
+import { ScriptMenu, type ScriptPage } from './ScriptMenu';
+import { ScriptToolbar, type PracticeMode } from './ScriptToolbar';
 
 export interface ScriptWorkspaceProps extends OpenScript {
   lineId?: string;
   onBack(): void;
-  onRehearse(target: PracticeTarget): void;
+  onPractice(mode: PracticeMode, target: PracticeTarget): void;
+  onOpenPage(page: ScriptPage): void;
 }
+
+type OpenSheet =
+  | { name: 'menu' | 'search' | 'scenes' }
+  | { name: 'role'; onChosen?(): void }
+  | { name: 'line'; line: Line };
 
 export function ScriptWorkspace({
   content,
   role,
   lineId,
   onBack,
-  onRehearse,
+  onPractice,
+  onOpenPage,
 }: ScriptWorkspaceProps): ReactElement {
-  const session = useSession();
   const { script } = content;
   const { scene, focusedLineId, moveTo } = useScriptPosition(
     content,
     role,
     lineId,
   );
-  const [sheet, setSheet] = useState<
-    'menu' | 'search' | 'scenes' | 'role' | 'rename' | 'delete' | null
-  >(null);
+  const editor = useScriptEditor(script.id);
+  const notesByLineId = useNotesByLineId(script.id);
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const sheetProps = { content, role, onClose: () => setSheet(null) };
-  const rehearseFrom = (startLineId?: string): void => {
-    if (role.characterIds.length === 0) {
-      setSheet('role');
-    } else if (scene) {
-      onRehearse({
+
+  const startPractice = (mode: PracticeMode, startLineId?: string): void => {
+    const openMode = (): void =>
+      scene &&
+      onPractice(mode, {
         scriptId: script.id,
         sceneId: scene.id,
         lineId: startLineId,
       });
+    if (role.characterIds.some(id => content.charactersById.has(id))) {
+      setSheet(null);
+      openMode();
+    } else {
+      setSheet({ name: 'role', onChosen: openMode });
     }
   };
 
@@ -72,25 +74,21 @@ export function ScriptWorkspace({
           <IconButton
             icon={Search}
             label="Find a line"
-            onPress={() => setSheet('search')}
+            onPress={() => setSheet({ name: 'search' })}
           />
           <IconButton
             icon={EllipsisVertical}
             label="Script options"
-            onPress={() => setSheet('menu')}
+            onPress={() => setSheet({ name: 'menu' })}
           />
         </>
       }
       footer={
-        <ControlPanel
-          status={
-            <AppText variant="captionBold" tone="quiet">
-              {role.label ? `Playing ${role.label}` : 'Choose your role'}
-            </AppText>
-          }
-        >
-          <PanelButton icon={Mic} label="Rehearse" onPress={rehearseFrom} />
-        </ControlPanel>
+        <ScriptToolbar
+          role={role}
+          onChooseRole={() => setSheet({ name: 'role' })}
+          onPractice={startPractice}
+        />
       }
     >
       {scene && (
@@ -99,7 +97,7 @@ export function ScriptWorkspace({
             scenes={content.scenes}
             scene={scene}
             onSelect={moveTo}
-            onOpenPicker={() => setSheet('scenes')}
+            onOpenPicker={() => setSheet({ name: 'scenes' })}
           />
           <SceneLines
             key={`${scene.id}/${focusedLineId}`}
@@ -107,65 +105,44 @@ export function ScriptWorkspace({
             role={role}
             lines={content.linesBySceneId.get(scene.id) ?? []}
             focusedLineId={focusedLineId}
-            onPressLine={line => rehearseFrom(line.id)}
+            renderBadges={line => (
+              <LineBadges hasNote={notesByLineId.has(line.id)} />
+            )}
+            onPressLine={line => setSheet({ name: 'line', line })}
           />
         </>
       )}
-      {sheet === 'menu' && (
-        <MenuSheet
-          title={script.title}
-          onClose={sheetProps.onClose}
-          items={[
-            {
-              title: 'Choose my role',
-              icon: Drama,
-              onPress: () => setSheet('role'),
-            },
-            {
-              title: 'Rename script',
-              icon: Pencil,
-              onPress: () => setSheet('rename'),
-            },
-            {
-              title: 'Delete script',
-              icon: Trash,
-              isDestructive: true,
-              onPress: () => setSheet('delete'),
-            },
-          ]}
+      {sheet?.name === 'menu' && (
+        <ScriptMenu
+          {...sheetProps}
+          scene={scene}
+          editor={editor}
+          onOpenPage={onOpenPage}
+          onDeleted={onBack}
         />
       )}
-      {sheet === 'search' && (
+      {sheet?.name === 'search' && (
         <LineSearchSheet
           {...sheetProps}
           onSelect={line => moveTo(line.sceneId, line.id)}
         />
       )}
-      {sheet === 'scenes' && (
+      {sheet?.name === 'scenes' && (
         <ScenePickerSheet
           {...sheetProps}
           sceneId={scene?.id}
           onSelect={moveTo}
         />
       )}
-      {sheet === 'role' && <RolePickerSheet {...sheetProps} />}
-      {sheet === 'rename' && (
-        <PromptSheet
-          title="Rename script"
-          label="Title"
-          initialValue={script.title}
-          schema={titleSchema}
-          onSubmit={title => renameScript(session, script, title)}
-          onClose={sheetProps.onClose}
-        />
+      {sheet?.name === 'role' && (
+        <RolePickerSheet {...sheetProps} onChosen={sheet.onChosen} />
       )}
-      {sheet === 'delete' && (
-        <ConfirmSheet
-          title="Delete this script?"
-          message={`“${script.title}” is removed from all your devices. This can't be undone.`}
-          confirmLabel="Delete"
-          onConfirm={() => deleteScript(session, script).then(onBack)}
-          onClose={sheetProps.onClose}
+      {sheet?.name === 'line' && (
+        <LineActions
+          {...sheetProps}
+          line={content.linesById.get(sheet.line.id) ?? sheet.line}
+          editor={editor}
+          onRehearse={() => startPractice('rehearse', sheet.line.id)}
         />
       )}
     </Screen>

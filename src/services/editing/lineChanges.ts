@@ -1,5 +1,8 @@
+import isEqual from 'lodash/isEqual';
+import pickBy from 'lodash/pickBy';
 import type { Line, ScriptContent } from '../../types/script';
 import type { ScriptChange } from '../../types/scriptEdits';
+import { compareOrder } from '../scripts/scriptContent';
 import { createOrderKeyAt } from './orderKeys';
 
 export type LineChange = Extract<ScriptChange, { target: 'lines' }>;
@@ -27,9 +30,10 @@ export function getLinePosition(
     : (content.scenes.at(-1)?.id ?? line.sceneId);
   return {
     sceneId,
-    index: listSceneLines(content, sceneId).findIndex(
-      ({ id }) => id === line.id,
-    ),
+    // Counting by order also gives a position for a line that someone has just cut.
+    index: listSceneLines(content, sceneId).filter(
+      other => compareOrder(other, line) < 0,
+    ).length,
   };
 }
 
@@ -55,6 +59,17 @@ export function changeLine(
     ...(isTextDisplaced && { baseText: line.text }),
     fields,
   };
+}
+
+/** Sending only what changed leaves a concurrent edit of another field in place. */
+export function pickChangedFields(
+  line: Line,
+  fields: LineChange['fields'],
+): LineChange['fields'] {
+  return pickBy(
+    fields,
+    (value, name) => !isEqual(value, line[name as keyof Line]),
+  );
 }
 
 export function insertLine(
