@@ -117,7 +117,8 @@ async function compileBundle(
   platform: Platform,
   bundlePath: string,
 ): Promise<void> {
-  const args = ['-emit-binary', '-O', '-w', `-out=${bundlePath}.hbc`];
+  // The optimizer takes most of hermesc's time, and source errors are reported before it runs.
+  const args = ['-emit-binary', '-O0', '-w', `-out=${bundlePath}.hbc`];
   await runTool(hermescPath, [...args, bundlePath]);
   console.log(`${platform}: hermesc compiled the bundle`);
 }
