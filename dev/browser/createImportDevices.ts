@@ -1,5 +1,17 @@
+import { lazy } from 'react';
 import type { ImportDevices } from '../../src/device/importDevices';
+import { createDroppedFiles, scriptFiles } from './importing/browserFiles';
+import { mediaPicker } from './importing/browserMediaPicker';
+import { tesseractRecognizer } from './importing/tesseractRecognizer';
 
 export function createImportDevices(): ImportDevices {
-  return {};
+  return {
+    scriptFiles,
+    incomingSources: createDroppedFiles(),
+    mediaPicker,
+    pageRecognizer: tesseractRecognizer,
+    PdfView: lazy(async () => ({
+      default: (await import('./importing/CanvasPdfView')).CanvasPdfView,
+    })),
+  };
 }

@@ -1,0 +1,101 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useMergeSuggestions } from '../../hooks/importing/useMergeSuggestions';
+import type { PreviewEditor } from '../../hooks/importing/usePreviewEditor';
+import type { LineFilter } from '../../importing/preview/previewRows';
+import type { ReadResult } from '../../services/importing/readSource';
+import { space } from '../../theme/tokens';
+import { Segments, Sheet } from '../ui';
+import { CharacterList } from './CharacterList';
+import { OriginalPages } from './OriginalPages';
+import { PreviewLines } from './PreviewLines';
+import { PreviewSuggestions } from './PreviewSuggestions';
+import { PreviewTitle } from './PreviewTitle';
+
+const TABS = [
+  { value: 'characters', label: 'Characters' },
+  { value: 'lines', label: 'Lines' },
+  { value: 'original', label: 'Original' },
+] as const;
+
+interface PreviewTabsProps {
+  editor: PreviewEditor;
+  result: ReadResult;
+  canChooseRoles: boolean;
+  onEditSelection(): void;
+}
+
+export function PreviewTabs({
+  editor,
+  result,
+  canChooseRoles,
+  onEditSelection,
+}: PreviewTabsProps): ReactElement {
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('characters');
+  const [lineFilter, setLineFilter] = useState<LineFilter>('all');
+  const [shownPageNumber, setShownPageNumber] = useState<number | null>(null);
+  const merges = useMergeSuggestions(editor);
+  const hasOriginal = ['pdf', 'photo'].includes(result.script.sourceType);
+
+  const reviewDoubtfulLines = (): void => {
+    setLineFilter('doubtful');
+    setTab('lines');
+  };
+
+  return (
+    <>
+      <View style={styles.header}>
+        <PreviewTitle editor={editor} />
+        <Segments
+          label="Part of the import"
+          options={TABS.filter(
+            ({ value }) => hasOriginal || value !== 'original',
+          )}
+          value={tab}
+          onChange={setTab}
+        />
+      </View>
+      {tab === 'characters' && (
+        <CharacterList
+          editor={editor}
+          canChooseRoles={canChooseRoles}
+          suggestions={
+            <PreviewSuggestions
+              merges={merges}
+              doubtfulLineCount={editor.doubtfulLineCount}
+              onReviewLines={reviewDoubtfulLines}
+            />
+          }
+        />
+      )}
+      {tab === 'lines' && (
+        <PreviewLines
+          editor={editor}
+          filter={lineFilter}
+          onChangeFilter={setLineFilter}
+          onEditSelection={onEditSelection}
+          onShowPage={hasOriginal ? setShownPageNumber : undefined}
+        />
+      )}
+      {tab === 'original' && (
+        <OriginalPages
+          result={result}
+          initialPageNumber={editor.preview.pageRange?.first ?? 1}
+        />
+      )}
+      {shownPageNumber !== null && (
+        <Sheet
+          title="The original"
+          isScrollable={false}
+          onClose={() => setShownPageNumber(null)}
+        >
+          <OriginalPages result={result} initialPageNumber={shownPageNumber} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.md, padding: space.lg, paddingBottom: space.md },
+});
