@@ -10,6 +10,8 @@ export function createImportDevices(): ImportDevices {
     incomingSources: createDroppedFiles(),
     mediaPicker,
     pageRecognizer: tesseractRecognizer,
+    pageRecognizerNotice:
+      'Reads English print. Your pages never leave this browser.',
     PdfView: lazy(async () => ({
       default: (await import('./importing/CanvasPdfView')).CanvasPdfView,
     })),

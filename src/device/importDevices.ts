@@ -50,6 +50,8 @@ export interface ImportDevices {
   incomingSources: IncomingSources;
   mediaPicker: MediaPicker;
   pageRecognizer: PageRecognizer;
+  /** Tells the user which alphabets `pageRecognizer` reads, and what it reports to its vendor. */
+  pageRecognizerNotice: string;
   /** May suspend while its code loads. */
   PdfView: ComponentType<PdfViewProps>;
 }

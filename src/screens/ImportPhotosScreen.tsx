@@ -29,7 +29,7 @@ export function ImportPhotosScreen({
   onBack,
   onRead,
 }: ImportPhotosScreenProps): ReactElement {
-  const { openSystemSettings } = useDevices();
+  const { openSystemSettings, pageRecognizerNotice } = useDevices();
   const photos = usePagePhotos();
   const { uris, error } = photos;
   const hasPhotos = uris.length > 0;
@@ -47,6 +47,11 @@ export function ImportPhotosScreen({
               : undefined
           }
         />
+      )}
+      {!hasPhotos && (
+        <AppText variant="caption" tone="quiet" isCentered>
+          {pageRecognizerNotice}
+        </AppText>
       )}
       {photos.isFull && (
         <AppText variant="caption" tone="quiet" isCentered>

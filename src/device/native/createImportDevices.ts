@@ -1,9 +1,15 @@
 import { requireNativeModule } from 'expo';
 import { lazy } from 'react';
+import { Platform } from 'react-native';
 import type { ImportDevices, PageRecognizer } from '../importDevices';
 import { createIncomingSources } from './incomingSources';
 import { mediaPicker } from './mediaPicker';
 import { scriptFiles } from './scriptFiles';
+
+const VISION_NOTICE =
+  'Reads Latin, Cyrillic, Chinese, Japanese and Korean print. Your pages never leave this phone.';
+const ML_KIT_NOTICE =
+  "Reads print in the Latin alphabet. Your pages never leave this phone; Google's text recognizer sends Google only usage and performance figures.";
 
 export function createImportDevices(): ImportDevices {
   return {
@@ -12,6 +18,7 @@ export function createImportDevices(): ImportDevices {
     mediaPicker,
     // Implemented in modules/page-recognizer.
     pageRecognizer: requireNativeModule<PageRecognizer>('PageRecognizer'),
+    pageRecognizerNotice: Platform.OS === 'ios' ? VISION_NOTICE : ML_KIT_NOTICE,
     PdfView: lazy(async () => ({
       default: (await import('./PdfView')).PdfView,
     })),

@@ -27,7 +27,8 @@ export const scriptFiles: ScriptFiles = {
   getFileSize: async uri => new File(uri).size,
 
   async createTemporaryCopy(uri) {
-    const copy = new File(Paths.cache, `import-${randomUUID()}`);
+    // On iOS, Image appends .png to a file URI that has no extension.
+    const copy = new File(Paths.cache, `${randomUUID()}.import`);
     await new File(uri).copy(copy);
     return copy.uri;
   },
