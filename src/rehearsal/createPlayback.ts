@@ -50,3 +50,20 @@ export function deferPlayback<Value>(
     return playback.stop;
   });
 }
+
+/** Calls `onResult` when `playback` settles. The returned function stops it without that call. */
+export function watchPlayback(
+  playback: Playback,
+  onResult: (result: PlaybackResult) => void,
+): Unsubscribe {
+  let isCancelled = false;
+  void playback.result.then(result => {
+    if (!isCancelled) {
+      onResult(result);
+    }
+  });
+  return () => {
+    isCancelled = true;
+    playback.stop();
+  };
+}

@@ -27,7 +27,7 @@ function waitUntilLoaded(player: AudioPlayer): Promise<void> {
 }
 
 /** Uses the player's events only, because Android suspends timers when the screen locks. */
-function watchPlayback(
+function watchPlayer(
   player: AudioPlayer,
   endMs: number,
   settle: (result: PlaybackResult) => void,
@@ -82,7 +82,7 @@ async function loadClip(
           player.volume = volume;
           player.setPlaybackRate(rate);
           player.play();
-          const stopWatching = watchPlayback(player, endMs, settle);
+          const stopWatching = watchPlayer(player, endMs, settle);
           return () => {
             stopWatching();
             player.pause();

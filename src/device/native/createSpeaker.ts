@@ -2,8 +2,9 @@ import * as Speech from 'expo-speech';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
+import { getBaseLanguage } from '../../memory/readings';
 import { createPlayback } from '../../rehearsal/createPlayback';
-import { getBaseLanguage, rankByLocale } from '../speech/locales';
+import { rankByLocale } from '../speech/locales';
 import { selectVoice, splitUtteranceText } from '../speech/utterances';
 import type { AudioMode, Speaker } from '../speechDevices';
 

@@ -1,16 +1,15 @@
 import sortBy from 'lodash/sortBy';
+import { getBaseLanguage } from '../../memory/readings';
 
 export function getDeviceLocale(): string {
   return Intl.DateTimeFormat().resolvedOptions().locale;
 }
 
-export function getBaseLanguage(locale: string): string {
-  return locale.replace(/[-_].*/, '').toLowerCase();
+function normalizeLocale(locale: string): string {
+  return locale.replace(/_/g, '-').toLowerCase();
 }
 
 export function isSameLocale(a: string, b: string): boolean {
-  const normalizeLocale = (locale: string): string =>
-    locale.replace(/_/g, '-').toLowerCase();
   return normalizeLocale(a) === normalizeLocale(b);
 }
 
@@ -24,7 +23,10 @@ export function rankByLocale<Item>(
   const homeLocale =
     baseLanguage === 'en' ? 'en-US' : `${baseLanguage}-${baseLanguage}`;
   return sortBy(
-    items.filter(item => getBaseLanguage(getLocale(item)) === baseLanguage),
+    items.filter(
+      item =>
+        getBaseLanguage(normalizeLocale(getLocale(item))) === baseLanguage,
+    ),
     [language, getDeviceLocale(), homeLocale].map(
       locale => (item: Item) => !isSameLocale(getLocale(item), locale),
     ),
