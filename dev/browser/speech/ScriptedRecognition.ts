@@ -29,9 +29,13 @@ export class ScriptedRecognition implements RecognitionBackend {
     public isPermissionGranted: boolean,
   ) {}
 
+  get isOpen(): boolean {
+    return this.input !== null;
+  }
+
   /** True once the app has been sent enough levels to know the noise floor. */
   get isListening(): boolean {
-    return this.input !== null && this.levelCount > 6;
+    return this.isOpen && this.levelCount > 6;
   }
 
   async findEngine(): Promise<RecognitionEngine> {

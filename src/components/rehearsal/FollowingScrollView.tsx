@@ -1,0 +1,77 @@
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../../theme/tokens';
+
+/** How far down the viewport the word being said is kept. */
+const READING_POSITION = 0.4;
+
+interface FollowingScrollViewProps {
+  header: ReactNode;
+  /** How much of `children` has been said, from 0 to 1. */
+  progress: number;
+  onPress?(): void;
+  children: ReactNode;
+}
+
+/** Centres a short line, and scrolls through a long one as it is said. */
+export function FollowingScrollView({
+  header,
+  progress,
+  onPress,
+  children,
+}: FollowingScrollViewProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const scrollOffset = Math.max(
+    0,
+    headerHeight + progress * bodyHeight - READING_POSITION * viewportHeight,
+  );
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: scrollOffset, animated: progress > 0 });
+  }, [scrollOffset, progress]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+      contentContainerStyle={styles.content}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onPress}
+        style={styles.surface}
+      >
+        <View
+          onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+        >
+          {header}
+        </View>
+        <View
+          onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
+        >
+          {children}
+        </View>
+      </Pressable>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  surface: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,71 @@
+import { useMemo, type ReactElement } from 'react';
+import type { Rehearsal } from '../../hooks/rehearsal/useRehearsal';
+import { formatCharacterNames } from '../../memory/lineText';
+import { tokenizeWords } from '../../memory/words';
+import type { Step } from '../../rehearsal/runningOrder';
+import { LineView } from '../script/LineView';
+import { CueLine } from './CueLine';
+import { CurrentLineCard } from './CurrentLineCard';
+import { FollowingScrollView } from './FollowingScrollView';
+
+const MAX_LEAD_IN_LINE_COUNT = 2;
+const MAX_LEAD_IN_ROW_COUNT = 4;
+
+/** The current line, under its cue and the action between them. */
+export function RunLines({
+  rehearsal: { content, run, preferences },
+  step,
+}: {
+  rehearsal: Rehearsal;
+  step: Step;
+}): ReactElement {
+  const { language } = content.script;
+  const { hidesLines, hideMethod, hideLevel } = preferences.value;
+  const cueStep = run.steps[run.stepIndex - 1];
+  const text = step.isExcerpt ? `… ${step.spokenText}` : step.line.text;
+  const wordCount = useMemo(
+    () => tokenizeWords(text, language).length,
+    [text, language],
+  );
+  const endsOnTap = run.phase === 'running' && run.isLive;
+
+  return (
+    <FollowingScrollView
+      key={run.turnId}
+      progress={run.spokenWordCount / wordCount}
+      onPress={endsOnTap ? () => run.runner.skipForward() : undefined}
+      header={
+        <>
+          {cueStep && (
+            <CueLine
+              speakerName={cueStep.speakerName}
+              text={cueStep.line.text}
+            />
+          )}
+          {step.leadInLines.slice(-MAX_LEAD_IN_LINE_COUNT).map(line => (
+            <LineView
+              key={line.id}
+              line={line}
+              speakerName={formatCharacterNames(content, line.characterIds)}
+              numberOfLines={MAX_LEAD_IN_ROW_COUNT}
+            />
+          ))}
+        </>
+      }
+    >
+      <CurrentLineCard
+        heading={step.speakerName + (step.isMine ? ' · Your line' : '')}
+        isMine={step.isMine}
+        text={text}
+        language={language}
+        hiding={
+          step.isMine && hidesLines
+            ? { method: hideMethod, level: hideLevel }
+            : undefined
+        }
+        spokenWordCount={run.spokenWordCount}
+        promptedWordCount={run.promptedWordCount}
+      />
+    </FollowingScrollView>
+  );
+}
