@@ -1,5 +1,6 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectRestEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import {
   createFirebaseClient,
@@ -20,6 +21,7 @@ export function createEmulatorClient(
     disableWarnings: true,
   });
   connectFirestoreEmulator(client.firestore, HOST, ports.firestore);
+  connectRestEmulator(client.restFirestore, HOST, ports.firestore);
   connectFunctionsEmulator(client.functions, HOST, ports.functions);
   return client;
 }

@@ -20,6 +20,7 @@ import type {
 } from '../../src/services/session/Session';
 import { createEmulatorClient } from '../emulators';
 import { createMemoryDevices } from './memoryDevices';
+import { recoverFromCorruptStreams } from './streamRecovery';
 
 export interface Login {
   displayName: string;
@@ -86,6 +87,7 @@ export async function openHeadlessSession(
     backend: new FirebaseBackend(firebase, userId, devices.connectivity),
     modules: [accountModule, scriptsModule, ...extraModules],
   });
+  const stopRecovery = recoverFromCorruptStreams(session.backend);
   if (isNewAccount) {
     await ensureAccount(session, displayName);
     await waitForEmptyOutbox(session);
@@ -93,6 +95,7 @@ export async function openHeadlessSession(
   return Object.assign(session, {
     firebase,
     async dispose() {
+      stopRecovery();
       session.close();
       await deleteApp(firebase.auth.app);
     },

@@ -71,6 +71,9 @@ export async function ensureAccount(
       ensureAccountCallable,
       { displayName },
       [
+        // Empty patches make the outbox read these server-written documents back.
+        createPatch(defineAccountCollection(userId), userId, {}),
+        createPatch(defineQuotaCollection(userId), userId, {}),
         createPatch(defineProfileCollection(userId), userId, {
           displayName,
           searchName: toSearchText(displayName),

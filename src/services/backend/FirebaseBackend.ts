@@ -4,7 +4,6 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
-  getDocFromServer,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -16,6 +15,7 @@ import {
   type Query,
   type Transaction,
 } from 'firebase/firestore';
+import { doc as restDoc, getDoc } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 import type { z } from 'zod';
 import type { Connectivity } from '../../device/coreDevices';
@@ -85,8 +85,8 @@ export class FirebaseBackend implements Backend {
           await getDocsFromServer(this.buildQuery(documentQuery))
         ).docs.map(toPlainDocument);
       }
-      const snapshot = await getDocFromServer(
-        doc(this.client.firestore, path, documentId),
+      const snapshot = await getDoc(
+        restDoc(this.client.restFirestore, path, documentId),
       );
       return snapshot.exists() ? [toPlainDocument(snapshot)] : [];
     });

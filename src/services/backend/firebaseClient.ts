@@ -1,11 +1,17 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { initializeFirestore, type Firestore } from 'firebase/firestore';
+import {
+  getFirestore as getRestFirestore,
+  type Firestore as RestFirestore,
+} from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 export interface FirebaseClient {
   auth: Auth;
   firestore: Firestore;
+  /** Reads single documents without waiting for the listeners' stream to reconnect. */
+  restFirestore: RestFirestore;
   functions: Functions;
 }
 
@@ -18,6 +24,7 @@ export function createFirebaseClient(
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
+    restFirestore: getRestFirestore(app),
     functions: getFunctions(app),
   };
 }
