@@ -25,6 +25,8 @@ const parsedSceneSchema = z.object({
   /** Includes the act where there is one, as in "Act 1, Scene 2". */
   heading: headingSchema,
   lines: z.array(parsedLineSchema),
+  /** Set on text around the play: a title page, preface, cast list or licence. */
+  isSupplementary: z.boolean().optional(),
 });
 export type ParsedScene = z.infer<typeof parsedSceneSchema>;
 

@@ -1,0 +1,38 @@
+import { countValues } from '../statistics';
+import type { Label } from './labelCandidates';
+import { formatName, getNameKey } from './names';
+import { CONJUNCTION_PATTERN } from './vocabulary';
+
+/** The characters of one script, each under its commonest spelling. */
+export class Cast {
+  /** Each spelling in the source, commonest first. */
+  readonly spellings: readonly string[];
+  private readonly namesByKey = new Map<string, string>();
+
+  constructor(labels: readonly Label[]) {
+    this.spellings = [...countValues(labels.map(label => label.name))]
+      .sort(([, a], [, b]) => b - a)
+      .map(([spelling]) => spelling);
+    for (const spelling of [...this.spellings].reverse()) {
+      this.namesByKey.set(getNameKey(spelling), formatName(spelling));
+    }
+  }
+
+  hasName(spelling: string): boolean {
+    return this.namesByKey.has(getNameKey(spelling));
+  }
+
+  /** Splits a joint label, provided that one of its characters also speaks alone. */
+  getSpeakers(spelling: string): string[] {
+    const parts = spelling
+      .split(CONJUNCTION_PATTERN)
+      .filter(part => part.trim() !== '');
+    const knownCount =
+      parts.length > 1 ? parts.filter(part => this.hasName(part)).length : 0;
+    const isJoint =
+      knownCount === parts.length || (knownCount > 0 && !/[,/]/.test(spelling));
+    return (isJoint && parts.length > 1 ? parts : [spelling]).map(
+      part => this.namesByKey.get(getNameKey(part)) ?? formatName(part),
+    );
+  }
+}

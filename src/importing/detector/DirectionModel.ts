@@ -1,0 +1,120 @@
+import clamp from 'lodash/clamp';
+import sumBy from 'lodash/sumBy';
+import type { ImportTask } from '../ImportTask';
+import { incrementCount } from '../statistics';
+import type { Block } from './segmentBlocks';
+import { isUpperCase, splitWords, startsInLowerCase } from './textPatterns';
+import {
+  DIRECTION_START_PATTERN,
+  DIRECTION_WORDS,
+  LOWER_CASE_WORDS,
+  PERSONAL_WORDS_BY_LANGUAGE,
+} from './vocabulary';
+
+const MAX_TRAINING_BLOCK_COUNT = 3000;
+const MAX_SCORED_LENGTH = 400;
+const SMOOTHING = 0.4;
+const BRACKETED_PATTERN = /[([]([^()[\]]*)[)\]]/;
+const ASIDE_PATTERN = /\([^()]*\)|\[[^[\]]*\]|«[^«»]*»/g;
+
+class WordCounts {
+  readonly counts = new Map<string, number>();
+  total = 1;
+
+  addText(text: string): void {
+    for (const word of splitWords(text.toLowerCase())) {
+      incrementCount(this.counts, word);
+      this.total++;
+    }
+  }
+}
+
+/** A naive Bayes model of directions and speech, trained on the document's own clear cases. */
+export class DirectionModel {
+  private readonly directions = new WordCounts();
+  private readonly speeches = new WordCounts();
+  private readonly nameWords: ReadonlySet<string>;
+  private readonly personalWords: ReadonlySet<string> | undefined;
+
+  constructor(names: readonly string[], language: string) {
+    this.personalWords = PERSONAL_WORDS_BY_LANGUAGE.get(language);
+    this.nameWords = new Set(
+      names
+        .flatMap(name => splitWords(name.toLowerCase()))
+        .filter(word => word.length > 1 && !LOWER_CASE_WORDS.has(word)),
+    );
+  }
+
+  async train(blocks: readonly Block[], task: ImportTask): Promise<void> {
+    await task.forEach(
+      blocks.slice(0, MAX_TRAINING_BLOCK_COUNT),
+      ({ text, firstLine }, index) => {
+        const previousLine = blocks[index - 1]?.firstLine;
+        const isSpeech =
+          firstLine.label ?? previousLine?.label?.placement === 'own-line';
+        text
+          .slice(0, MAX_SCORED_LENGTH * 4)
+          .split(BRACKETED_PATTERN)
+          .forEach((part, partIndex) => {
+            if (partIndex % 2 === 1 || (!isSpeech && previousLine?.heading)) {
+              this.directions.addText(part);
+            } else if (isSpeech) {
+              this.speeches.addText(part);
+            }
+          });
+      },
+    );
+  }
+
+  /** Returns the log odds that `text` is a direction rather than speech. */
+  scoreText(text: string): number {
+    const sample = text
+      .slice(0, MAX_SCORED_LENGTH)
+      .replace(ASIDE_PATTERN, '')
+      .trim();
+    const words = splitWords(sample);
+    if (words.length === 0) {
+      return -1;
+    }
+    const wordScore =
+      sumBy(words, word => this.scoreWord(word)) / Math.sqrt(words.length);
+    const isExclaimed = /[!?¿¡！？]/.test(sample);
+    return clamp(
+      wordScore +
+        (DIRECTION_START_PATTERN.test(sample) && !isExclaimed ? 4 : 0) +
+        (this.startsWithSubject(sample, words) ? 2 : 0) -
+        (isExclaimed ? 3 : 0),
+      -7,
+      7,
+    );
+  }
+
+  /** Whether `text` starts like "Ana leaves", as opposed to "Ana, leave". */
+  private startsWithSubject(text: string, words: readonly string[]): boolean {
+    const verbIndex = words.findIndex(
+      word => !this.nameWords.has(word.toLowerCase()),
+    );
+    return (
+      verbIndex > 0 &&
+      startsInLowerCase(words[verbIndex]!) &&
+      text.startsWith(words.slice(0, verbIndex + 1).join(' '))
+    );
+  }
+
+  private scoreWord(word: string): number {
+    const key = word.toLowerCase();
+    if (this.personalWords?.has(key)) {
+      return -4;
+    }
+    if (this.nameWords.has(key) && !startsInLowerCase(word)) {
+      return isUpperCase(word) ? 3 : 1;
+    }
+    const expectedCount =
+      ((this.speeches.counts.get(key) ?? 0) * this.directions.total) /
+      Math.max(this.speeches.total, this.directions.total);
+    const ratio =
+      ((this.directions.counts.get(key) ?? 0) + SMOOTHING) /
+      (expectedCount + SMOOTHING);
+    return clamp(Math.log(ratio) + (DIRECTION_WORDS.has(key) ? 2 : 0), -3, 3);
+  }
+}

@@ -1,0 +1,98 @@
+import type { ParsedScene } from '../../types/parsedScript';
+import type { ImportTask } from '../ImportTask';
+import type { LayoutDocument } from '../layout/layoutDocument';
+import { assembleScenes } from './assembleScenes';
+import { Cast } from './Cast';
+import { classifyBlocks, classifyMonologueBlock } from './classifyBlocks';
+import { removeSceneCastLabels, splitEmbeddedLabels } from './correctLabels';
+import { detectLanguage } from './detectLanguage';
+import { DirectionModel } from './DirectionModel';
+import { measureLayout } from './layoutProfile';
+import { markLines, type MarkedLine } from './markLines';
+import { formatTitleCase } from './names';
+import { findLicenceBounds, findPlayBounds } from './playBounds';
+import { removeArtifacts } from './removeArtifacts';
+import { segmentBlocks } from './segmentBlocks';
+import { SpeechFormatter } from './SpeechFormatter';
+import { splitDualDialogue } from './splitDualDialogue';
+import { createSupplementaryScenes, findTitle } from './supplementaryText';
+
+interface DetectedScript {
+  title: string | undefined;
+  language: string;
+  scenes: ParsedScene[];
+}
+
+async function detectScenes(
+  lines: readonly MarkedLine[],
+  document: LayoutDocument,
+  language: string,
+  task: ImportTask,
+): Promise<ParsedScene[]> {
+  const profile = measureLayout(lines, document);
+  const cast = new Cast(lines.flatMap(line => line.label ?? []));
+  const blocks = await splitEmbeddedLabels(
+    removeSceneCastLabels(await segmentBlocks(lines, profile, task), cast),
+    cast,
+    task,
+  );
+  const model = new DirectionModel(cast.spellings, language);
+  if (!profile.hasActionColumn) {
+    await model.train(
+      blocks.filter(block => !block.firstLine.role),
+      task,
+    );
+  }
+  const classifiedBlocks =
+    cast.spellings.length > 0
+      ? await classifyBlocks(blocks, profile, model, task)
+      : await task.map(blocks, classifyMonologueBlock);
+  const formatter = new SpeechFormatter(classifiedBlocks, profile, model);
+  return assembleScenes(classifiedBlocks, cast, formatter, task);
+}
+
+/** Finds the title, language, scenes, speakers and speeches in laid-out text. */
+export async function detectScript(
+  document: LayoutDocument,
+  task: ImportTask,
+): Promise<DetectedScript> {
+  const licence = findLicenceBounds(document.lines);
+  const cleanLines = await splitDualDialogue(
+    await removeArtifacts(
+      document.lines.slice(licence.start, licence.end),
+      task,
+    ),
+    task,
+  );
+  const lines = await markLines({ ...document, lines: cleanLines }, task);
+  const { start, end } = findPlayBounds(lines);
+  await task.yieldControl();
+  const playLines = lines.slice(start, end);
+  const frontLines = [
+    ...document.lines.slice(0, licence.start),
+    ...lines.slice(0, start),
+  ];
+  const backLines = [...lines.slice(end), ...document.lines.slice(licence.end)];
+  const language = detectLanguage(playLines);
+  return {
+    title: document.title
+      ? formatTitleCase(document.title)
+      : findTitle(frontLines),
+    language,
+    scenes: [
+      ...(await createSupplementaryScenes(
+        'Front matter',
+        frontLines,
+        document.isWrapped,
+        task,
+      )),
+      ...(await detectScenes(playLines, document, language, task)),
+      ...(await createSupplementaryScenes(
+        'End notes',
+        backLines,
+        document.isWrapped,
+        task,
+      )),
+    ],
+  };
+}

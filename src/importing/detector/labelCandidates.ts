@@ -1,0 +1,247 @@
+import type { LayoutLine } from '../layout/layoutDocument';
+import { getNameKey, isUpperCaseName } from './names';
+import {
+  findBracketEnd,
+  formatDirection,
+  startsInLowerCase,
+  startsWithBracket,
+} from './textPatterns';
+import {
+  CONJUNCTION_PATTERN,
+  HONORIFIC_PATTERN,
+  SENTENCE_WORD_PATTERN,
+} from './vocabulary';
+
+/** `gap` is a tab or a change of style; `space` is only a change of case. */
+export type Separator = 'none' | 'period' | 'colon' | 'dash' | 'gap' | 'space';
+
+/** One way to read the start of a line as a speaker's name. */
+export interface Label {
+  lineIndex: number;
+  name: string;
+  key: string;
+  letterCase: 'upper' | 'title' | 'lower';
+  separator: Separator;
+  /** `unknown` where a direction runs on into the next line. */
+  placement: 'own-line' | 'run-in' | 'unknown';
+  directionStyle?: 'bracket' | 'comma';
+  /** The rest of the line, starting with the label's direction. */
+  speech: string;
+  /** Whether the label is marked as resuming a speech, as with (CONT'D). */
+  isContinued: boolean;
+}
+
+type LabelTail = Pick<
+  Label,
+  'separator' | 'placement' | 'directionStyle' | 'speech'
+>;
+
+const MAX_LABEL_LENGTH = 70;
+const MAX_NAME_WORD_COUNT = 5;
+const MAX_CANDIDATE_COUNT = 4;
+const BOUNDARY_PATTERN = /[.:：,([（\t—–]|--| - | {2}|$/g;
+const SEPARATOR_PATTERN =
+  /^\s*(?:(\.?\s?[:：])|(\.?\s*(?:[—–]|--+)|\.-|\.? -(?= |$))|(\.(?!\.)))?\s*/;
+const NON_NAME_PATTERN =
+  /[!?;:…«»“”„<>=*|()[\]{}¿¡—，。！？、]|--|\.\.|^[\s\d.,'"#&/+-]*$|^[-–"'.,]/;
+const DECORATION_PATTERN =
+  /^@|^\d{1,3}[.)]\s+(?=\S.{0,30}:)|^[-–—] (.{1,60}) [-–—]$|^【(.{1,20})】| ?\^$/g;
+const CONTINUED_PATTERN =
+  / ?\( ?(?:cont(?:inued|inuing|['’‘]?d|\.)?\.?|suite|forts\.|продолж\S*) ?\)| CONT['’]D\.?$/gi;
+const COMMA_DIRECTION_PATTERN = /^, ?([^.:—–!?]{2,200}?)(?=[.:—–]|--|$)/;
+
+function parseSeparator(text: string): {
+  separator: Separator;
+  remainder: string;
+} {
+  const {
+    0: match,
+    1: colon,
+    2: dash,
+    3: period,
+  } = SEPARATOR_PATTERN.exec(text)!;
+  const remainder = text.slice(match.length);
+  if (colon ?? dash ?? period) {
+    return { separator: colon ? 'colon' : dash ? 'dash' : 'period', remainder };
+  }
+  return {
+    separator: remainder && /\t| {2}/.test(match) ? 'gap' : 'none',
+    remainder,
+  };
+}
+
+function parseTail(text: string): LabelTail | undefined {
+  if (text.startsWith(',')) {
+    const bracketedText = text.replace(
+      COMMA_DIRECTION_PATTERN,
+      (_, direction: string) =>
+        startsInLowerCase(direction) || startsWithBracket(direction)
+          ? formatDirection(direction.trim())
+          : ',',
+    );
+    const tail = bracketedText.startsWith(',')
+      ? undefined
+      : parseTail(bracketedText);
+    return tail && { ...tail, directionStyle: 'comma' };
+  }
+  const { separator, remainder } = parseSeparator(text);
+  if (!startsWithBracket(remainder)) {
+    return remainder && separator === 'none'
+      ? undefined
+      : {
+          separator,
+          placement: remainder ? 'run-in' : 'own-line',
+          speech: remainder,
+        };
+  }
+  const end = findBracketEnd(remainder);
+  if (end < 0) {
+    return {
+      separator,
+      placement: 'unknown',
+      directionStyle: 'bracket',
+      speech: remainder,
+    };
+  }
+  const after = parseSeparator(remainder.slice(end));
+  const hasSpeech =
+    after.remainder !== '' &&
+    findBracketEnd(after.remainder) < after.remainder.length;
+  return {
+    separator:
+      separator === 'none' || after.separator === 'colon'
+        ? after.separator
+        : separator,
+    placement: hasSpeech ? 'run-in' : 'own-line',
+    directionStyle: 'bracket',
+    speech: `${remainder.slice(0, end)} ${after.remainder}`.trim(),
+  };
+}
+
+function isNameLike(name: string): boolean {
+  if (NON_NAME_PATTERN.test(name)) {
+    return false;
+  }
+  return (
+    !name.includes(' ') ||
+    (!SENTENCE_WORD_PATTERN.test(name) &&
+      name
+        .split(CONJUNCTION_PATTERN)
+        .every(part => part.split(' ').length <= MAX_NAME_WORD_COUNT))
+  );
+}
+
+function createLabel(
+  lineIndex: number,
+  name: string,
+  tail: LabelTail,
+  isContinued: boolean,
+): Label {
+  const otherCase = startsInLowerCase(name) ? 'lower' : 'title';
+  return {
+    lineIndex,
+    name: name.replace(/\s+/g, ' '),
+    key: getNameKey(name),
+    letterCase: isUpperCaseName(name) ? 'upper' : otherCase,
+    isContinued,
+    ...tail,
+  };
+}
+
+/** Spells out what only style shows: the end of a bold name, or an italic direction after it. */
+function markStyleBoundaries({
+  text,
+  styledPrefix,
+  italicPhrases,
+}: LayoutLine): string {
+  const direction = italicPhrases?.[0] ?? '';
+  const start = text.indexOf(direction);
+  const rest = text.slice(start + direction.length);
+  if (
+    start > 0 &&
+    /^[^.:,\t([]{1,40} $/.test(text.slice(0, start)) &&
+    !startsWithBracket(direction) &&
+    (/^[.:]|^$/.test(rest) || /[.:]$/.test(direction))
+  ) {
+    return (
+      text.slice(0, start) +
+      direction.replace(/^(.*?)([.:]?)$/, '[$1]$2') +
+      rest
+    );
+  }
+  const length = styledPrefix?.text.length ?? 0;
+  return length > 0 &&
+    /^[^.:,] [^\s([:—–-]/.test(text.slice(length - 1, length + 2))
+    ? `${text.slice(0, length)}\t${text.slice(length + 1)}`
+    : text;
+}
+
+export function findLabelCandidates(
+  line: LayoutLine,
+  lineIndex: number,
+): Label[] {
+  const markedText = markStyleBoundaries(line).replace(
+    DECORATION_PATTERN,
+    (_, dashedName?: string, boxedName?: string) =>
+      dashedName ?? (boxedName ? `${boxedName}:` : ''),
+  );
+  const text = markedText.replace(CONTINUED_PATTERN, '');
+  const head = text.slice(0, MAX_LABEL_LENGTH);
+  const isContinued = text !== markedText;
+  const labels: Label[] = [];
+  for (const { index } of head.matchAll(BOUNDARY_PATTERN)) {
+    const name = text.slice(0, index).trim();
+    if (index === MAX_LABEL_LENGTH || labels.length === MAX_CANDIDATE_COUNT) {
+      break;
+    }
+    if (
+      /[.,]$/.test(name) ||
+      (text[index] === '.' &&
+        index < text.length - 1 &&
+        HONORIFIC_PATTERN.test(name) &&
+        !/\D \d+$/.test(name))
+    ) {
+      continue;
+    }
+    if (!isNameLike(name)) {
+      break;
+    }
+    const tail = parseTail(text.slice(index));
+    if (tail && name !== labels.at(-1)?.name) {
+      labels.push(createLabel(lineIndex, name, tail, isContinued));
+    }
+  }
+  const upperCaseName =
+    /^(?:\p{Lu}[\p{Lu}.'’-]* ){0,3}[\p{Lu}'’-]{2,}(?: #?\d)?(?= [\p{Lu}"“‘'¿¡….])/u.exec(
+      head,
+    )?.[0];
+  if (upperCaseName && !labels.some(label => label.name === upperCaseName)) {
+    const speech = text.slice(upperCaseName.length + 1);
+    labels.push(
+      createLabel(
+        lineIndex,
+        upperCaseName,
+        { separator: 'space', placement: 'run-in', speech },
+        isContinued,
+      ),
+    );
+  }
+  return labels;
+}
+
+/** Reads a line that its format marks as a character's name. */
+export function parseStatedLabel(
+  { text }: LayoutLine,
+  lineIndex: number,
+): Label {
+  const cue = text.replace(CONTINUED_PATTERN, '').replace(/ ?\^$/, '');
+  const extensionIndex = cue.indexOf('(', 1);
+  const name = extensionIndex < 0 ? cue : cue.slice(0, extensionIndex);
+  const speech = cue.slice(name.length).replace(/\([^()]*\)/g, formatDirection);
+  return createLabel(
+    lineIndex,
+    name.trim().replace(/:$/, '') || text,
+    { separator: 'none', placement: 'own-line', speech },
+    false,
+  );
+}

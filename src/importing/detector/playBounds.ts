@@ -1,0 +1,156 @@
+import type { LayoutLine } from '../layout/layoutDocument';
+import { getMatchRatio } from '../statistics';
+import type { MarkedLine } from './markLines';
+import { isTitleLine } from './supplementaryText';
+import { BACK_MATTER_PATTERN, CAST_HEADING_PATTERN } from './vocabulary';
+
+/** A range of line indexes; `end` is exclusive. */
+export interface Bounds {
+  start: number;
+  end: number;
+}
+
+const LICENCE_HEADER_END_PATTERN =
+  /^\W*START OF TH\w+ PROJECT GUTENBERG|^\W*END\W*THE SMALL PRINT/i;
+const LICENCE_FOOTER_PATTERN =
+  /^\W*END OF (?:TH\w+ )?(?:PROJECT GUTENBERG|ETEXT)/i;
+const MAX_TITLE_PAGE_LINE_COUNT = 20;
+
+/** Returns the lines between Project Gutenberg's header and its licence. */
+export function findLicenceBounds(lines: readonly LayoutLine[]): Bounds {
+  const headerEnd =
+    lines.findIndex(({ text }) => LICENCE_HEADER_END_PATTERN.test(text)) + 1;
+  const start = headerEnd > lines.length * 0.9 ? 0 : headerEnd;
+  const end = lines.findIndex(
+    ({ text }, index) => index > start && LICENCE_FOOTER_PATTERN.test(text),
+  );
+  return { start, end: end < 0 ? lines.length : end };
+}
+
+function isEstablishedLabel(line: MarkedLine): boolean {
+  return line.label?.isEstablished ?? false;
+}
+
+/** A cast list ends at a heading, or where one of its names comes round again. */
+function findCastListEnd(lines: readonly MarkedLine[]): number {
+  const castIndex = lines.findIndex(
+    line => !line.role && CAST_HEADING_PATTERN.test(line.text),
+  );
+  const countLabels = (start: number, end?: number) =>
+    lines.slice(start, end).filter(isEstablishedLabel).length;
+  if (
+    castIndex < 0 ||
+    lines[castIndex - 1]?.label?.isEstablished ||
+    countLabels(0, castIndex) > countLabels(castIndex) * 0.1
+  ) {
+    return 0;
+  }
+  let listedText = '';
+  for (
+    let index = castIndex + 1;
+    index < Math.min(lines.length, castIndex + 200);
+    index++
+  ) {
+    const { heading, label, text } = lines[index]!;
+    if (heading) {
+      return index;
+    }
+    const isDialogue =
+      label?.isEstablished &&
+      listedText.includes(label.name.toLowerCase()) &&
+      !lines.slice(index, index + 40).some(line => line.heading);
+    if (isDialogue) {
+      return index;
+    }
+    listedText += `\n${(label?.name ?? text).toLowerCase()}`;
+  }
+  return castIndex + 1;
+}
+
+function findTitlePageEnd(lines: readonly MarkedLine[]): number {
+  const statedEnd = lines.findLastIndex(line => line.role === 'title-page') + 1;
+  const secondPageIndex = lines.findIndex(line => line.page !== lines[0]?.page);
+  const isTitlePage =
+    secondPageIndex > 0 &&
+    secondPageIndex <= MAX_TITLE_PAGE_LINE_COUNT &&
+    !lines
+      .slice(0, secondPageIndex)
+      .some(line => line.heading ?? isEstablishedLabel(line));
+  return isTitlePage ? secondPageIndex : statedEnd;
+}
+
+/** Skips sections with no run of dialogue, such as a table of contents or a preface. */
+function findFirstSceneIndex(
+  lines: readonly MarkedLine[],
+  start: number,
+): number {
+  const isSpeech = lines.some(isEstablishedLabel)
+    ? isEstablishedLabel
+    : (line: MarkedLine) => line.label;
+  const minDensity = getMatchRatio(lines, isSpeech) / 8;
+  const headingIndexes = lines.flatMap((line, index) =>
+    line.heading && index >= start ? index : [],
+  );
+  const sectionStarts = [start, ...headingIndexes];
+  let position = sectionStarts.findIndex(
+    (index, order) =>
+      getMatchRatio(lines.slice(index, sectionStarts[order + 1]), isSpeech) >
+        minDensity ||
+      (order > 0 && lines[index]!.heading!.isSlugline),
+  );
+  // Earlier scenes of the same act belong to the play, speeches or none.
+  const actPosition = sectionStarts.findLastIndex(
+    (index, order) => order <= position && lines[index]?.heading?.act,
+  );
+  if (actPosition >= 0 && position - actPosition <= 3) {
+    position = actPosition;
+  }
+  return sectionStarts[position] ?? start;
+}
+
+/** Whether a script with no other front matter opens with a line that names it. */
+function startsWithTitle([line, nextLine]: readonly MarkedLine[]): boolean {
+  return (
+    isTitleLine(line) &&
+    !line.label &&
+    !/[.,;:!?…-]$/.test(line.text) &&
+    nextLine !== undefined &&
+    (nextLine.gapBefore > 0 || nextLine.label !== undefined)
+  );
+}
+
+function findPlayEnd(lines: readonly MarkedLine[], start: number): number {
+  const labelIndexes = lines.flatMap((line, index) =>
+    isEstablishedLabel(line) ? index : [],
+  );
+  const minIndex = Math.max(
+    start,
+    labelIndexes[Math.floor(labelIndexes.length * 0.97)] ?? Infinity,
+  );
+  const end = lines.findIndex(
+    ({ text, role }, index) =>
+      index > minIndex &&
+      !role &&
+      lines[index - 1]!.label?.placement !== 'own-line' &&
+      BACK_MATTER_PATTERN.test(text) &&
+      /^\p{Lu}/u.test(text),
+  );
+  return end < 0 || end === lines.length - 1 ? lines.length : end;
+}
+
+/** Returns the lines of the play itself, without its front and back matter. */
+export function findPlayBounds(lines: readonly MarkedLine[]): Bounds {
+  const titlePageEnd = findTitlePageEnd(lines);
+  if (getMatchRatio(lines, line => line.role) === 1) {
+    return { start: titlePageEnd, end: lines.length };
+  }
+  const matterEnd = Math.max(titlePageEnd, findCastListEnd(lines));
+  const firstSceneIndex = findFirstSceneIndex(lines, matterEnd);
+  const fadeInIndex = lines
+    .slice(0, firstSceneIndex)
+    .findIndex(({ text }) => /^(?:FADE IN|OVER BLACK)/.test(text));
+  const start =
+    (fadeInIndex >= matterEnd ? fadeInIndex : firstSceneIndex) ||
+    Number(startsWithTitle(lines));
+  return { start, end: findPlayEnd(lines, start) };
+}

@@ -1,0 +1,112 @@
+import type { ImportTask } from '../ImportTask';
+import type { LayoutLine } from '../layout/layoutDocument';
+import { removeLetterSpacing } from '../layout/letterSpacing';
+import { PAGE_NUMBER_PATTERN } from '../layout/pageFurniture';
+import { getMatchRatio } from '../statistics';
+import { parseHeading } from './headings';
+import { isUpperCase } from './textPatterns';
+
+const CONTINUATION_PATTERN =
+  /^(?:\( ?(?:MORE|[Mm]ore) ?\)|(?:\w{1,5}\s+)?\(?CONTINUED\)?:?(?:\s+\(\d+\))?(?:\s+\d\w{0,4})?)$/;
+const RULE_PATTERN = /^[*_=~#•-][\s*_=~#•-]{2,}$|^\*$|^\[Illustration\]$/;
+const MARGIN_MARK_PATTERN =
+  /^(?:FTLN \d+\s+|\d{1,4}[.)]?\t)|(?:\t| {2})\d{1,4}$|\s\*$/g;
+const MIN_PAGE_LINE_COUNT = 12;
+const MAX_HEADER_LENGTH = 100;
+
+/** A number directly under a name is that character's speech. */
+function isPageNumber(lines: readonly LayoutLine[], index: number): boolean {
+  const line = lines[index];
+  if (!line || line.page || !PAGE_NUMBER_PATTERN.test(line.text)) {
+    return false;
+  }
+  const previousText = lines[index - 1]?.text ?? '';
+  const isUnderName =
+    previousText.endsWith(':') ||
+    (isUpperCase(previousText) && /^[\p{L} ]{1,16}$/u.test(previousText));
+  return line.gapBefore > 0 || !isUnderName;
+}
+
+/** Finds, in text copied from a PDF, the lines that repeat with each page number. */
+async function findRunningHeaders(
+  lines: readonly LayoutLine[],
+  task: ImportTask,
+): Promise<Set<number>> {
+  const indexesByKey = new Map<string, number[]>();
+  await task.forEach(lines, ({ text, page, role }, index) => {
+    if (!page && !role && text.length <= MAX_HEADER_LENGTH) {
+      const key = text.replace(/\d+/g, '0');
+      const indexes = indexesByKey.get(key) ?? [];
+      indexes.push(index);
+      indexesByKey.set(key, indexes);
+    }
+  });
+  const getEdgeNumber = (index: number) =>
+    parseInt(/\d+\W?$|^\d+/.exec(lines[index]!.text)?.[0] ?? '', 10);
+  const isHeader = (indexes: number[]): boolean => {
+    if (
+      indexes.length < 2 ||
+      indexes.some(
+        (index, order) =>
+          index - (indexes[order - 1] ?? -Infinity) < MIN_PAGE_LINE_COUNT,
+      )
+    ) {
+      return false;
+    }
+    const { text } = lines[indexes[0]!]!;
+    const countsPages =
+      indexes.length > 2 &&
+      (text.includes('\t') || text.length > 12) &&
+      indexes
+        .map(getEdgeNumber)
+        .every((number, order, [first]) => number === first! + order);
+    const isBesidePageNumbers =
+      !/\(cont/i.test(text) &&
+      (indexes.length > 2 || text.length > 12) &&
+      getMatchRatio(
+        indexes,
+        index =>
+          isPageNumber(lines, index - 1) || isPageNumber(lines, index + 1),
+      ) > 0.7;
+    return (
+      (countsPages || isBesidePageNumbers) && !parseHeading(lines[indexes[0]!]!)
+    );
+  };
+  return new Set([...indexesByKey.values()].filter(isHeader).flat());
+}
+
+/** Removes what printing added: page numbers, (MORE), line numbers and revision stars. */
+export async function removeArtifacts(
+  lines: readonly LayoutLine[],
+  task: ImportTask,
+): Promise<LayoutLine[]> {
+  const headerIndexes = await findRunningHeaders(lines, task);
+  const keptLines: LayoutLine[] = [];
+  let inheritedProperties: Partial<LayoutLine> | undefined;
+  await task.forEach(lines, (line, index) => {
+    if (line.role) {
+      keptLines.push(line);
+    } else if (
+      headerIndexes.has(index) ||
+      CONTINUATION_PATTERN.test(line.text) ||
+      isPageNumber(lines, index)
+    ) {
+      inheritedProperties = { isPageStart: true, gapBefore: 0 };
+    } else if (RULE_PATTERN.test(line.text)) {
+      inheritedProperties = { gapBefore: 2 };
+    } else {
+      const text = removeLetterSpacing(
+        line.text.replace(MARGIN_MARK_PATTERN, '').trim(),
+      );
+      const indent =
+        (line.text[0] === text[0] ? undefined : line.cellIndents?.[1]) ??
+        line.indent;
+      const isChanged = inheritedProperties || text !== line.text;
+      keptLines.push(
+        isChanged ? { ...line, text, indent, ...inheritedProperties } : line,
+      );
+      inheritedProperties = undefined;
+    }
+  });
+  return keptLines;
+}

@@ -1,0 +1,134 @@
+/** Turns a whitespace-separated list into a regular expression's alternatives; `_` is a space. */
+function createAlternatives(list: string): string {
+  return `(?:${list.trim().split(/\s+/).join('|').replaceAll('_', ' ')})`;
+}
+
+function createWholePattern(list: string): RegExp {
+  return new RegExp(`^${createAlternatives(list)} ?[.:]?$`, 'i');
+}
+
+function createPrefixPattern(list: string): RegExp {
+  return new RegExp(`^${createAlternatives(list)}(?![a-zà-ÿа-я])`, 'i');
+}
+
+function createWordSet(list: string): ReadonlySet<string> {
+  return new Set(list.trim().split(/\s+/));
+}
+
+export const ACT_WORDS = createAlternatives(
+  `act acte acto atto ato akt aufzug actus actul bedrijf jornada näytös perde
+  dějství felvonás действие акт дія πρ[αά]ξη الفصل מערכה`,
+);
+
+export const SCENE_WORDS = createAlternatives(
+  `sc[eè]ne escena sc[oa]?ena scen cena szene auftritt bild tableau cuadro
+  to+neel kohtaus sahne jelenet явление сцена картина ява σκην[ηή] المشهد תמונה`,
+);
+
+export const NUMBER_WORDS = createAlternatives(
+  `\\d{1,3}(?:[.-]\\d{1,3})?(?:st|nd|rd|th|[a-z])? [ivxl]{1,7}
+  one two three four five six seven eight nine ten eleven twelve [a-z]{3,5}teen(?:th)? twenty
+  first second third fourth fifth sixth seventh eighth ninth tenth last
+  premi[eè]re? seconde [a-z-]{3,12}i[eè]me derni[eè]re
+  erste[rs]? [a-zöü]{3,14}te[rs]?
+  (?:prim|primer|primeir|se[cg][ou]nd|tercer|terceir|terz|terti|[cq]uart|quint|se[sx]t|s[eé][pt]?tim|o[cti]tav|noven|non|d[eé]cim|[uú]ltim|[uú]nic)(?:[oa]|us)
+  eerste tweede derde vierde vijfde första andra tredje fjärde femte første anden fjerde
+  pierwsz[ya] drug[ia] trzecia? czwart[ya] piąt[ya]
+  (?:перв|перш|втор|друг|трет|четв|пят|шест|сед|сем|вос|девя|деся|один|двен|трин|четыр|двадц|последн)[а-яё]{1,10}`,
+);
+
+export const UNNUMBERED_HEADING_PATTERN = createWholePattern(
+  `(?:the_)?prolog(?:ue)? (?:the_)?[eé]pilog(?:ue)? pr[oó]logo ep[ií]logo induction
+  vorspiel nachspiel пролог эпилог cold_open(?:ing)? teaser tag`,
+);
+
+export const CAST_HEADING_PATTERN = createWholePattern(
+  `(?:the_|list_of_)?(?:characters|persons|people|cast)(?:_(?:of|in)_[a-z_]{3,30}|_represented|_list)?
+  dramatis_person(?:ae|æ) personnages acteurs personen personajes personas personaggi
+  personagens osoby (?:действующие_)?лица дійові_особи`,
+);
+
+export const BACK_MATTER_PATTERN = createWholePattern(
+  `(?:the_)?end(?:_of_(?:the_)?play)? finis fin ende конец (?:foot|end)?notes glossary
+  appendix anmerkungen notas примечания комментарии transcriber.s_notes?`,
+);
+
+/** Labels that look like a character's name but introduce no speech. */
+export const NON_SPEAKER_PATTERN = createWholePattern(
+  `[sv]?f\\/?x lx sound(?:_effects?)? music grams atmos lights? lighting setting set time
+  place location at_rise scene notes? n\\.?b title subtitle super caption chyron insert
+  (?:the_)?end curtain blackout intermission interval omitted later continuous beat pause
+  silence song duet air finale exit exeunt enter author by written_by contact copyright
+  rideau vorhang tel[oó]n sipario занавес пауза молчание fin finis ende конец`,
+);
+
+export const TRANSITION_PATTERN = createPrefixPattern(
+  `fade_(?:in|out|to|up) (?:[a-z]+_)?(?:cut|dissolve|wipe)_to back_to intercut montage
+  flash_?back series_of close_(?:on|up) close-?up (?:new_|reverse_|wide_)?angle
+  end_(?:of|flashback|montage|credits) (?:moments?|minutes|hours|days)_later title_(?:card|over)`,
+);
+
+export const DIRECTION_START_PATTERN = createPrefixPattern(
+  `(?:re-?)?enter exit exeunt manet manent flourish alarums? curtain blackout
+  pause beat lights_(?:up|down|fade|out|rise|dim) rideau vorhang tel[oó]n
+  входит входят уходит уходят пауза молчание занавес те_же`,
+);
+
+/** Abbreviations whose full stop does not end a name. */
+export const HONORIFIC_PATTERN = new RegExp(
+  `(?:^| )${createAlternatives(
+    'mrs? ms dr st mme mlle sra? srta fr frl hr prof rev sgt lt det v г \\d+',
+  )}$`,
+  'i',
+);
+
+export const CONJUNCTION_PATTERN =
+  /\s*[,&/+]\s*(?:and )?| (?:and|et|und|y|e|и|en|och|og) /i;
+
+/** Words that make a phrase a sentence, not a name. */
+export const SENTENCE_WORD_PATTERN = new RegExp(
+  `(?:^| )${createAlternatives(
+    `i['’]\\w+ you your we my me it is are was not that this what don['’]t ich ist nicht je vous`,
+  )}(?: |$)`,
+  'i',
+);
+
+export const INTERJECTION_PATTERN = createWholePattern(
+  `yes no oh ah well ok okay right good sure so now please thanks sorry hello hi hey
+  look listen wait fine never nothing maybe oui non ja nein gut s[ií] да нет ну`,
+);
+
+export const JOINT_SPEAKER_PATTERN = createWholePattern(
+  'all both omnes everyone chorus tous toutes alle beide tod[oa]s tutti все оба обе',
+);
+
+/** Words typical of stage directions. */
+export const DIRECTION_WORDS = createWordSet(
+  `enters exits exit exeunt aside pause beat sits stands rises turns looks nods smiles
+  laughs laughing sighs shrugs walks crosses picks stares whispers quietly softly offstage
+  reads sings dies sort sortent entrent tritt treten beiseite vase vanse aparte entran
+  входит входят уходит уходят слышно слышен слышится сценой садится пауза`,
+);
+
+/** First- and second-person words, which directions do not use. */
+export const PERSONAL_WORDS_BY_LANGUAGE = new Map(
+  Object.entries({
+    en: 'i me my mine myself you your yours yourself thou thee thy our sir yes oh',
+    de: 'ich mich mir mein meine meinen du dich dir dein deine wir uns euch ja nein',
+    fr: 'je j me moi mon ma mes tu te toi vous votre vos nous oui',
+    es: 'yo me mi mí mis tú te ti tu usted vos os nos sí',
+    it: 'io mi mio mia tu ti tuo tua voi noi',
+    pt: 'eu me meu minha tu te você nós',
+    nl: 'ik mij mijn jij je u uw wij ons',
+    ru: 'я меня мне мой моя ты тебя тебе мы нас нам вы вас вам вот ну да бы',
+  }).map(([language, list]) => [language, createWordSet(list)]),
+);
+
+export const ACRONYMS = createWordSet(
+  `FBI CIA NSA DEA NYPD LAPD SWAT NASA EMT CEO CFO VIP TV DJ MC PA PC DI DS DCI WPC GP
+  ER ICU AI POV NYC USA UK BBC CNN GPS HQ SUV MI5 MI6 KGB`,
+);
+
+export const LOWER_CASE_WORDS = createWordSet(
+  'a an and at in of on the to with de del der des di du et la le und van von y и',
+);

@@ -1,0 +1,70 @@
+import type { StyledText, TextRun } from './layoutDocument';
+
+const NON_ASCII_PATTERN = /[^\t -~]/;
+const INVISIBLE_PATTERN =
+  // eslint-disable-next-line no-control-regex
+  /[\x00-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
+const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g;
+
+/** Gives equivalent spellings of the same visible text one representation. */
+export function normalizeCharacters(text: string): string {
+  if (!NON_ASCII_PATTERN.test(text)) {
+    return text;
+  }
+  return text
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(SPACE_PATTERN, ' ')
+    .replace(LIGATURE_PATTERN, ligature => ligature.normalize('NFKC'))
+    .normalize('NFC');
+}
+
+function normalizeLineText(text: string): string {
+  return normalizeCharacters(text)
+    .trim()
+    .replace(/\s{3,}| ?\t\s?/g, '\t');
+}
+
+export function joinRuns(runs: readonly TextRun[]): string {
+  return runs.map(run => run.text).join('');
+}
+
+/** Merges neighbours of equal style. Whitespace has no visible style. */
+function mergeRuns(runs: readonly TextRun[]): TextRun[] {
+  const mergedRuns: TextRun[] = [];
+  for (const { text, isBold = false, isItalic = false } of runs) {
+    const lastRun = mergedRuns.at(-1);
+    const isBlank = text.trim() === '';
+    if (
+      lastRun &&
+      (isBlank || (lastRun.isBold === isBold && lastRun.isItalic === isItalic))
+    ) {
+      lastRun.text += text;
+    } else if (!isBlank) {
+      mergedRuns.push({ text, isBold, isItalic });
+    }
+  }
+  return mergedRuns.map(run => ({ ...run, text: normalizeLineText(run.text) }));
+}
+
+export function createStyledText(runs: readonly TextRun[]): StyledText {
+  const text = normalizeLineText(joinRuns(runs));
+  if (!runs.some(run => run.isBold || run.isItalic)) {
+    return { text };
+  }
+  const mergedRuns = mergeRuns(runs);
+  const [firstRun] = mergedRuns;
+  const italicPhrases = mergedRuns
+    .filter(run => run.isItalic && /\p{L}/u.test(run.text))
+    .map(run => run.text);
+  return {
+    text,
+    italicPhrases,
+    isItalic:
+      italicPhrases.length > 0 &&
+      mergedRuns.every(
+        run => run.isItalic || !/[\p{Ll}\p{Lo}]/u.test(run.text),
+      ),
+    styledPrefix: firstRun?.isBold || firstRun?.isItalic ? firstRun : undefined,
+  };
+}

@@ -1,0 +1,104 @@
+import type { ImportTask } from '../ImportTask';
+import type {
+  LayoutDocument,
+  LayoutLine,
+  TextRun,
+} from '../layout/layoutDocument';
+import { createStyledText, normalizeCharacters } from '../layout/styledText';
+import { getMatchRatio, getPercentile } from '../statistics';
+import { parseAsteriskEmphasis } from './emphasis';
+
+const TAB_SPACES = ' '.repeat(8);
+const MAX_WRAP_WIDTH = 125;
+const MAX_ITALIC_LINE_COUNT = 40;
+const UNDERSCORE_PATTERN = /(?<!_)_(?!_)/;
+const MARKDOWN_HEADING_PATTERN = /^#{1,6} /;
+
+function hasClosingUnderscore(
+  sourceLines: readonly string[],
+  startIndex: number,
+): boolean {
+  const line = sourceLines
+    .slice(startIndex, startIndex + MAX_ITALIC_LINE_COUNT)
+    .find(text => text.includes('_') || text.trim() === '');
+  return line?.includes('_') ?? false;
+}
+
+/** Returns a parser of consecutive lines, since `_italics_` can span a paragraph. */
+function createEmphasisParser(
+  sourceLines: readonly string[],
+): (text: string, lineIndex: number) => TextRun[] {
+  let isItalicOpen = false;
+  return (text, lineIndex) => {
+    if (!isItalicOpen && !text.includes('_')) {
+      return parseAsteriskEmphasis(text);
+    }
+    const parts = [
+      ...(isItalicOpen ? [''] : []),
+      ...text.split(UNDERSCORE_PATTERN),
+    ];
+    const isUnbalanced = parts.length % 2 === 0;
+    isItalicOpen =
+      isUnbalanced && hasClosingUnderscore(sourceLines, lineIndex + 1);
+    if (isUnbalanced && !isItalicOpen) {
+      parts.push(parts.splice(-2).join('_'));
+    }
+    return parts.flatMap((part, index) =>
+      index % 2 === 0
+        ? parseAsteriskEmphasis(part)
+        : { text: part, isItalic: true },
+    );
+  };
+}
+
+function getCellIndents(text: string): number[] {
+  return [...text.trimEnd().matchAll(/^ *(?=\S)| {3,}/g)].map(
+    match => match.index + match[0].length,
+  );
+}
+
+/** Hard-wrapped text has no long line, and breaks lines inside sentences. */
+function isHardWrapped(lines: readonly LayoutLine[]): boolean {
+  const maxWidth = getPercentile(
+    lines.map(line => line.width),
+    0.99,
+  );
+  const longLines = lines.filter(
+    line => line.width > Math.max(24, maxWidth / 2),
+  );
+  return (
+    maxWidth <= MAX_WRAP_WIDTH &&
+    getMatchRatio(longLines, line => /[\p{L},]/u.test(line.text.slice(-1))) >
+      0.2
+  );
+}
+
+export async function readPlainText(
+  sourceLines: readonly string[],
+  task: ImportTask,
+): Promise<LayoutDocument> {
+  const lines: LayoutLine[] = [];
+  const parseEmphasis = createEmphasisParser(sourceLines);
+  let gapBefore = 0;
+  await task.forEach(sourceLines, (sourceLine, index) => {
+    const text = normalizeCharacters(sourceLine)
+      .replaceAll('\t', TAB_SPACES)
+      .replace(MARKDOWN_HEADING_PATTERN, '');
+    const styledText = createStyledText(parseEmphasis(text, index));
+    if (styledText.text === '') {
+      gapBefore++;
+      return;
+    }
+    lines.push({
+      indent: text.length - text.trimStart().length,
+      width: text.trim().length,
+      gapBefore,
+      cellIndents: styledText.text.includes('\t')
+        ? getCellIndents(text)
+        : undefined,
+      ...styledText,
+    });
+    gapBefore = 0;
+  });
+  return { lines, isWrapped: isHardWrapped(lines), indentTolerance: 1 };
+}
