@@ -7,6 +7,9 @@ import {
 } from '../headless/headlessSession';
 import { TEST_LOGINS } from './logins';
 import { SAMPLE_SCRIPT } from './sampleScript';
+import { seedFeed } from './seedFeed';
+import { seedPlans } from './seedPlans';
+import { seedTroupe } from './seedTroupe';
 
 /** Creates the test logins and their sample data, unless an earlier run did. */
 export async function seedEmulators(): Promise<void> {
@@ -24,7 +27,11 @@ export async function seedEmulators(): Promise<void> {
     isNewAccount: true,
   });
   await addStarterScene(free, 'Robin');
-  await createScript(pro, SAMPLE_SCRIPT, ['Ines']);
+  const proScriptId = await createScript(pro, SAMPLE_SCRIPT, ['Ines']);
+  await waitForEmptyOutbox(pro);
+  for (const seedFeature of [seedPlans, seedTroupe, seedFeed]) {
+    await seedFeature({ admin, free, pro, proScriptId });
+  }
   for (const session of [free, pro]) {
     await waitForEmptyOutbox(session);
     await session.dispose();

@@ -14,6 +14,8 @@ interface SceneLinesProps extends OpenScript {
   /** The line to outline, and to scroll to on mount. */
   focusedLineId: string | undefined;
   renderBadges?(line: Line): ReactNode;
+  /** Tells a screen reader's user what pressing a line does. */
+  pressHint?: string;
   onPressLine(line: Line): void;
 }
 
@@ -23,6 +25,7 @@ export function SceneLines({
   lines,
   focusedLineId,
   renderBadges,
+  pressHint,
   onPressLine,
 }: SceneLinesProps): ReactElement {
   const palette = usePalette();
@@ -41,7 +44,7 @@ export function SceneLines({
       contentContainerStyle={styles.content}
       renderItem={({ item: line }) => (
         <Touchable
-          accessibilityHint="Opens the actions for this line"
+          accessibilityHint={pressHint}
           onPress={() => onPressLine(line)}
           style={[
             styles.line,

@@ -108,6 +108,7 @@ export function ScriptWorkspace({
             renderBadges={line => (
               <LineBadges hasNote={notesByLineId.has(line.id)} />
             )}
+            pressHint="Opens the actions for this line"
             onPressLine={line => setSheet({ name: 'line', line })}
           />
         </>

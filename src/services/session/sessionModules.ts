@@ -1,8 +1,20 @@
 import { accountModule } from '../account/accountRecords';
+import { billingModule } from '../billing/billingModule';
+import { feedModule } from '../feed/feedModule';
+import { mediaModule } from '../media/mediaModule';
 import { scriptsModule } from '../scripts/scriptsModule';
+import { tapeModule } from '../tape/tapeModule';
+import { troupesModule } from '../troupes/troupesModule';
+import { voicesModule } from '../voices/voicesModule';
 import type { SessionModule } from './Session';
 
 export const sessionModules: readonly SessionModule[] = [
   accountModule,
   scriptsModule,
+  mediaModule,
+  voicesModule,
+  billingModule,
+  tapeModule,
+  troupesModule,
+  feedModule,
 ];

@@ -1,0 +1,5 @@
+import type { CallDevices } from '../../src/device/callDevices';
+
+export function createCallDevices(): CallDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FeedDevices } from '../../src/device/feedDevices';
+
+export function createFeedDevices(): FeedDevices {
+  return {};
+}

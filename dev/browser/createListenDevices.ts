@@ -1,0 +1,5 @@
+import type { ListenDevices } from '../../src/device/listenDevices';
+
+export function createListenDevices(): ListenDevices {
+  return {};
+}

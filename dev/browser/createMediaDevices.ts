@@ -1,0 +1,5 @@
+import type { MediaDevices } from '../../src/device/mediaDevices';
+
+export function createMediaDevices(): MediaDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RecordingDevices } from '../../src/device/recordingDevices';
+
+export function createRecordingDevices(): RecordingDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TapeDevices } from '../../src/device/tapeDevices';
+
+export function createTapeDevices(): TapeDevices {
+  return {};
+}

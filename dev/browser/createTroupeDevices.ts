@@ -1,0 +1,5 @@
+import type { TroupeDevices } from '../../src/device/troupeDevices';
+
+export function createTroupeDevices(): TroupeDevices {
+  return {};
+}

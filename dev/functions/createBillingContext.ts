@@ -1,0 +1,5 @@
+import type { BillingContext } from '../../functions/src/billing/BillingContext';
+
+export function createBillingContext(): BillingContext {
+  return {};
+}

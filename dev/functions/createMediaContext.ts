@@ -1,0 +1,5 @@
+import type { MediaContext } from '../../functions/src/media/MediaContext';
+
+export function createMediaContext(): MediaContext {
+  return {};
+}

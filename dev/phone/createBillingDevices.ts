@@ -1,0 +1,5 @@
+import type { BillingDevices } from '../../src/device/billingDevices';
+
+export function createBillingDevices(): BillingDevices {
+  return {};
+}

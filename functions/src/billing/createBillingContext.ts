@@ -1,0 +1,5 @@
+import type { BillingContext } from './BillingContext';
+
+export function createBillingContext(): BillingContext {
+  return {};
+}

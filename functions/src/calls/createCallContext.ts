@@ -1,0 +1,5 @@
+import type { CallContext } from './CallContext';
+
+export function createCallContext(): CallContext {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaContext } from './MediaContext';
+
+export function createMediaContext(): MediaContext {
+  return {};
+}

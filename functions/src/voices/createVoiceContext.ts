@@ -1,0 +1,5 @@
+import type { VoiceContext } from './VoiceContext';
+
+export function createVoiceContext(): VoiceContext {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BillingDevices } from '../billingDevices';
+
+export function createBillingDevices(): BillingDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CallDevices } from '../callDevices';
+
+export function createCallDevices(): CallDevices {
+  return {};
+}

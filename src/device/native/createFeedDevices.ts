@@ -1,0 +1,5 @@
+import type { FeedDevices } from '../feedDevices';
+
+export function createFeedDevices(): FeedDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ListenDevices } from '../listenDevices';
+
+export function createListenDevices(): ListenDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RecordingDevices } from '../recordingDevices';
+
+export function createRecordingDevices(): RecordingDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TapeDevices } from '../tapeDevices';
+
+export function createTapeDevices(): TapeDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TroupeDevices } from '../troupeDevices';
+
+export function createTroupeDevices(): TroupeDevices {
+  return {};
+}

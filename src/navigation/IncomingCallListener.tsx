@@ -1,0 +1,3 @@
+export function IncomingCallListener(): null {
+  return null;
+}

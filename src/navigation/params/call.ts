@@ -1,0 +1,3 @@
+export type CallParams = {
+  Call: { troupeId: string };
+};

@@ -1,0 +1,3 @@
+export type DeletionParams = {
+  DeleteAccount: undefined;
+};

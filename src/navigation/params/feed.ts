@@ -1,0 +1,5 @@
+export type FeedParams = {
+  Feed: undefined;
+  Profile: { userId: string };
+  BlockedPeople: undefined;
+};

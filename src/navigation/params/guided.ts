@@ -1,0 +1,3 @@
+export type GuidedParams = {
+  GuidedSession: { scriptId: string };
+};

@@ -1,0 +1,5 @@
+import type { PracticeTarget } from '../../types/script';
+
+export type ListenParams = {
+  Listen: PracticeTarget;
+};

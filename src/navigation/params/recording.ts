@@ -1,0 +1,3 @@
+export type RecordingParams = {
+  RecordCues: { scriptId: string; sceneId?: string; characterId?: string };
+};

@@ -1,0 +1,6 @@
+import type { PracticeTarget } from '../../types/script';
+
+export type TapeParams = {
+  SelfTape: PracticeTarget;
+  Takes: { scriptId: string };
+};

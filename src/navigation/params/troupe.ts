@@ -1,0 +1,5 @@
+export type TroupeParams = {
+  Troupes: undefined;
+  Troupe: { troupeId: string };
+  Feedback: undefined;
+};

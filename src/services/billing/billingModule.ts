@@ -1,0 +1,3 @@
+import type { SessionModule } from '../session/Session';
+
+export const billingModule: SessionModule = {};
