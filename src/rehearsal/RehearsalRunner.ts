@@ -7,6 +7,7 @@ import { LiveTurn } from './LiveTurn';
 import { PartnerTurn } from './PartnerTurn';
 import {
   createInitialState,
+  getPickupDelayMs,
   isLiveStep,
   isTurnUnchanged,
   listUpcomingCues,
@@ -21,8 +22,6 @@ export class RehearsalRunner {
   readonly state: StoreApi<RunnerState>;
   private turn: LiveTurn | PartnerTurn | undefined;
   private resumeTime = 0;
-  /** The actor's latest line that ended on silence, not on its last words. */
-  private cutOffLineId: string | undefined;
 
   constructor(
     private readonly clock: Clock,
@@ -111,10 +110,10 @@ export class RehearsalRunner {
   }
 
   skipBack(): void {
-    const index = Math.max(0, this.state.getState().stepIndex - 1);
-    const step = this.config.steps[index];
+    const { steps, stepIndex, cutOffLineId } = this.state.getState();
+    const index = Math.max(0, stepIndex - 1);
     this.jumpTo(index);
-    if (step && step.line.id === this.cutOffLineId) {
+    if (steps[index]?.line.id === cutOffLineId) {
       this.state.setState({ isHoldSuggested: true });
     }
   }
@@ -197,10 +196,12 @@ export class RehearsalRunner {
       this.turn.reportTiming(reason);
     }
     if (reason === 'silence' && step.isMine) {
-      this.cutOffLineId = step.line.id;
+      this.state.setState({ cutOffLineId: step.line.id });
     }
-    const { stepIndex } = this.state.getState();
-    this.moveTo(stepIndex + 1, this.config.settings.pickupDelayMs);
+    this.moveTo(
+      this.state.getState().stepIndex + 1,
+      getPickupDelayMs(this.config, step),
+    );
   }
 
   private finish(): void {

@@ -11,6 +11,7 @@ export function createInitialState(steps: readonly Step[]): RunnerState {
     turnId: 0,
     spokenWordCount: 0,
     promptedWordCount: 0,
+    cutOffLineId: null,
     isHoldSuggested: false,
     error: null,
     promptedLineIds: [],
@@ -48,6 +49,16 @@ export function listUpcomingCues(
     }
   }
   return cues;
+}
+
+/** A line that ends in a dash is interrupted, so the answer to it never waits. */
+export function getPickupDelayMs(
+  { settings }: RunnerConfig,
+  endedStep: Step,
+): number {
+  return /[-–—]["'”’»]?$/.test(endedStep.spokenText)
+    ? 0
+    : settings.pickupDelayMs;
 }
 
 /** Whether the current turn can continue under a new configuration. */

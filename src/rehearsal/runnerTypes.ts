@@ -54,7 +54,9 @@ export interface RunnerState {
   spokenWordCount: number;
   /** The words before this index have been said or prompted. */
   promptedWordCount: number;
-  /** The actor went back to a line in which the partner cut them off. */
+  /** The actor's latest line that ended on silence, not on its last words. */
+  cutOffLineId: string | null;
+  /** The actor has just gone back to that line. */
   isHoldSuggested: boolean;
   /** Why the run paused by itself. */
   error: RunnerError | null;

@@ -3,7 +3,7 @@ import {
   getSpokenText,
   isSpokenBy,
 } from '../memory/lineText';
-import type { Line, ScriptContent } from '../types/script';
+import type { Line, Scene, ScriptContent } from '../types/script';
 import { getCueExcerpt } from './cueExcerpt';
 
 /** A scene, optionally extended to `lastSceneId` and narrowed to a range of lines. */
@@ -165,4 +165,17 @@ export function remapStepIndex(
     .map(({ line }) => indexesById.get(line.id))
     .find(candidate => candidate !== undefined);
   return index ?? steps.length;
+}
+
+/** The first scene after `sceneId` in which the actor speaks. */
+export function findNextOwnScene(
+  { scenes, linesBySceneId }: ScriptContent,
+  roleCharacterIds: readonly string[],
+  sceneId: string | undefined,
+): Scene | undefined {
+  return scenes
+    .slice(scenes.findIndex(({ id }) => id === sceneId) + 1)
+    .find(({ id }) =>
+      linesBySceneId.get(id)?.some(line => isSpokenBy(line, roleCharacterIds)),
+    );
 }

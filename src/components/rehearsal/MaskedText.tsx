@@ -89,17 +89,12 @@ export function MaskedText({
       ? 'warning'
       : 'text';
   };
+  const direction = RIGHT_TO_LEFT_PATTERN.test(text) ? 'rtl' : 'ltr';
   const hiddenMask = method === 'firstLetters' ? 'firstLetter' : 'gap';
 
   return (
     <View accessible role="group" aria-label={describeChunks(chunks, isHidden)}>
-      <View
-        aria-hidden
-        style={[
-          styles.words,
-          RIGHT_TO_LEFT_PATTERN.test(text) && RIGHT_TO_LEFT_STYLE,
-        ]}
-      >
+      <View aria-hidden style={[styles.words, { direction }]}>
         {chunks.map((chunk, index) => (
           <WordChunk
             key={index}
@@ -114,8 +109,6 @@ export function MaskedText({
     </View>
   );
 }
-
-const RIGHT_TO_LEFT_STYLE = { direction: 'rtl' } as const;
 
 const styles = StyleSheet.create({
   words: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -4,6 +4,7 @@ import { formatCharacterNames } from '../../memory/lineText';
 import { tokenizeWords } from '../../memory/words';
 import type { Step } from '../../rehearsal/runningOrder';
 import { LineView } from '../script/LineView';
+import { CountdownBar } from './CountdownBar';
 import { CueLine } from './CueLine';
 import { CurrentLineCard } from './CurrentLineCard';
 import { FollowingScrollView } from './FollowingScrollView';
@@ -20,20 +21,21 @@ export function RunLines({
   step: Step;
 }): ReactElement {
   const { language } = content.script;
-  const { hidesLines, hideMethod, hideLevel } = preferences.value;
+  const { advanceMode, pauseSeconds, hidesLines, hideMethod, hideLevel } =
+    preferences.value;
   const cueStep = run.steps[run.stepIndex - 1];
   const text = step.isExcerpt ? `… ${step.spokenText}` : step.line.text;
   const wordCount = useMemo(
     () => tokenizeWords(text, language).length,
     [text, language],
   );
-  const endsOnTap = run.phase === 'running' && run.isLive;
+  const isWaitingForLine = run.phase === 'running' && run.isLive;
 
   return (
     <FollowingScrollView
       key={run.turnId}
       progress={run.spokenWordCount / wordCount}
-      onPress={endsOnTap ? () => run.runner.skipForward() : undefined}
+      onPress={isWaitingForLine ? () => run.runner.skipForward() : undefined}
       header={
         <>
           {cueStep && (
@@ -65,7 +67,14 @@ export function RunLines({
         }
         spokenWordCount={run.spokenWordCount}
         promptedWordCount={run.promptedWordCount}
-      />
+      >
+        {isWaitingForLine && advanceMode === 'pause' && (
+          <CountdownBar
+            key={run.promptedWordCount}
+            durationMs={1000 * pauseSeconds}
+          />
+        )}
+      </CurrentLineCard>
     </FollowingScrollView>
   );
 }

@@ -24,6 +24,11 @@ export function RunNotices({
   if (run.error) {
     return <Banner message={ERROR_MESSAGES[run.error]} />;
   }
+  if (run.phase === 'ready' && !run.steps.some(step => step.isMine)) {
+    return (
+      <Banner message="You have no lines here. Start to hear it read, or choose another scene." />
+    );
+  }
   if (!line || preferences.value.advanceMode !== 'speech') {
     return null;
   }

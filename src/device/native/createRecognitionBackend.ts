@@ -32,7 +32,7 @@ const END_REASONS: Partial<
   interrupted: 'interrupted',
 };
 
-/** The library scales -60 to 0 dBFS onto -2 to 10. */
+/** iOS scales -60 to 0 dBFS onto -2 to 10, the range of Android's uncalibrated level. */
 function convertVolumeToDb(volume: number): number {
   return 5 * (volume - 10);
 }

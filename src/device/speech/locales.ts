@@ -1,6 +1,14 @@
 import sortBy from 'lodash/sortBy';
 import { getBaseLanguage } from '../../memory/readings';
 
+/** For languages with several regions, where the home region's code differs from the language's. */
+const HOME_REGIONS: Record<string, string> = {
+  ar: 'SA',
+  en: 'US',
+  sv: 'SE',
+  zh: 'CN',
+};
+
 export function getDeviceLocale(): string {
   return Intl.DateTimeFormat().resolvedOptions().locale;
 }
@@ -20,8 +28,7 @@ export function rankByLocale<Item>(
   language: string,
 ): Item[] {
   const baseLanguage = getBaseLanguage(language);
-  const homeLocale =
-    baseLanguage === 'en' ? 'en-US' : `${baseLanguage}-${baseLanguage}`;
+  const homeLocale = `${baseLanguage}-${HOME_REGIONS[baseLanguage] ?? baseLanguage}`;
   return sortBy(
     items.filter(
       item =>
