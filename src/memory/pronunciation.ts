@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { getBaseLanguage } from './readings';
 import type { Word } from './words';
 
@@ -6,10 +7,11 @@ type SpellingRule = readonly [pattern: RegExp, sounds: string];
 /*
  * A sound is one character. Capitals stand for sounds that have no letter:
  * A E I O U as in bay, bee, buy, bow, boo; W as in how; R as in her;
- * C chin, S shin, T thin, N sing. Rules apply in order.
+ * C chin, S shin, T thin, N sing; D is the t or d that speech often drops from
+ * "and" or "last". Rules apply in order.
  */
 const ENGLISH_RULES: readonly SpellingRule[] = [
-  [/^(any|some|every|no)?one(?=s?$|hundred|thousand)/, '$1wun'],
+  [/^(any|some|every|no)?one(?=s?$)/, '$1wun'],
   [/^once$/, 'wuns'],
   [/^(t|d|wh|int)w?o$/, '$1U'],
   [/^wh(?=U|o[lms])/, 'h'],
@@ -61,6 +63,7 @@ const ENGLISH_RULES: readonly SpellingRule[] = [
   [/y(?![aeiouAEIOUW])/g, 'E'],
   [/[eiu]r+(?![aeiouE])|(?<=w)or/g, 'R'],
   [/(?<=.)h(?![aeiouAEIOUWR])/g, ''],
+  [/(?<=[^aeiouAEIOUWRr])[td](?=s?$)/, 'D'],
 ];
 
 const GERMAN_RULES: readonly SpellingRule[] = [
@@ -83,17 +86,25 @@ const RULES_BY_LANGUAGE = new Map([
 const CYRILLIC_LETTERS = 'абвгґдеєжзиіїйклмнопрстуфхцчшщыэюя';
 const CYRILLIC_SOUNDS = 'abvggdeejziiiyklmnoprstUfhsCSSieUa';
 
-/**
- * Approximates the sounds of `word` from its spelling. In a language without
- * rules, each letter is a sound.
- */
-export function getSounds(word: Word, language: string): string[] {
+function convertToSounds(spelling: string, language: string): string[] {
   const rules = RULES_BY_LANGUAGE.get(getBaseLanguage(language)) ?? [];
   const sounds = rules
-    .reduce((text, rule) => text.replace(rule[0], rule[1]), word.normalized)
+    .reduce((text, rule) => text.replace(rule[0], rule[1]), spelling)
     .replace(/[а-яґєії]/g, letter =>
       CYRILLIC_SOUNDS.charAt(CYRILLIC_LETTERS.indexOf(letter)),
     )
     .replace(/(\D)\1/g, '$1');
-  return Array.from(sounds || word.text);
+  return Array.from(sounds || spelling);
 }
+
+/**
+ * Approximates the sounds of a word from its spelling. In a language without
+ * rules, each letter is a sound.
+ */
+export const getSounds = memoize(
+  (word: Word, language: string): readonly string[] =>
+    (word.readings[0] ?? [word.normalized]).flatMap(spelling =>
+      convertToSounds(spelling, language),
+    ),
+  (word, language) => `${language} ${word.text}`,
+);

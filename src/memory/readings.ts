@@ -28,17 +28,32 @@ const SPELLERS = new Map<string, NumberSpeller>([
   ['pt', portuguese],
   ['ru', russian],
   ['uk', ukrainian],
-  ['zh', chinese],
+  [
+    'zh',
+    {
+      // The default is the financial numerals of a cheque.
+      toCardinal: value => chinese.toCardinal(value, { formal: false }),
+      toOrdinal: value => chinese.toOrdinal(value, { formal: false }),
+    },
+  ],
 ]);
 
 const ENGLISH_ABBREVIATIONS = new Map([
   ['&', ['and']],
   ['%', ['percent']],
+  ['00', ["o'clock"]],
   ['dr', ['doctor']],
   ['mr', ['mister']],
   ['mrs', ['missus']],
+  ['ms', ['miz']],
   ['ok', ['okay']],
   ['st', ['saint', 'street']],
+]);
+
+const ENGLISH_CURRENCIES = new Map([
+  ['$', 'dollar'],
+  ['£', 'pound'],
+  ['€', 'euro'],
 ]);
 
 const NUMERAL_PATTERN = /^(\d{1,12})(?:[.,](\d{1,6})|(st|nd|rd|th|er|e|o))?$/;
@@ -61,19 +76,29 @@ function listColloquialEnglishReadings(digits: string): string[] {
     const hundreds = english.toCardinal(digits.slice(0, -2));
     const remainder = Number(digits.slice(-2));
     const ending = `${remainder < 10 ? 'oh ' : ''}${english.toCardinal(remainder)}`;
-    readings.push(`${hundreds} ${remainder === 0 ? 'hundred' : ending}`);
+    const inPairs = `${hundreds} ${remainder === 0 ? 'hundred' : ending}`;
+    const isYear = /^1[1-9]\d\d$/.test(digits);
+    return isYear ? [inPairs, ...readings] : [...readings, inPairs];
   }
   return readings;
 }
 
 /**
  * Lists the ways to read a lowercase numeral or abbreviation aloud, the most
- * regular first. The list is empty for any other `token`.
+ * likely first. The list is empty for any other `token`.
  */
 export function listReadings(token: string, baseLanguage: string): string[] {
   const isEnglish = baseLanguage === 'en';
-  if (!/^\d/.test(token)) {
-    return (isEnglish && ENGLISH_ABBREVIATIONS.get(token)) || [];
+  const expansions = isEnglish && ENGLISH_ABBREVIATIONS.get(token);
+  if (expansions || !/\d/.test(token)) {
+    return expansions || [];
+  }
+  const currency = isEnglish && ENGLISH_CURRENCIES.get(token.charAt(0));
+  if (currency) {
+    return listReadings(token.slice(1), baseLanguage).flatMap(amount => [
+      `${amount} ${currency}s`,
+      `${amount} ${currency}`,
+    ]);
   }
   const speller = SPELLERS.get(baseLanguage);
   const [, digits, fraction, ordinalSuffix] =

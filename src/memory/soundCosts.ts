@@ -4,14 +4,18 @@ import type { EditCosts } from './Aligner';
 export const MISMATCH_COST = 10;
 
 const VOWELS = 'aeiouAEIOUWR';
-const WEAK_SOUNDS = new Set(`${VOWELS}hwy`);
+const CONSONANT_GAP_COST = 7;
+
+/** Sounds that are more easily lost or imagined than a consonant. */
+const GAP_COSTS = new Map([
+  ...Array.from(`${VOWELS}wy`, sound => [sound, 5] as const),
+  ...Array.from('hD', sound => [sound, 3] as const),
+]);
 
 /** Phonetic classes, each with the cost of a substitution inside it. Later entries override. */
 const SOUND_CLASSES: readonly (readonly [cost: number, classes: string[]])[] = [
-  // Any two consonants.
-  [MISMATCH_COST, ['pbtdkgfvTszSCjhmnNlrwy']],
   // The same manner or place of articulation.
-  [6, ['pbtdkg', 'fvTszSh', 'lrwy', 'pbmfvw', 'tdTn', 'tdCj', 'lOUW', 'ln']],
+  [6, ['pbtdDkg', 'fvTszSh', 'lrwy', 'pbmfvw', 'tdDTn', 'tdCj', 'lOUW', 'ln']],
   [5, [VOWELS]],
   [4, ['mnN', 'ptk', 'bdg', 'SCj', 'sS']],
   // Neighbouring vowels, and glides with their vowels.
@@ -21,7 +25,7 @@ const SOUND_CLASSES: readonly (readonly [cost: number, classes: string[]])[] = [
   ],
   // Pairs that differ only in voicing or length.
   [3, ['pb', 'td', 'kg', 'fv', 'Cj', 'rR']],
-  [1, ['sz']],
+  [1, ['sz', 'tD', 'dD']],
 ];
 
 const SUBSTITUTION_COSTS = new Map<string, Map<string, number>>();
@@ -41,5 +45,5 @@ export const SOUND_COSTS: EditCosts = {
     expected === actual
       ? 0
       : (SUBSTITUTION_COSTS.get(expected)?.get(actual) ?? MISMATCH_COST),
-  getGapCost: sound => (WEAK_SOUNDS.has(sound) ? 5 : 7),
+  getGapCost: sound => GAP_COSTS.get(sound) ?? CONSONANT_GAP_COST,
 };

@@ -16,10 +16,9 @@ export interface WordRun {
 /** Words that are aligned as one symbol. */
 interface WordGroup {
   symbol: string;
-  words: readonly Word[];
+  words: Word[];
 }
 
-const MAX_COMPOUND_WORD_COUNT = 12;
 const HYPHEN_PATTERN = /^[-‐‑.]$/;
 
 // The extra 1 only breaks ties, toward the alignment that keeps more words.
@@ -43,7 +42,7 @@ function listCompounds({ text, words }: TokenizedText): [string, string][] {
       joined = word.normalized;
     }
     word.readings.forEach(reading =>
-      compounds.push([reading, word.normalized]),
+      compounds.push([reading.join(''), word.normalized]),
     );
   });
   return compounds;
@@ -53,22 +52,28 @@ function groupCompounds(
   words: readonly Word[],
   symbolsBySpelling: ReadonlyMap<string, string>,
 ): WordGroup[] {
+  const maxLength = Math.max(
+    0,
+    ...Array.from(symbolsBySpelling.keys(), key => key.length),
+  );
   const groups: WordGroup[] = [];
-  for (let start = 0; start < words.length;) {
-    const candidates = words.slice(start, start + MAX_COMPOUND_WORD_COUNT);
-    let symbol = words[start]!.normalized;
-    let wordCount = 1;
+  let start = 0;
+  while (start < words.length) {
+    let group = { symbol: words[start]!.normalized, words: [words[start]!] };
     let joined = '';
-    candidates.forEach((word, index) => {
-      joined += word.normalized;
-      const compoundSymbol = symbolsBySpelling.get(joined);
-      if (compoundSymbol !== undefined) {
-        symbol = compoundSymbol;
-        wordCount = index + 1;
+    for (
+      let end = start;
+      end < words.length && joined.length < maxLength;
+      end++
+    ) {
+      joined += words[end]!.normalized;
+      const symbol = symbolsBySpelling.get(joined);
+      if (symbol !== undefined) {
+        group = { symbol, words: words.slice(start, end + 1) };
       }
-    });
-    groups.push({ symbol, words: candidates.slice(0, wordCount) });
-    start += wordCount;
+    }
+    groups.push(group);
+    start += group.words.length;
   }
   return groups;
 }
@@ -89,15 +94,17 @@ function getSymbol(group: WordGroup): string {
   return group.symbol;
 }
 
-/** Adds `run` to `runs`, merging it into the last run when both are of one kind. */
-export function appendRun(runs: WordRun[], run: WordRun): void {
-  const lastRun = runs.at(-1);
-  if (lastRun?.isMatch === run.isMatch) {
-    lastRun.expected.push(...run.expected);
-    lastRun.actual.push(...run.actual);
-  } else {
-    runs.push(run);
+/** Merges neighbouring runs of one kind. */
+export function mergeRuns(runs: readonly WordRun[]): WordRun[] {
+  const merged: WordRun[] = [];
+  for (const { isMatch, expected, actual } of runs) {
+    if (merged.at(-1)?.isMatch !== isMatch) {
+      merged.push({ isMatch, expected: [], actual: [] });
+    }
+    merged.at(-1)!.expected.push(...expected);
+    merged.at(-1)!.actual.push(...actual);
   }
+  return merged;
 }
 
 /** Aligns the normalized words of two texts with the fewest edits. */
@@ -109,13 +116,11 @@ export function alignWords(
   const expectedGroups = groupCompounds(expected.words, compounds);
   const actualGroups = groupCompounds(actual.words, compounds);
   const aligner = new Aligner(expectedGroups.map(getSymbol), WORD_COSTS);
-  const runs: WordRun[] = [];
-  for (const step of aligner.alignSequence(actualGroups.map(getSymbol))) {
-    appendRun(runs, {
+  return mergeRuns(
+    aligner.alignSequence(actualGroups.map(getSymbol)).map(step => ({
       isMatch: step.cost === 0,
-      expected: expectedGroups[step.expectedIndex ?? -1]?.words.slice() ?? [],
-      actual: actualGroups[step.actualIndex ?? -1]?.words.slice() ?? [],
-    });
-  }
-  return runs;
+      expected: expectedGroups[step.expectedIndex ?? -1]?.words ?? [],
+      actual: actualGroups[step.actualIndex ?? -1]?.words ?? [],
+    })),
+  );
 }

@@ -8,8 +8,8 @@ export interface Word {
   end: number;
   /** Without case, accents or punctuation. A numeral or abbreviation is spelled out. */
   normalized: string;
-  /** For a numeral or abbreviation, each normalized way to read it; otherwise empty. */
-  readings: readonly string[];
+  /** For a numeral or abbreviation, the normalized words of each way to read it. */
+  readings: readonly string[][];
 }
 
 // Thai, Lao, Myanmar, Khmer, kana and Han have no spaces, so each letter is a word.
@@ -18,7 +18,7 @@ const UNSPACED_RANGES =
 const SPACED_RUN = `(?:(?!${UNSPACED_RANGES})[\\p{L}\\p{N}]\\p{M}*)+`;
 const WORD_JOINER = "(?:['’‘`´\\u00ad\\u200c\\u200d]|(?<=\\d)[.,](?=\\d))";
 const WORD_PATTERN = new RegExp(
-  `${SPACED_RUN}(?:${WORD_JOINER}${SPACED_RUN})*|[\\p{L}\\p{N}]\\p{M}*|[&%]`,
+  `(?:[$£€](?=\\d))?${SPACED_RUN}(?:${WORD_JOINER}${SPACED_RUN})*|[\\p{L}\\p{N}]\\p{M}*|[&%]`,
   'gu',
 );
 
@@ -62,13 +62,13 @@ export function tokenizeWords(text: string, language: string): Word[] {
   return Array.from(blankDirections(text).matchAll(WORD_PATTERN), match => {
     const spelling = normalizeSpelling(match[0]);
     const readings = listReadings(spelling, baseLanguage).map(reading =>
-      normalizeSpelling(reading.replace(/-/g, '')),
+      reading.split(/[- ]/).map(normalizeSpelling),
     );
     return {
       text: match[0],
       start: match.index,
       end: match.index + match[0].length,
-      normalized: readings[0] ?? spelling,
+      normalized: readings[0]?.join('') ?? spelling,
       readings,
     };
   });

@@ -1,10 +1,10 @@
-import { getSpokenText } from '../../memory/lineText';
-import { tokenizeWords, type Word } from '../../memory/words';
 import type { Clock, Unsubscribe } from '../../types/clock';
-import { LineFollower } from './LineFollower';
+import { planCue, type CueReason } from './cueTiming';
+import { LineListener } from './LineListener';
+import { parseScriptedLine } from './ScriptedLine';
 import { VoiceDetector } from './VoiceDetector';
 
-export type CueReason = 'ending' | 'alignment' | 'silence';
+export type { CueReason };
 
 export interface CueLineOptions {
   /** The line's stored text, with its [directions]. */
@@ -17,6 +17,7 @@ export interface CueLineOptions {
   isFollowedByOwnLine?: boolean;
   /** `spokenWordCount` counts the words of `tokenizeWords(text, language)`. */
   onProgress?(spokenWordCount: number): void;
+  /** Called once, after the line has been stopped. */
   onCue(reason: CueReason): void;
   /** The actor called "Line". */
   onPromptRequest?(): void;
@@ -24,109 +25,120 @@ export interface CueLineOptions {
 
 interface ActiveLine {
   options: CueLineOptions;
-  words: Word[];
-  follower: LineFollower;
-  spokenWordCount: number;
-  isEndingMatched: boolean;
+  listener: LineListener;
   isSuspended: boolean;
-  lastSpeechMs?: number;
 }
 
-/** Follows the actor through one line at a time, and decides when to cue. */
+/** "Line" must stay the last word for this long, or it was the start of another word. */
+const PROMPT_SETTLE_MS = 400;
+
+/**
+ * Follows the actor through one line at a time, and decides when to cue. Use
+ * one instance for a whole run, so that the noise floor carries over.
+ */
 export class CueEngine {
   private readonly detector = new VoiceDetector();
-  private line?: ActiveLine;
-  private isVoiced = false;
+  private activeLine?: ActiveLine;
   private cancelTimer?: Unsubscribe;
 
   constructor(private readonly clock: Clock) {}
 
   startLine(options: CueLineOptions): void {
-    this.stopLine();
-    const words = tokenizeWords(options.text, options.language);
-    this.line = {
-      options,
-      words,
-      follower: new LineFollower(words, options.language),
-      spokenWordCount: 0,
-      isEndingMatched: false,
-      isSuspended: false,
-    };
+    const line = parseScriptedLine(options.text, options.language);
+    const listener = new LineListener(line, this.detector);
+    this.activeLine = { options, listener, isSuspended: false };
+    this.resume(options.previousText);
   }
 
   stopLine(): void {
+    this.activeLine = undefined;
     this.cancelTimer?.();
-    this.line = undefined;
   }
 
   setHoldsForPauses(holdsForPauses: boolean): void {
-    if (this.line) {
-      this.line.options = { ...this.line.options, holdsForPauses };
-      this.scheduleCue();
+    if (this.activeLine) {
+      this.activeLine.options = { ...this.activeLine.options, holdsForPauses };
+      this.scheduleDecision();
     }
   }
 
+  /** Ignores all speech until `resume`, for a pause or a spoken prompt. */
   suspend(): void {
-    this.cancelTimer?.();
-    if (this.line) {
-      this.line.isSuspended = true;
-      this.line.lastSpeechMs = undefined;
+    if (this.activeLine) {
+      this.activeLine.isSuspended = true;
+      this.cancelTimer?.();
     }
   }
 
-  resume(_spokenText = ''): void {
-    if (this.line) {
-      this.line.isSuspended = false;
+  /**
+   * Continues from the same word, with a transcript that starts from empty.
+   * `spokenText` is what the app has just said aloud.
+   */
+  resume(spokenText?: string): void {
+    if (this.activeLine) {
+      this.activeLine.isSuspended = false;
+      this.activeLine.listener.restartListening(this.clock.now(), spokenText);
+      this.cancelTimer?.();
     }
   }
 
-  getPromptText(): string {
-    if (!this.line) {
-      return '';
-    }
-    const { words, spokenWordCount, options } = this.line;
-    const next = words.slice(spokenWordCount, spokenWordCount + 4);
-    return getSpokenText(options.text.slice(next[0]?.start, next.at(-1)?.end));
-  }
-
+  /** `transcript` is everything that the recognizer has heard of this line. */
   handleTranscript(transcript: string): void {
-    const { line } = this;
-    if (!line || line.isSuspended || transcript === '') {
+    if (!this.activeLine || this.activeLine.isSuspended) {
       return;
     }
-    const heard = tokenizeWords(transcript, line.options.language);
-    Object.assign(line, line.follower.followWords(heard));
-    line.lastSpeechMs = this.clock.now();
-    line.options.onProgress?.(line.spokenWordCount);
-    this.scheduleCue();
+    const { listener, options } = this.activeLine;
+    const previousWordCount = listener.spokenWordCount;
+    listener.addTranscript(transcript, this.clock.now());
+    if (listener.spokenWordCount !== previousWordCount) {
+      options.onProgress?.(listener.spokenWordCount);
+    }
+    this.scheduleDecision();
   }
 
+  /** Takes one microphone reading in dBFS. Readings between lines train the noise floor. */
   handleLevel(levelDb: number): void {
-    this.isVoiced = this.detector.classifyLevel(levelDb, this.clock.now());
-    if (this.line && !this.line.isSuspended && this.isVoiced) {
-      this.line.lastSpeechMs = this.clock.now();
-    }
-    this.scheduleCue();
+    this.detector.addLevel(levelDb, this.clock.now());
+    this.scheduleDecision();
   }
 
-  private scheduleCue(): void {
+  private scheduleDecision(): void {
     this.cancelTimer?.();
-    const { line } = this;
-    if (line?.lastSpeechMs === undefined) {
+    if (!this.activeLine || this.activeLine.isSuspended) {
       return;
     }
-    const fireCue = (reason: CueReason) => {
-      this.stopLine();
-      line.options.onCue(reason);
-    };
-    const isAligned = line.spokenWordCount === line.words.length;
-    if (line.isEndingMatched && !this.isVoiced) {
-      fireCue('ending');
-    } else if (isAligned || !line.options.holdsForPauses) {
-      this.cancelTimer = this.clock.schedule(
-        () => fireCue(isAligned ? 'alignment' : 'silence'),
-        line.lastSpeechMs + (isAligned ? 300 : 1500) - this.clock.now(),
-      );
+    const { listener, options } = this.activeLine;
+    const evidence = listener.getEvidence();
+    if (!evidence) {
+      return;
+    }
+    if (listener.hasPromptRequest) {
+      this.runAt(evidence.lastWordsMs + PROMPT_SETTLE_MS, () => {
+        listener.clearPromptRequest();
+        options.onPromptRequest?.();
+      });
+      return;
+    }
+    const cue = planCue(evidence, {
+      allowsOverlap:
+        listener.line.isInterrupted || !!options.isFollowedByOwnLine,
+      holdsForPauses: !!options.holdsForPauses,
+    });
+    if (cue) {
+      this.runAt(cue.timeMs, () => {
+        this.stopLine();
+        options.onCue(cue.reason);
+      });
+    }
+  }
+
+  /** Runs a due `action` at once, since even a zero timeout waits for a frame on a phone. */
+  private runAt(timeMs: number, action: () => void): void {
+    const delayMs = timeMs - this.clock.now();
+    if (delayMs > 0) {
+      this.cancelTimer = this.clock.schedule(action, delayMs);
+    } else {
+      action();
     }
   }
 }
