@@ -1,0 +1,94 @@
+import { format } from 'date-fns/format';
+import { formatDuration } from '../../constants/format';
+import {
+  PLAN_LIMITS,
+  type PaywallReason,
+  type PlanStatus,
+} from '../../types/plans';
+
+const { free, pro } = PLAN_LIMITS;
+
+export interface PaywallText {
+  title: string;
+  message: string;
+}
+
+export const PRO_BENEFITS = [
+  `${pro.analysisCount} line analyses a month, on any script`,
+  `${pro.voiceSeconds / 60} minutes of synthetic voice a month`,
+  'Advice after every test, and guided sessions',
+  '“Listen, then repeat”',
+  'Start video calls, and tape with troupe voices',
+];
+
+const FREE_TEXTS: Record<PaywallReason, PaywallText> = {
+  'analyses-used': {
+    title: `You've used your ${free.analysisCount} free analyses`,
+    message: `Your questions and notes stay with you. Pro gives you ${pro.analysisCount} new analyses every month.`,
+  },
+  'not-first-script': {
+    title: 'Analyse any script with Pro',
+    message: `The ${free.analysisCount} free analyses go with the first script you added, and this is a different one.`,
+  },
+  'voice-time': {
+    title: 'Get more synthetic voice time',
+    message:
+      'Add minutes or go Pro. Cues you have already heard, the neutral voice and recordings stay free.',
+  },
+  advice: {
+    title: 'Advice comes with Pro',
+    message:
+      'After each test, see why a line slips and open a drill that fixes it.',
+  },
+  'guided-session': {
+    title: 'Guided sessions come with Pro',
+    message:
+      'Cuelight leads you from a warm-up through the lines that need work today.',
+  },
+  'listen-repeat': {
+    title: '“Listen, then repeat” comes with Pro',
+    message:
+      'Hear each of your lines, then say it back in the gap that follows.',
+  },
+  'start-call': {
+    title: 'Starting a call comes with Pro',
+    message:
+      'Only the person who starts it needs Pro. Anyone in the troupe can join for free.',
+  },
+  'member-voices': {
+    title: 'Troupe voices in tapes come with Pro',
+    message:
+      "Tape against a troupe member's recorded cues. Your own recordings stay free.",
+  },
+  upgrade: {
+    title: 'Cuelight Pro',
+    message: 'More help getting off book. Free stays free, with no time limit.',
+  },
+};
+
+export function formatPlanDate(time: number): string {
+  return format(time, 'd MMMM yyyy');
+}
+
+export function getPaywallText(
+  reason: PaywallReason,
+  { period, analyses, voice }: PlanStatus,
+): PaywallText {
+  if (period === null) {
+    return FREE_TEXTS[reason];
+  }
+  const resetDate = formatPlanDate(period.end);
+  if (reason === 'analyses-used' && analyses.remaining === 0) {
+    return {
+      title: `You've used this month's ${analyses.limit} analyses`,
+      message: `They reset on ${resetDate}. You can still reopen and answer every analysis you have run.`,
+    };
+  }
+  if (reason === 'voice-time') {
+    return {
+      title: FREE_TEXTS[reason].title,
+      message: `You have ${formatDuration(voice.remainingSeconds)} left, and your ${voice.limitSeconds / 60} monthly minutes reset on ${resetDate}. The neutral voice and recordings stay free.`,
+    };
+  }
+  return { title: 'You have Pro', message: 'This is part of your plan.' };
+}
