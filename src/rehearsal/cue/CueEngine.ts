@@ -1,6 +1,6 @@
 import type { Clock, Unsubscribe } from '../../types/clock';
 import { planCue, type CueReason } from './cueTiming';
-import { LineListener } from './LineListener';
+import { EvidenceCollector } from './EvidenceCollector';
 import { parseScriptedLine } from './ScriptedLine';
 import { VoiceDetector } from './VoiceDetector';
 
@@ -25,7 +25,7 @@ export interface CueLineOptions {
 
 interface ActiveLine {
   options: CueLineOptions;
-  listener: LineListener;
+  collector: EvidenceCollector;
   isSuspended: boolean;
 }
 
@@ -45,8 +45,8 @@ export class CueEngine {
 
   startLine(options: CueLineOptions): void {
     const line = parseScriptedLine(options.text, options.language);
-    const listener = new LineListener(line, this.detector);
-    this.activeLine = { options, listener, isSuspended: false };
+    const collector = new EvidenceCollector(line, this.detector);
+    this.activeLine = { options, collector, isSuspended: false };
     this.resume(options.previousText);
   }
 
@@ -77,8 +77,8 @@ export class CueEngine {
   resume(spokenText?: string): void {
     if (this.activeLine) {
       this.activeLine.isSuspended = false;
-      this.activeLine.listener.restartListening(this.clock.now(), spokenText);
-      this.cancelTimer?.();
+      this.activeLine.collector.restartListening(this.clock.now(), spokenText);
+      this.scheduleDecision();
     }
   }
 
@@ -87,11 +87,11 @@ export class CueEngine {
     if (!this.activeLine || this.activeLine.isSuspended) {
       return;
     }
-    const { listener, options } = this.activeLine;
-    const previousWordCount = listener.spokenWordCount;
-    listener.addTranscript(transcript, this.clock.now());
-    if (listener.spokenWordCount !== previousWordCount) {
-      options.onProgress?.(listener.spokenWordCount);
+    const { collector, options } = this.activeLine;
+    const previousWordCount = collector.spokenWordCount;
+    collector.addTranscript(transcript, this.clock.now());
+    if (collector.spokenWordCount !== previousWordCount) {
+      options.onProgress?.(collector.spokenWordCount);
     }
     this.scheduleDecision();
   }
@@ -107,21 +107,21 @@ export class CueEngine {
     if (!this.activeLine || this.activeLine.isSuspended) {
       return;
     }
-    const { listener, options } = this.activeLine;
-    const evidence = listener.getEvidence();
+    const { collector, options } = this.activeLine;
+    const evidence = collector.getEvidence();
     if (!evidence) {
       return;
     }
-    if (listener.hasPromptRequest) {
+    if (collector.hasPromptRequest) {
       this.runAt(evidence.lastWordsMs + PROMPT_SETTLE_MS, () => {
-        listener.clearPromptRequest();
+        collector.clearPromptRequest();
         options.onPromptRequest?.();
       });
       return;
     }
     const cue = planCue(evidence, {
       allowsOverlap:
-        listener.line.isInterrupted || !!options.isFollowedByOwnLine,
+        collector.line.isInterrupted || !!options.isFollowedByOwnLine,
       holdsForPauses: !!options.holdsForPauses,
     });
     if (cue) {

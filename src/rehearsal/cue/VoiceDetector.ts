@@ -29,6 +29,8 @@ const MAX_STEADY_RANGE_DB = 10;
 const MIN_PAUSE_MS = 200;
 /** A longer gap between readings means that the microphone was closed. */
 const MIN_CLOSED_MS = 600;
+/** New words were spoken within this period before they arrive. */
+const VOICE_WINDOW_MS = 1000;
 /** The voice level rises at once, and falls by this share of the difference. */
 const VOICE_SMOOTHING = 0.2;
 
@@ -74,12 +76,8 @@ export class VoiceDetector {
     };
     const previousFloorDb = this.floorDb;
     this.updateFloor(reading);
-    if (this.floorDb < previousFloorDb && this.spans.length === 0) {
-      // Speech in the very first readings shows only once the room has been heard.
-      this.loudSinceMs = undefined;
-      this.getReadings(this.clearedAtMs).forEach(past =>
-        this.classifyReading(past),
-      );
+    if (this.floorDb < previousFloorDb) {
+      this.reclassifyReadings();
     } else {
       this.classifyReading(reading);
     }
@@ -88,7 +86,8 @@ export class VoiceDetector {
   /** Reports that the recognizer heard new words, so the recent levels are a voice. */
   confirmSpeech(timeMs: number): void {
     this.wordlessSinceMs = timeMs;
-    const levelDb = this.getPercentileDb(0.8, timeMs - 1000);
+    const sinceMs = timeMs - VOICE_WINDOW_MS;
+    const levelDb = this.getPercentileDb(0.8, sinceMs);
     if (levelDb !== undefined) {
       const previousDb = this.voiceDb ?? levelDb;
       this.voiceDb = Math.max(
@@ -96,6 +95,17 @@ export class VoiceDetector {
         previousDb + VOICE_SMOOTHING * (levelDb - previousDb),
       );
     }
+  }
+
+  /** Speech in the very first readings shows only once the room has been heard. */
+  private reclassifyReadings(): void {
+    const readings = this.getReadings(this.clearedAtMs);
+    const sinceMs = readings[0]?.timeMs ?? Infinity;
+    this.detectedSpans = this.spans
+      .filter(span => span.startMs < sinceMs)
+      .map(span => ({ ...span, endMs: Math.min(span.endMs, sinceMs) }));
+    this.loudSinceMs = undefined;
+    readings.forEach(reading => this.classifyReading(reading));
   }
 
   private classifyReading({ timeMs, levelDb }: Reading): void {

@@ -35,7 +35,7 @@ const MIN_PHRASE_MS = 300;
 const MIN_UNRECOGNIZED_MS = 1500;
 
 /** Combines the transcript and the levels of one line into evidence for the cue. */
-export class LineListener {
+export class EvidenceCollector {
   spokenWordCount = 0;
   private readonly transcript: TranscriptBuffer;
   private readonly follower: LineFollower;
