@@ -1,5 +1,9 @@
 import type { MediaContext } from '../../functions/src/media/MediaContext';
+import { createLoopbackMediaHost } from '../media/createLoopbackMediaHost';
+import { HOST, ports } from '../ports';
 
 export function createMediaContext(): MediaContext {
-  return {};
+  return {
+    mediaHost: createLoopbackMediaHost(`http://${HOST}:${ports.mediaHost}`),
+  };
 }

@@ -1,5 +1,5 @@
 import type { MediaDevices } from '../../src/device/mediaDevices';
 
-export function createMediaDevices(): MediaDevices {
-  return {};
+export function createMediaDevices(): Pick<MediaDevices, 'openMediaStore'> {
+  return { openMediaStore: null };
 }

@@ -1,5 +1,6 @@
 import { mkdirSync, rmSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
+import { startMediaServer } from '../../dev/media/mediaServer';
 import { emulatorEnvironment, ports } from '../../dev/ports';
 import { startPreviewServer } from '../../dev/server/previewServer';
 import { startEmulators } from './emulators';
@@ -22,10 +23,16 @@ export async function startStack({
   rmSync(runDirectory, { recursive: true, force: true });
   mkdirSync(runDirectory, { recursive: true });
   console.log(`Starting the emulators and Metro. Logs are in ${runDirectory}`);
+  // The emulators' export replaces dataDirectory, so media is kept beside it.
+  const mediaDirectory =
+    dataDirectory === undefined
+      ? join(runDirectory, 'media')
+      : `${dataDirectory}-media`;
   await Promise.all([
     startEmulators(runDirectory, dataDirectory),
     startMetro(runDirectory, isOptimized),
     startPreviewServer(),
+    startMediaServer(mediaDirectory, ports.mediaHost),
   ]);
   Object.assign(process.env, emulatorEnvironment);
 }

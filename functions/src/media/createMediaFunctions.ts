@@ -1,7 +1,8 @@
 import type { FunctionsContext } from '../FunctionsContext';
+import { createSignMediaUrl } from './signMediaUrl';
 
 export function createMediaFunctions(
-  _context: FunctionsContext,
+  context: FunctionsContext,
 ): Record<string, unknown> {
-  return {};
+  return { signMediaUrl: createSignMediaUrl(context) };
 }

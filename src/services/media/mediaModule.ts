@@ -1,3 +1,22 @@
-import type { SessionModule } from '../session/Session';
+import type { Session, SessionModule } from '../session/Session';
+import { mediaOperationHandlers } from './mediaQueue';
+import { getFileStore } from './mediaStores';
+import { getTransfers } from './transfers';
 
-export const mediaModule: SessionModule = {};
+async function deleteExports(session: Session): Promise<void> {
+  const fileStore = getFileStore(session);
+  const files = await fileStore.listFiles(`${session.userId}/exports/`);
+  await Promise.all(files.map(({ key }) => fileStore.deleteFile(key)));
+}
+
+export const mediaModule: SessionModule = {
+  operationHandlers: mediaOperationHandlers,
+  start(session) {
+    // After a failure, the next start finds the same files.
+    deleteExports(session).catch(() => undefined);
+    return () =>
+      getTransfers(session).uploadControllers.forEach(controller =>
+        controller.abort(),
+      );
+  },
+};

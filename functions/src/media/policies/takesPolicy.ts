@@ -1,0 +1,6 @@
+import { MEGABYTE, type MediaPolicy } from './MediaPolicy';
+
+export const takesPolicy: MediaPolicy = {
+  maxSizeBytes: 2000 * MEGABYTE,
+  canRead: async () => false,
+};
