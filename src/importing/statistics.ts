@@ -26,6 +26,18 @@ export function getMatchRatio<Item>(
   return items.filter(predicate).length / Math.max(1, items.length);
 }
 
+/** Bounds the cost of a measurement on a long document. */
+export function sampleEvenly<Item>(
+  items: readonly Item[],
+  maxCount = 2000,
+): Item[] {
+  const count = Math.min(maxCount, items.length);
+  return Array.from(
+    { length: count },
+    (_, index) => items[Math.floor((index * items.length) / count)]!,
+  );
+}
+
 export function incrementCount<Key>(counts: Map<Key, number>, key: Key): void {
   counts.set(key, (counts.get(key) ?? 0) + 1);
 }
@@ -45,7 +57,10 @@ export function createPositionMatcher(
   minRatio: number,
 ): (position: number) => boolean {
   const counts = countValues(samples.map(Math.round));
-  const minCount = Math.max(1, samples.length * minRatio);
+  const minCount = Math.max(
+    samples.length < 8 ? 1 : 2,
+    samples.length * minRatio,
+  );
   return position => {
     let count = 0;
     for (let offset = -tolerance; offset <= tolerance; offset++) {

@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import { countValues } from '../statistics';
 import type { Label } from './labelCandidates';
 import { formatName, getNameKey } from './names';
@@ -20,6 +21,17 @@ export class Cast {
 
   hasName(spelling: string): boolean {
     return this.namesByKey.has(getNameKey(spelling));
+  }
+
+  /** Returns the longest spelling, abbreviated or not, that `text` starts with. */
+  findSpellingAtStart(text: string): string | undefined {
+    const key = getNameKey(text);
+    return maxBy(
+      this.spellings.filter(
+        spelling => spelling.length > 2 && key.startsWith(getNameKey(spelling)),
+      ),
+      'length',
+    );
   }
 
   /** Splits a joint label, provided that one of its characters also speaks alone. */

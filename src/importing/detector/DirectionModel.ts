@@ -15,6 +15,7 @@ const MAX_TRAINING_BLOCK_COUNT = 3000;
 const MAX_SCORED_LENGTH = 400;
 const SMOOTHING = 0.4;
 const BRACKETED_PATTERN = /[([]([^()[\]]*)[)\]]/;
+const EXCLAMATION_PATTERN = /[!?¿¡！？]/;
 const ASIDE_PATTERN = /\([^()]*\)|\[[^[\]]*\]|«[^«»]*»/g;
 
 class WordCounts {
@@ -66,6 +67,15 @@ export class DirectionModel {
     );
   }
 
+  /** Whether `text` exclaims, asks, or speaks in the first or second person. */
+  isPersonal(text: string): boolean {
+    const sample = text.slice(0, MAX_SCORED_LENGTH).toLowerCase();
+    return (
+      EXCLAMATION_PATTERN.test(sample) ||
+      splitWords(sample).some(word => this.personalWords?.has(word))
+    );
+  }
+
   /** Returns the log odds that `text` is a direction rather than speech. */
   scoreText(text: string): number {
     const sample = text
@@ -78,7 +88,7 @@ export class DirectionModel {
     }
     const wordScore =
       sumBy(words, word => this.scoreWord(word)) / Math.sqrt(words.length);
-    const isExclaimed = /[!?¿¡！？]/.test(sample);
+    const isExclaimed = EXCLAMATION_PATTERN.test(sample);
     return clamp(
       wordScore +
         (DIRECTION_START_PATTERN.test(sample) && !isExclaimed ? 4 : 0) +

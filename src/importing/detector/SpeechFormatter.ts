@@ -50,8 +50,15 @@ export class SpeechFormatter {
       countOpeners('['),
     ];
     const hasEvidence = speeches.length > 50 || squareCount > 0;
+    const parentheses = speeches.flatMap(
+      ({ text }) =>
+        text.replace(FOOTNOTE_MARK_PATTERN, '').match(PARENTHESES_PATTERN) ??
+        [],
+    );
     const usesParentheses =
-      roundCount > Math.max(squareCount * 0.15, speeches.length * 0.005);
+      roundCount > Math.max(squareCount * 0.15, speeches.length * 0.005) ||
+      (parentheses.length >= 10 &&
+        getMatchRatio(parentheses, text => model.isPersonal(text)) < 0.15);
     this.parenthesesPrior = usesParentheses ? 4 : hasEvidence ? -1 : 0.5;
     this.usesItalicDirections =
       speeches.filter(block => block.italicPhrases.length > 0).length >

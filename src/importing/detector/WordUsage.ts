@@ -47,6 +47,9 @@ export class WordUsage {
 
   /** Whether `phrase` can be a character that speaks only once or twice. */
   isPlausibleName(phrase: string): boolean {
+    if (/\d/.test(phrase)) {
+      return true;
+    }
     const words = splitWords(phrase);
     const lastWord = words.at(-1) ?? '';
     const isListed = (word: string) =>

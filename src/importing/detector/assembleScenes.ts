@@ -90,7 +90,9 @@ class SceneList {
 
     const description = unwrapLines(block.text);
     const isSubtitle =
-      description.length <= MAX_SUBTITLE_LENGTH && !isBracketed(description);
+      description.length <= MAX_SUBTITLE_LENGTH &&
+      !isBracketed(description) &&
+      !description.endsWith(',');
     const subtitle = isSubtitle
       ? formatTitleCase(description.replace(/[.\s=*-]+$/, ''))
       : '';

@@ -1,9 +1,9 @@
-import clamp from 'lodash/clamp';
 import type { ImportTask } from '../ImportTask';
+import { isMarkedDirection, scoreBlocks } from './blockScores';
 import type { DirectionModel } from './DirectionModel';
 import type { LayoutProfile } from './layoutProfile';
 import type { Block } from './segmentBlocks';
-import { findBracketEnd, isBracketed, startsWithBracket } from './textPatterns';
+import { endsSentence, isBracketed } from './textPatterns';
 
 /** A `parenthetical` is a direction that belongs inside the speech around it. */
 type BlockKind = 'heading' | 'speech' | 'parenthetical' | 'action';
@@ -16,59 +16,49 @@ export interface ClassifiedBlock extends Block {
 /** What precedes a block: no speaker yet, a name with no words yet, a speech, or action after one. */
 type Context = 'no-speaker' | 'name' | 'speech' | 'marked-action' | 'action';
 
-const CLEAR_SCORE = 1.5;
 const DOUBTFUL_SCORE = 1;
 
-function isMarkedDirection({ text }: Block): boolean {
-  // Older editions leave "[Exit." open.
-  return (
-    startsWithBracket(text) &&
-    (isBracketed(text) || (findBracketEnd(text) < 0 && !/[)\]]./.test(text)))
-  );
-}
-
-function isDetached({ firstLine }: Block): boolean {
-  return firstLine.gapBefore > 0;
-}
-
-/** Returns the log odds of action among the blocks whose wording is clear. */
-function estimatePrior(scores: readonly number[]): number {
-  const actionCount = scores.filter(score => score > CLEAR_SCORE).length;
-  const speechCount = scores.filter(score => score < -CLEAR_SCORE).length;
-  return clamp(Math.log((actionCount + 1) / (speechCount + 1)), -3, 3);
-}
-
-function scoreLayout(block: Block, profile: LayoutProfile): number {
-  const { indent } = block.firstLine;
-  const isAligned = profile.isSpeechIndent(indent);
-  if (profile.hasActionColumn) {
-    return isAligned ? -14 : indent < profile.speechIndent ? 20 : 4;
-  }
-  const isTooWide =
-    profile.isWrapped &&
-    !profile.isVerse &&
-    block.maxWidth > profile.speechWidth * 1.25;
-  return (isAligned ? 0 : 2.5) + (block.isItalic ? 6 : 0) + (isTooWide ? 5 : 0);
-}
-
+/** Returns the log odds of action that the preceding block implies. */
 function scoreContext(
   block: Block,
+  previous: Block,
   context: Context,
   profile: LayoutProfile,
 ): number {
+  const { gapBefore, isPageStart, isTechnicalCue, indent } = block.firstLine;
+  const { hasGaps, indentTolerance } = profile;
+  const isScreenplay =
+    profile.isScreenplay ||
+    (!hasGaps && Number.isFinite(profile.maxSpeechWidth));
   if (context === 'name') {
     return -12;
   }
-  if (isDetached(block)) {
-    return profile.isScreenplay ? 6 : 0.5;
+  if (isTechnicalCue) {
+    return 12;
   }
-  if (block.firstLine.isPageStart) {
+  if (gapBefore > 0) {
+    return isScreenplay ? 7 : 0.5;
+  }
+  const isSameIndent =
+    Math.abs(indent - previous.firstLine.indent) <= indentTolerance;
+  if (context === 'action' && isSameIndent) {
+    return isScreenplay ? 10 : hasGaps ? 3 : 0;
+  }
+  if (isPageStart) {
     return 0;
   }
-  if (context === 'action') {
-    return profile.isScreenplay ? 10 : profile.hasGaps ? 3 : 0;
+  if (isScreenplay) {
+    // Wrapped dialogue has no short line before its last.
+    return hasGaps
+      ? -8
+      : block.followsShortLine && !isMarkedDirection(previous)
+        ? 8
+        : -1;
   }
-  return profile.hasGaps ? (profile.isScreenplay ? -8 : -2.5) : -0.5;
+  return (
+    (hasGaps ? -2 : -0.5) -
+    (context === 'speech' && !endsSentence(previous.text) ? 2 : 0)
+  );
 }
 
 function getStatedKind(
@@ -85,6 +75,30 @@ function getStatedKind(
     return 'parenthetical';
   }
   return role || context === 'no-speaker' ? 'action' : undefined;
+}
+
+/** Classifies a block that brackets, or italics under a name, mark as a direction. */
+function getMarkedKind(
+  block: Block,
+  next: Block | undefined,
+  context: Context,
+  profile: LayoutProfile,
+): BlockKind | undefined {
+  const canResume =
+    next &&
+    !next.firstLine.label &&
+    !next.firstLine.heading &&
+    !isMarkedDirection(next);
+  if (isMarkedDirection(block)) {
+    const isInsideSpeech =
+      context === 'speech' && canResume && next.firstLine.gapBefore === 0;
+    return context === 'name' || isInsideSpeech ? 'parenthetical' : 'action';
+  }
+  const isItalicDirection =
+    context === 'name' && block.isItalic && canResume && !next.isItalic;
+  return isItalicDirection && !profile.hasActionColumn
+    ? 'parenthetical'
+    : undefined;
 }
 
 function getNextContext(block: ClassifiedBlock, context: Context): Context {
@@ -115,60 +129,21 @@ export async function classifyBlocks(
   model: DirectionModel,
   task: ImportTask,
 ): Promise<ClassifiedBlock[]> {
-  const wordingScores = await task.map(blocks, (block, index) => {
-    const isUnderName =
-      blocks[index - 1]?.firstLine.label?.placement === 'own-line';
-    const isSettled =
-      profile.hasActionColumn ||
-      isUnderName ||
-      getStatedKind(block, 'speech') ||
-      isMarkedDirection(block);
-    return isSettled ? 0 : model.scoreText(block.text);
-  });
-  const getPrior = (hasGap: boolean) =>
-    estimatePrior(
-      wordingScores.filter(
-        (score, index) =>
-          score !== 0 &&
-          isDetached(blocks[index]!) === hasGap &&
-          scoreLayout(blocks[index]!, profile) === 0,
-      ),
-    );
-  const [attachedPrior, detachedPrior] = [getPrior(false), getPrior(true)];
-
+  const scores = await scoreBlocks(blocks, profile, model, task);
   let context: Context = 'no-speaker';
   return task.map(blocks, (block, index) => {
-    let kind = getStatedKind(block, context);
-    let isDoubtful = false;
-    const nextBlock = blocks[index + 1];
-    const canResume =
-      nextBlock && !nextBlock.firstLine.label && !nextBlock.firstLine.heading;
-    if (
-      !kind &&
-      (isMarkedDirection(block) ||
-        (context === 'name' &&
-          block.isItalic &&
-          canResume &&
-          !nextBlock.isItalic &&
-          !profile.hasActionColumn))
-    ) {
-      const isInsideSpeech =
-        context === 'speech' &&
-        canResume &&
-        !isDetached(nextBlock) &&
-        !isMarkedDirection(nextBlock);
-      kind = context === 'name' || isInsideSpeech ? 'parenthetical' : 'action';
-    } else if (!kind) {
-      const score =
-        wordingScores[index]! +
-        (isDetached(block) ? detachedPrior : attachedPrior) +
-        (block.firstLine.isTechnicalCue && context !== 'name' ? 12 : 0) +
-        scoreLayout(block, profile) +
-        scoreContext(block, context, profile);
-      kind = score > 0 ? 'action' : 'speech';
-      isDoubtful = Math.abs(score) < DOUBTFUL_SCORE;
-    }
-    const classifiedBlock = { ...block, kind, isDoubtful };
+    const certainKind =
+      getStatedKind(block, context) ??
+      getMarkedKind(block, blocks[index + 1], context, profile);
+    const score = certainKind
+      ? Infinity
+      : scores[index]! +
+        scoreContext(block, blocks[index - 1]!, context, profile);
+    const classifiedBlock = {
+      ...block,
+      kind: certainKind ?? (score > 0 ? 'action' : 'speech'),
+      isDoubtful: Math.abs(score) < DOUBTFUL_SCORE,
+    };
     context = getNextContext(classifiedBlock, context);
     return classifiedBlock;
   });
@@ -176,7 +151,8 @@ export async function classifyBlocks(
 
 /** In a monologue, all is spoken except what is marked as a direction. */
 export function classifyMonologueBlock(block: Block): ClassifiedBlock {
-  const { heading, isTechnicalCue } = block.firstLine;
-  const kind = isMarkedDirection(block) || isTechnicalCue ? 'action' : 'speech';
+  const { heading, isTechnicalCue, role } = block.firstLine;
+  const kind =
+    isMarkedDirection(block) || isTechnicalCue || role ? 'action' : 'speech';
   return { ...block, kind: heading ? 'heading' : kind, isDoubtful: false };
 }

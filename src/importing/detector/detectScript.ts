@@ -4,7 +4,7 @@ import type { LayoutDocument } from '../layout/layoutDocument';
 import { assembleScenes } from './assembleScenes';
 import { Cast } from './Cast';
 import { classifyBlocks, classifyMonologueBlock } from './classifyBlocks';
-import { removeSceneCastLabels, splitEmbeddedLabels } from './correctLabels';
+import { correctSceneOpenings } from './correctSceneOpenings';
 import { detectLanguage } from './detectLanguage';
 import { DirectionModel } from './DirectionModel';
 import { measureLayout } from './layoutProfile';
@@ -15,6 +15,7 @@ import { removeArtifacts } from './removeArtifacts';
 import { segmentBlocks } from './segmentBlocks';
 import { SpeechFormatter } from './SpeechFormatter';
 import { splitDualDialogue } from './splitDualDialogue';
+import { splitEmbeddedLabels } from './splitEmbeddedLabels';
 import { createSupplementaryScenes, findTitle } from './supplementaryText';
 
 interface DetectedScript {
@@ -31,18 +32,19 @@ async function detectScenes(
 ): Promise<ParsedScene[]> {
   const profile = measureLayout(lines, document);
   const cast = new Cast(lines.flatMap(line => line.label ?? []));
-  const blocks = await splitEmbeddedLabels(
-    removeSceneCastLabels(await segmentBlocks(lines, profile, task), cast),
-    cast,
-    task,
-  );
+  const segments = await segmentBlocks(lines, profile, task);
   const model = new DirectionModel(cast.spellings, language);
   if (!profile.hasActionColumn) {
     await model.train(
-      blocks.filter(block => !block.firstLine.role),
+      segments.filter(block => !block.firstLine.role),
       task,
     );
   }
+  const blocks = await splitEmbeddedLabels(
+    correctSceneOpenings(segments, cast, model),
+    cast,
+    task,
+  );
   const classifiedBlocks =
     cast.spellings.length > 0
       ? await classifyBlocks(blocks, profile, model, task)
@@ -68,16 +70,14 @@ export async function detectScript(
   const { start, end } = findPlayBounds(lines);
   await task.yieldControl();
   const playLines = lines.slice(start, end);
-  const frontLines = [
-    ...document.lines.slice(0, licence.start),
-    ...lines.slice(0, start),
-  ];
+  const headerLines = document.lines.slice(0, licence.start);
+  const frontLines = [...headerLines, ...lines.slice(0, start)];
   const backLines = [...lines.slice(end), ...document.lines.slice(licence.end)];
   const language = detectLanguage(playLines);
   return {
     title: document.title
       ? formatTitleCase(document.title)
-      : findTitle(frontLines),
+      : findTitle(headerLines, lines.slice(0, start)),
     language,
     scenes: [
       ...(await createSupplementaryScenes(

@@ -1,20 +1,16 @@
-import minBy from 'lodash/minBy';
+import maxBy from 'lodash/maxBy';
 import type { ImportTask } from '../ImportTask';
-import type { LayoutDocument } from '../layout/layoutDocument';
-import {
-  countValues,
-  getMatchRatio,
-  getPercentile,
-  incrementCount,
-} from '../statistics';
+import type { LayoutDocument, LayoutLine } from '../layout/layoutDocument';
+import { countValues, getMatchRatio } from '../statistics';
 import type { Label } from './labelCandidates';
-import { learnConvention, type LabelConvention } from './labelConvention';
-import { getNameKey } from './names';
 import {
-  CONJUNCTION_PATTERN,
-  INTERJECTION_PATTERN,
-  JOINT_SPEAKER_PATTERN,
-} from './vocabulary';
+  isInterjection,
+  learnConvention,
+  type LabelConvention,
+} from './labelConvention';
+import { countNames, matchCandidates, type LabelMatch } from './labelMatches';
+import { getNameKey } from './names';
+import { CONJUNCTION_PATTERN, JOINT_SPEAKER_PATTERN } from './vocabulary';
 import { WordUsage } from './WordUsage';
 
 export interface AcceptedLabel extends Label {
@@ -23,230 +19,183 @@ export interface AcceptedLabel extends Label {
   isDoubtful: boolean;
 }
 
-interface Match {
-  label: Label;
-  mismatchCount: number;
+interface Evidence {
+  convention: LabelConvention;
+  lines: readonly LayoutLine[];
+  nameCounts: ReadonlyMap<string, number>;
+  /** The number of labels that establishes a name. */
+  minCount: number;
+  usesCommaDirections: boolean;
+  /** Measured only for an ambiguous convention. */
+  usage: WordUsage | undefined;
 }
 
 const MAX_CONVENTION_COUNT = 3;
+const MAX_RARE_NAME_WORD_COUNT = 4;
 
-/** Drops "K" from "K. Hen. Speech" where a longer name nearly always follows it. */
-function removeIncompleteNames(matchesByLine: readonly Match[][]): Match[][] {
-  const counts = countValues(
-    matchesByLine.flat().map(({ label }) => label.key),
-  );
-  const extendedCounts = new Map<string, number>();
-  for (const matches of matchesByLine) {
-    matches.slice(1).forEach(({ label, mismatchCount }, index) => {
-      if (
-        mismatchCount === 0 &&
-        counts.get(label.key)! > 1 &&
-        !INTERJECTION_PATTERN.test(label.name.split(' ').at(-1)!)
-      ) {
-        incrementCount(extendedCounts, matches[index]!.label.key);
-      }
-    });
+function isEstablished(
+  { key }: Label,
+  { nameCounts, minCount }: Evidence,
+): boolean {
+  return (nameCounts.get(key) ?? 0) >= minCount;
+}
+
+function isPlausibleMixedCaseName(
+  label: Label,
+  { usage, lines }: Evidence,
+): boolean {
+  const { name, lineIndex, placement } = label;
+  const { text, gapBefore, indent } = lines[lineIndex]!;
+  const wordCount = name.split(' ').length;
+  if (
+    label.directionStyle === 'comma' ||
+    name.includes(',') ||
+    wordCount > MAX_RARE_NAME_WORD_COUNT
+  ) {
+    return false;
   }
-  return matchesByLine.map(matches =>
-    matches.filter(
-      ({ label }, index) =>
-        index === matches.length - 1 ||
-        (extendedCounts.get(label.key) ?? 0) < counts.get(label.key)! * 0.8,
-    ),
+  const nextLine = lines[lineIndex + 1];
+  const isSetApart =
+    placement === 'own-line' &&
+    nextLine?.gapBefore === 0 &&
+    (gapBefore > 0 || Math.abs(nextLine.indent - indent) > 2);
+  const hasDirection =
+    text.startsWith(`${name} (`) && label.separator !== 'none';
+  return (
+    !usage ||
+    (wordCount <= 2 && (isSetApart || hasDirection)) ||
+    JOINT_SPEAKER_PATTERN.test(name) ||
+    usage.isPlausibleName(name)
   );
 }
 
-/** Counts each name's regular labels, other than a short speech under another label. */
-function countNames(matchesByLine: readonly Match[][]): Map<string, number> {
-  const counts = new Map<string, number>();
-  const rawCounts = countValues(
-    matchesByLine.map(([match]) => match!.label.key),
-  );
-  let speechIndex = -1;
-  for (const matches of matchesByLine) {
-    const label = matches.find(match => match.mismatchCount === 0)?.label;
-    const isVocative =
-      label?.directionStyle === 'comma' && label.letterCase !== 'upper';
-    if (
-      label &&
-      !isVocative &&
-      label.lineIndex !== speechIndex &&
-      !INTERJECTION_PATTERN.test(label.name)
-    ) {
-      incrementCount(counts, label.key);
-      if (
-        label.placement === 'own-line' &&
-        (rawCounts.get(label.key) ?? 0) > 2
-      ) {
-        speechIndex = label.lineIndex + 1;
-      }
+function isAcceptable(
+  { label, isRegular }: LabelMatch,
+  evidence: Evidence,
+): boolean {
+  const { convention, lines, nameCounts, usesCommaDirections } = evidence;
+  if (label.directionStyle === 'comma' && !(usesCommaDirections && isRegular)) {
+    return false;
+  }
+  if (isEstablished(label, evidence)) {
+    return (
+      label.separator !== 'none' ||
+      lines[label.lineIndex]!.indent > 1 ||
+      convention.hasSpeech(label)
+    );
+  }
+  const isUnmistakable =
+    label.separator === 'colon' &&
+    label.letterCase === 'upper' &&
+    convention.model.separator === 'colon';
+  if (
+    !(isRegular || isUnmistakable) ||
+    !convention.hasSpeech(label) ||
+    isInterjection(label)
+  ) {
+    return false;
+  }
+  const parts = label.name.split(CONJUNCTION_PATTERN);
+  if (
+    new Set(parts).size > 1 &&
+    parts.every(part => nameCounts.has(getNameKey(part)))
+  ) {
+    return true;
+  }
+  return label.letterCase === 'upper'
+    ? label.directionStyle !== 'comma' || convention.model.separator !== 'none'
+    : isPlausibleMixedCaseName(label, evidence);
+}
+
+/** Of two names in a row, either the second is a speech or the first is no label. */
+function appendLabel(
+  labels: AcceptedLabel[],
+  match: LabelMatch,
+  evidence: Evidence,
+): void {
+  const { convention, lines, minCount } = evidence;
+  const isKnown = isEstablished(match.label, evidence);
+  const { lineIndex, placement } = match.label;
+  const previous = labels.at(-1);
+  if (
+    previous?.placement === 'own-line' &&
+    previous.lineIndex === lineIndex - 1
+  ) {
+    const hasSameGap =
+      lines[lineIndex]!.gapBefore >= lines[previous.lineIndex]!.gapBefore;
+    const isSpeech =
+      placement !== 'run-in' &&
+      previous.isEstablished &&
+      !(isKnown && hasSameGap);
+    if (!match.isRegular || isSpeech) {
+      return;
+    }
+    if (previous.speech === '') {
+      labels.pop();
     }
   }
-  return counts;
-}
-
-/** Returns a test of whether the line under a name is laid out like a speech. */
-function createSpeechTest(
-  { examples, placement }: LabelConvention,
-  { lines, isWrapped }: LayoutDocument,
-): (label: Label) => boolean {
-  const speechLines = examples.flatMap(
-    label => lines[label.lineIndex + 1] ?? [],
-  );
-  const isAttached =
-    getMatchRatio(speechLines, line => line.gapBefore === 0) >= 0.6;
-  const hasGaps =
-    getMatchRatio(examples, label => lines[label.lineIndex]!.gapBefore > 0) >
-    0.5;
-  const maxWidth =
-    isWrapped && !hasGaps
-      ? getPercentile(
-          speechLines.map(line => line.width),
-          0.98,
-        ) * 1.2
-      : Infinity;
-  return ({ lineIndex }) => {
-    const line = lines[lineIndex + 1];
-    return (
-      placement === 'run-in' ||
-      (line !== undefined &&
-        line.width <= maxWidth &&
-        (!isAttached || line.gapBefore === 0))
-    );
-  };
+  labels.push({
+    ...match.label,
+    isEstablished: isKnown,
+    isDoubtful:
+      convention.isAmbiguous &&
+      (!match.isRegular || (minCount > 2 && !isKnown)),
+  });
 }
 
 async function applyConvention(
   convention: LabelConvention,
   candidatesByLine: readonly (readonly Label[])[],
-  document: LayoutDocument,
+  lines: readonly LayoutLine[],
   task: ImportTask,
 ): Promise<AcceptedLabel[]> {
-  const allMatches = await task.map(candidatesByLine, candidates =>
-    candidates
-      .map(label => ({
-        label,
-        mismatchCount: convention.countMismatches(label),
-      }))
-      .filter(match => match.mismatchCount <= 1),
+  const matchesByLine = await matchCandidates(
+    candidatesByLine,
+    convention,
+    task,
   );
-  const matchesByLine = removeIncompleteNames(
-    allMatches.filter(matches => matches.length > 0),
-  );
-  await task.yieldControl();
-  const counts = countNames(matchesByLine);
-  const usage = convention.isAmbiguous
-    ? await WordUsage.measure(document.lines, task)
-    : undefined;
-  const hasSpeech = createSpeechTest(convention, document);
-  const minCount = convention.examples.length > 100 ? 3 : 2;
-  const isEstablished = (key: string) => (counts.get(key) ?? 0) >= minCount;
-  const usesCommaDirections =
-    convention.letterCase === 'upper' ||
-    getMatchRatio(
-      matchesByLine,
-      ([match]) =>
-        match!.label.directionStyle === 'comma' &&
-        match!.mismatchCount === 0 &&
-        isEstablished(match!.label.key),
-    ) > 0.03;
-
-  const isAcceptable = ({ label, mismatchCount }: Match): boolean => {
-    if (
+  const nameCounts = await countNames(matchesByLine, convention, task);
+  const commaRatio = getMatchRatio(
+    matchesByLine.flat(),
+    ({ label, isRegular }) =>
+      isRegular &&
       label.directionStyle === 'comma' &&
-      (!usesCommaDirections || mismatchCount > 0)
-    ) {
-      return false;
-    }
-    if (isEstablished(label.key)) {
-      return (
-        label.separator !== 'none' ||
-        document.lines[label.lineIndex]!.indent > 0 ||
-        hasSpeech(label)
-      );
-    }
-    const parts = label.name.split(CONJUNCTION_PATTERN);
-    if (parts.length > 1 && parts.every(part => counts.has(getNameKey(part)))) {
-      return mismatchCount === 0 && hasSpeech(label) && new Set(parts).size > 1;
-    }
-    if (
-      mismatchCount >
-        Number(label.separator === 'colon' && label.letterCase === 'upper') ||
-      !hasSpeech(label) ||
-      INTERJECTION_PATTERN.test(label.name)
-    ) {
-      return false;
-    }
-    if (label.letterCase === 'upper') {
-      return true;
-    }
-    return (
-      label.directionStyle !== 'comma' &&
-      !label.name.includes(',') &&
-      (JOINT_SPEAKER_PATTERN.test(label.name) ||
-        (usage?.isPlausibleName(label.name) ??
-          label.name.split(' ').length <= 3))
-    );
+      nameCounts.has(label.key),
+  );
+  const evidence: Evidence = {
+    convention,
+    lines,
+    nameCounts,
+    minCount: convention.examples.length > 100 ? 3 : 2,
+    usesCommaDirections:
+      convention.model.letterCase === 'upper' || commaRatio > 0.03,
+    usage: convention.isAmbiguous
+      ? await WordUsage.measure(lines, task)
+      : undefined,
   };
-
   const labels: AcceptedLabel[] = [];
   await task.forEach(matchesByLine, matches => {
-    const match = minBy(
-      matches.filter(isAcceptable),
-      ({ label, mismatchCount }) =>
-        mismatchCount * 2 + Number(!isEstablished(label.key)),
+    const bestMatch = maxBy(
+      matches.filter(match => isAcceptable(match, evidence)),
+      ({ label, isRegular }) =>
+        Number(isRegular) * 2 + Number(isEstablished(label, evidence)),
     );
-    if (!match) {
-      return;
+    if (bestMatch) {
+      appendLabel(labels, bestMatch, evidence);
     }
-    const label = {
-      ...match.label,
-      isEstablished: isEstablished(match.label.key),
-      isDoubtful:
-        convention.isAmbiguous &&
-        (match.mismatchCount > 0 ||
-          (minCount > 2 && !isEstablished(match.label.key))),
-    };
-    const previous = labels.at(-1);
-    // Of two names in a row, either the second is a speech or the first is no label.
-    if (
-      previous?.placement === 'own-line' &&
-      previous.lineIndex === label.lineIndex - 1 &&
-      label.placement !== 'run-in'
-    ) {
-      const hasGap =
-        document.lines[label.lineIndex]!.gapBefore >=
-        document.lines[previous.lineIndex]!.gapBefore;
-      if (
-        match.mismatchCount > 0 ||
-        (previous.isEstablished && !(label.isEstablished && hasGap))
-      ) {
-        return;
-      }
-      if (previous.speech === '') {
-        labels.pop();
-      }
-    } else if (
-      previous?.placement === 'own-line' &&
-      previous.lineIndex === label.lineIndex - 1 &&
-      match.mismatchCount > 0
-    ) {
-      return;
-    }
-    labels.push(label);
   });
   return labels;
 }
 
 /** A further convention must be unmistakable, and used by several characters. */
 function isSecondaryConvention(
-  { examples, isAmbiguous, separator }: LabelConvention,
+  { examples, isAmbiguous, model }: LabelConvention,
   labelCount: number,
 ): boolean {
   const counts = [...countValues(examples.map(label => label.key)).values()];
   return (
     !isAmbiguous &&
-    separator !== 'none' &&
+    model.separator !== 'none' &&
     examples.length >= labelCount * 0.1 &&
     counts.filter(count => count >= 3).length >= 2
   );
@@ -276,7 +225,7 @@ export async function findLabels(
     for (const label of await applyConvention(
       convention,
       remaining,
-      document,
+      document.lines,
       task,
     )) {
       labels.set(label.lineIndex, label);

@@ -30,7 +30,7 @@ const KEYWORD_PATTERN = new RegExp(`${ACT_WORDS}|${SCENE_WORDS}`, 'i');
 function createNumberedPattern(keywords: string): RegExp {
   return new RegExp(
     `^(${keywords}\\.?\\s{1,2}(?:the )?(?:${NUMBER_WORDS}|[a-z])|(?:the )?${NUMBER_WORDS}\\.? ${keywords})` +
-      `(?:$|\\s*[.,:;—–-]+\\s*|\\s{2}|\\t|\\s?(?=[[(])| (?=${SCENE_WORDS}))`,
+      `(?:$|\\s*[.,:;—–-][\\s.,:;—–-]*|\\s{2}|\\t|\\s?(?=[[(])| (?=${SCENE_WORDS}))`,
     'i',
   );
 }
@@ -53,13 +53,17 @@ function parseNumberedHeading(lineText: string): Heading | undefined {
   const actMatch = ACT_PATTERN.exec(text);
   const remainder = text.slice(actMatch?.[0].length ?? 0);
   const sceneMatch = SCENE_PATTERN.exec(remainder);
-  if (!actMatch && !sceneMatch) {
+  const description = remainder.slice(sceneMatch?.[0].length ?? 0);
+  if (
+    (!actMatch && !sceneMatch) ||
+    (startsInLowerCase(description) && /[!?]/.test(description))
+  ) {
     return undefined;
   }
   return {
     act: actMatch ? formatHeading(actMatch[1]!) : undefined,
     scene: sceneMatch ? formatHeading(sceneMatch[1]!) : undefined,
-    description: remainder.slice(sceneMatch?.[0].length ?? 0),
+    description,
   };
 }
 

@@ -45,7 +45,7 @@ const SEPARATOR_PATTERN =
 const NON_NAME_PATTERN =
   /[!?;:…«»“”„<>=*|()[\]{}¿¡—，。！？、]|--|\.\.|^[\s\d.,'"#&/+-]*$|^[-–"'.,]/;
 const DECORATION_PATTERN =
-  /^@|^\d{1,3}[.)]\s+(?=\S.{0,30}:)|^[-–—] (.{1,60}) [-–—]$|^【(.{1,20})】| ?\^$/g;
+  /^@|^\d{1,3}[.)]\s+(?=\S.{0,30}:)|^[-–—] (.{1,60}) [-–—]$|^[【[]([^\]】a-zа-я]{1,20})[\]】](?= ?\s?\S)| ?\^$/g;
 const CONTINUED_PATTERN =
   / ?\( ?(?:cont(?:inued|inuing|['’‘]?d|\.)?\.?|suite|forts\.|продолж\S*) ?\)| CONT['’]D\.?$/gi;
 const COMMA_DIRECTION_PATTERN = /^, ?([^.:—–!?]{2,200}?)(?=[.:—–]|--|$)/;
@@ -183,7 +183,7 @@ export function findLabelCandidates(
   const markedText = markStyleBoundaries(line).replace(
     DECORATION_PATTERN,
     (_, dashedName?: string, boxedName?: string) =>
-      dashedName ?? (boxedName ? `${boxedName}:` : ''),
+      dashedName ?? (boxedName ? `${boxedName}\t` : ''),
   );
   const text = markedText.replace(CONTINUED_PATTERN, '');
   const head = text.slice(0, MAX_LABEL_LENGTH);

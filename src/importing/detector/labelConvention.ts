@@ -1,33 +1,41 @@
 import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
 import type { ImportTask } from '../ImportTask';
-import type { LayoutDocument, LayoutLine } from '../layout/layoutDocument';
+import type { LayoutDocument } from '../layout/layoutDocument';
+import { countValues, getMatchRatio, sampleEvenly } from '../statistics';
+import type { Label, Separator } from './labelCandidates';
 import {
-  countValues,
-  createPositionMatcher,
-  getMatchRatio,
-  getPercentile,
-} from '../statistics';
-import type { Label } from './labelCandidates';
-import { endsSentence } from './textPatterns';
+  RULE_RATIO,
+  VARIANT_RATIO,
+  createPositionTest,
+  createSpeechTest,
+} from './labelPosition';
 import { INTERJECTION_PATTERN } from './vocabulary';
 
 /** How one document writes its speakers' names. */
-export interface LabelConvention extends Pick<
-  Label,
-  'placement' | 'separator' | 'letterCase'
-> {
+export interface LabelConvention {
+  /** A label of the commonest form. */
+  model: Label;
   /** The labels from which the convention was learned. */
   examples: readonly Label[];
   /** Whether ordinary sentences can have this form, as "Indeed. I agree." has. */
   isAmbiguous: boolean;
   /** Counts the ways in which `label` departs from the convention. */
   countMismatches: (label: Label) => number;
+  hasSpeech: (label: Label) => boolean;
 }
 
-/** The ratio of examples from which a trait counts as a rule. */
-const RULE_RATIO = 0.85;
-const MIN_VARIANT_RATIO = 0.04;
+export function isInterjection({
+  name,
+  letterCase,
+  placement,
+}: Label): boolean {
+  // "WAIT. Your pardon, sir." abbreviates a name.
+  return (
+    (letterCase !== 'upper' || placement === 'own-line') &&
+    INTERJECTION_PATTERN.test(name)
+  );
+}
 
 function getFormKey({ placement, separator, letterCase }: Label): string {
   // People who type "name:" are loose about case.
@@ -38,6 +46,19 @@ function isAmbiguousForm({ letterCase, separator }: Label): boolean {
   return (
     separator === 'space' ||
     (letterCase !== 'upper' && separator !== 'colon' && separator !== 'gap')
+  );
+}
+
+/** Whether `label` shows its form clearly enough to learn from. */
+function isUsableExample(label: Label): boolean {
+  const { placement, separator, letterCase, directionStyle } = label;
+  return (
+    (placement === 'own-line' ||
+      (placement === 'run-in' && separator !== 'none')) &&
+    (letterCase !== 'lower' || separator === 'colon' || separator === 'dash') &&
+    (directionStyle !== 'comma' ||
+      (letterCase === 'upper' && separator !== 'none')) &&
+    !isInterjection(label)
   );
 }
 
@@ -61,12 +82,38 @@ function measureSupport(labels: readonly Label[]): number {
   );
 }
 
-function countFormMismatches(label: Label, model: Label): number {
+/** Returns the separators that the examples' names often have; some editions mix two. */
+function findSeparators(
+  examples: readonly Label[],
+  model: Label,
+  candidates: readonly Label[],
+): Set<Separator> {
+  const names = new Set(examples.map(label => label.name));
+  const counts = countValues(
+    candidates
+      .filter(
+        label => names.has(label.name) && label.placement === model.placement,
+      )
+      .map(label => label.separator),
+  );
+  return new Set(
+    [...counts.keys()].filter(
+      separator => counts.get(separator)! >= examples.length * 0.2,
+    ),
+  );
+}
+
+function countFormMismatches(
+  label: Label,
+  model: Label,
+  separators: ReadonlySet<Separator>,
+): number {
   const isSamePlacement =
     label.placement === model.placement || label.placement === 'unknown';
   const isSameSeparator =
-    label.separator === model.separator ||
-    (label.separator === 'none' && label.directionStyle !== undefined) ||
+    separators.has(label.separator) ||
+    (label.directionStyle !== undefined &&
+      (label.separator === 'none' || label.separator === 'gap')) ||
     (label.separator === 'gap' && model.separator === 'space');
   if (isSamePlacement && isSameSeparator) {
     return 0;
@@ -81,92 +128,43 @@ function countFormMismatches(label: Label, model: Label): number {
     : 1;
 }
 
-function createPositionTest(
-  examples: readonly Label[],
-  { lines, indentTolerance, isWrapped }: LayoutDocument,
-): (label: Label) => number {
-  const model = examples[0]!;
-  const exampleLines = examples.map(label => lines[label.lineIndex]!);
-  const hasGap = (line: LayoutLine) =>
-    line.gapBefore > 0 || line.isPageStart || line === lines[0];
-  const getCenter = (line: LayoutLine) => line.indent + line.width / 2;
-  const needsGap = getMatchRatio(exampleLines, hasGap) >= RULE_RATIO;
-  const needsStyle =
-    getMatchRatio(exampleLines, line => line.styledPrefix) >= RULE_RATIO;
-  const allowsItalic =
-    getMatchRatio(exampleLines, line => line.styledPrefix?.isItalic) >=
-    MIN_VARIANT_RATIO;
-  const matchesIndent = createPositionMatcher(
-    exampleLines.map(line => line.indent),
-    indentTolerance,
-    MIN_VARIANT_RATIO,
-  );
-  const matchesCenter = createPositionMatcher(
-    exampleLines.map(getCenter),
-    indentTolerance,
-    0.3,
-  );
-  const wrapWidth = getPercentile(
-    lines.map(line => Math.round(line.width)),
-    0.95,
-  );
-
-  return ({ lineIndex, placement }) => {
-    const line = lines[lineIndex]!;
-    const previousLine = lines[lineIndex - 1];
-    const isAligned =
-      matchesIndent(line.indent) ||
-      (placement !== 'run-in' && matchesCenter(getCenter(line)));
-    const isMidSentence =
-      isWrapped &&
-      !hasGap(line) &&
-      previousLine!.width > wrapWidth * 0.75 &&
-      !endsSentence(previousLine!.text);
-    return (
-      Number(needsGap && !hasGap(line)) +
-      Number(needsStyle && !line.styledPrefix) +
-      Number(!allowsItalic && line.styledPrefix?.isItalic === true) * 2 +
-      Number(!isAligned) * (model.separator === 'none' ? 2 : 1) +
-      Number(isMidSentence) *
-        (isAmbiguousForm(model) && placement === 'run-in' && !needsStyle
-          ? 2
-          : 1)
-    );
-  };
-}
-
 function createConvention(
   labels: readonly Label[],
+  candidates: readonly Label[],
   document: LayoutDocument,
 ): LabelConvention {
   const repeatedLabels = selectRepeatedLabels(labels);
   const examples = repeatedLabels.length >= 4 ? repeatedLabels : labels;
-  const caseCounts = countValues(examples.map(label => label.letterCase));
-  const model = maxBy(examples, label => caseCounts.get(label.letterCase))!;
-  const countPositionMismatches = createPositionTest(examples, document);
+  const sample = sampleEvenly(examples);
+  const caseCounts = countValues(sample.map(label => label.letterCase));
+  const model = maxBy(sample, label => caseCounts.get(label.letterCase))!;
+  const separators = findSeparators(examples, model, candidates);
+  const isStyled =
+    getMatchRatio(
+      sample,
+      label => document.lines[label.lineIndex]!.styledPrefix,
+    ) >= RULE_RATIO;
+  const isAmbiguous = isAmbiguousForm(model) && !isStyled;
+  const countPositionMismatches = createPositionTest(
+    sample,
+    isAmbiguous,
+    document,
+  );
   const countCaseMismatches = ({ letterCase, separator }: Label): number => {
-    if (
-      (caseCounts.get(letterCase) ?? 0) >=
-      examples.length * MIN_VARIANT_RATIO
-    ) {
+    if ((caseCounts.get(letterCase) ?? 0) >= sample.length * VARIANT_RATIO) {
       return 0;
     }
     return separator === 'colon' || letterCase === 'upper' ? 1 : Infinity;
   };
-  const isStyled =
-    getMatchRatio(
-      examples,
-      label => document.lines[label.lineIndex]!.styledPrefix,
-    ) >= RULE_RATIO;
   return {
-    placement: model.placement,
-    separator: model.separator,
-    letterCase: model.letterCase,
+    model,
     examples,
-    isAmbiguous: isAmbiguousForm(model) && !isStyled,
+    isAmbiguous,
+    hasSpeech: createSpeechTest(sample, document),
     countMismatches(label) {
       const count =
-        countFormMismatches(label, model) + countCaseMismatches(label);
+        countFormMismatches(label, model, separators) +
+        countCaseMismatches(label);
       return count > 1 ? count : count + countPositionMismatches(label);
     },
   };
@@ -180,40 +178,34 @@ export async function learnConvention(
 ): Promise<LabelConvention | undefined> {
   const labelsByForm = new Map<string, Label[]>();
   await task.forEach(candidates, label => {
-    const hasKnownForm =
-      label.placement === 'own-line' ||
-      (label.placement === 'run-in' && label.separator !== 'none');
-    const isPlausible =
-      label.letterCase !== 'lower' ||
-      label.separator === 'colon' ||
-      label.separator === 'dash';
+    const formKey = getFormKey(label);
+    const labels = labelsByForm.get(formKey) ?? [];
     if (
-      hasKnownForm &&
-      isPlausible &&
-      label.directionStyle !== 'comma' &&
-      !INTERJECTION_PATTERN.test(label.name)
+      isUsableExample(label) &&
+      labels.at(-1)?.lineIndex !== label.lineIndex
     ) {
-      const labels = labelsByForm.get(getFormKey(label)) ?? [];
-      if (labels.at(-1)?.lineIndex !== label.lineIndex) {
-        labels.push(label);
-      }
-      labelsByForm.set(getFormKey(label), labels);
+      labels.push(label);
+      labelsByForm.set(formKey, labels);
     }
   });
+  const paragraphCount = document.lines.filter(
+    (line, index) =>
+      !document.isWrapped || line.gapBefore > 0 || index % 8 === 0,
+  ).length;
   const forms = await task.map(
     [...labelsByForm.values()],
     labels => ({ labels, support: measureSupport(labels) }),
     1,
   );
-  const { labels = [], support = 0 } = maxBy(forms, 'support') ?? {};
-  const paragraphCount = document.lines.filter(
-    line => !document.isWrapped || line.gapBefore > 0,
-  ).length;
-  const isConvincing =
-    labels.length > 0 &&
-    (!isAmbiguousForm(labels[0]!) ||
-      support >= 8 ||
-      labels.length >=
-        Math.max(2, paragraphCount * (support >= 3 ? 0.25 : 0.6)));
-  return isConvincing ? createConvention(labels, document) : undefined;
+  // Without much repetition, an ambiguous form must start most paragraphs.
+  const convincingForms = forms.filter(
+    ({ labels, support }) =>
+      !isAmbiguousForm(labels[0]!) ||
+      support - labels.length / 10 >=
+        Math.max(3, Math.min(12, paragraphCount * 0.1)) ||
+      (labels[0]!.placement === 'run-in' &&
+        labels.length >= Math.max(2, paragraphCount * 0.6)),
+  );
+  const bestForm = maxBy(convincingForms, 'support');
+  return bestForm && createConvention(bestForm.labels, candidates, document);
 }

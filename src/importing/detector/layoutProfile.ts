@@ -13,6 +13,9 @@ import {
 } from './textPatterns';
 
 const MAX_SAMPLE_LINE_COUNT = 8000;
+/** The range of widths that screenplay formats give to dialogue. */
+const MIN_DIALOGUE_COLUMN_WIDTH = 35;
+const MAX_DIALOGUE_COLUMN_WIDTH = 45;
 
 /** How one document lays out its speeches. */
 export interface LayoutProfile extends Pick<
@@ -28,6 +31,8 @@ export interface LayoutProfile extends Pick<
   speechIndent: number;
   /** The width at which speeches wrap. */
   speechWidth: number;
+  /** The width past which a line is too long to be speech. */
+  maxSpeechWidth: number;
   isSpeechIndent: (indent: number) => boolean;
 }
 
@@ -81,17 +86,27 @@ export function measureLayout(
       !lines[index - 1]!.label &&
       !endsSentence(lines[index - 1]!.text),
   );
+  const isVerse =
+    runOnLines.length > 2 &&
+    getMatchRatio(runOnLines, line => startsInLowerCase(line.text)) < 0.5;
+  const isScreenplay =
+    lines.some(line => line.heading?.isSlugline) ||
+    labelLines.some(
+      line => line.label?.isContinued && line.label.separator === 'none',
+    );
+  const speechWidth = getPercentile(
+    sampleLines.map(line => Math.round(line.width)),
+    0.98,
+  );
+  const hangingIndents = runInLines.flatMap(
+    line => line.cellIndents?.[1] ?? [],
+  );
+  const hasSpeechColumn = hangingIndents.length > runInLines.length * 0.8;
   return {
     isWrapped,
     indentTolerance,
-    isScreenplay:
-      lines.some(line => line.heading?.isSlugline) ||
-      labelLines.some(
-        line => line.label?.isContinued && line.label.separator === 'none',
-      ),
-    isVerse:
-      runOnLines.length > 2 &&
-      getMatchRatio(runOnLines, line => startsInLowerCase(line.text)) < 0.5,
+    isScreenplay,
+    isVerse,
     hasGaps:
       labelLines.length === 0 ||
       getMatchRatio(labelLines, line => line.gapBefore > 0) > 0.5,
@@ -100,12 +115,19 @@ export function measureLayout(
         speechIndent + 3 &&
       outdentedLines.length >= Math.max(1, labelLines.length * 0.05),
     speechIndent,
-    speechWidth: getPercentile(
-      sampleLines.map(line => Math.round(line.width)),
-      0.98,
-    ),
+    speechWidth,
+    maxSpeechWidth:
+      isWrapped &&
+      runInLines.length < speechLines.length &&
+      speechWidth < MAX_DIALOGUE_COLUMN_WIDTH &&
+      !isVerse
+        ? Math.max(speechWidth, MIN_DIALOGUE_COLUMN_WIDTH) * 1.1
+        : Infinity,
     isSpeechIndent: createPositionMatcher(
-      sampleLines.map(line => line.indent),
+      [
+        ...sampleLines.map(line => line.indent),
+        ...(hasSpeechColumn ? hangingIndents : []),
+      ],
       indentTolerance,
       0.03,
     ),

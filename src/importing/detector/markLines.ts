@@ -4,12 +4,20 @@ import { getMatchRatio } from '../statistics';
 import { findLabels, type AcceptedLabel } from './findLabels';
 import { parseHeading, type Heading } from './headings';
 import { findLabelCandidates, parseStatedLabel } from './labelCandidates';
-import { isUpperCase } from './textPatterns';
+import { startsWithBracket } from './textPatterns';
 import {
   CAST_HEADING_PATTERN,
+  CREDIT_PATTERN,
+  DIRECTION_START_PATTERN,
   NON_SPEAKER_PATTERN,
   TRANSITION_PATTERN,
 } from './vocabulary';
+
+const NON_SPEAKER_PATTERNS = [
+  NON_SPEAKER_PATTERN,
+  TRANSITION_PATTERN,
+  CAST_HEADING_PATTERN,
+];
 
 export interface MarkedLine extends LayoutLine {
   heading?: Heading;
@@ -41,15 +49,22 @@ export async function markLines(
       }
       const candidates =
         line.role || line.heading ? [] : findLabelCandidates(line, index);
-      const { name = '', separator } = candidates[0] ?? {};
+      const [candidate] = candidates;
       if (
-        name &&
-        [NON_SPEAKER_PATTERN, TRANSITION_PATTERN, CAST_HEADING_PATTERN].some(
-          pattern => pattern.test(name),
-        )
+        candidate &&
+        NON_SPEAKER_PATTERNS.some(pattern => pattern.test(candidate.name))
       ) {
         line.isTechnicalCue =
-          isUpperCase(name) || (separator === 'colon' && !document.isWrapped);
+          !startsWithBracket(line.text) &&
+          (candidate.letterCase === 'upper' ||
+            (candidate.separator === 'colon' && !document.isWrapped));
+        return [];
+      }
+      if (
+        candidate &&
+        (DIRECTION_START_PATTERN.test(candidate.name) ||
+          CREDIT_PATTERN.test(document.lines[index + 1]?.text ?? ''))
+      ) {
         return [];
       }
       return candidates;

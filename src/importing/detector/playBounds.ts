@@ -147,10 +147,20 @@ export function findPlayBounds(lines: readonly MarkedLine[]): Bounds {
   const matterEnd = Math.max(titlePageEnd, findCastListEnd(lines));
   const firstSceneIndex = findFirstSceneIndex(lines, matterEnd);
   const fadeInIndex = lines
-    .slice(0, firstSceneIndex)
+    .slice(
+      0,
+      Math.max(
+        0,
+        lines.findIndex(
+          line => line.heading?.isSlugline ?? isEstablishedLabel(line),
+        ),
+      ),
+    )
     .findIndex(({ text }) => /^(?:FADE IN|OVER BLACK)/.test(text));
   const start =
-    (fadeInIndex >= matterEnd ? fadeInIndex : firstSceneIndex) ||
-    Number(startsWithTitle(lines));
+    (fadeInIndex >= matterEnd &&
+    !lines.slice(firstSceneIndex, fadeInIndex).some(line => line.heading)
+      ? fadeInIndex
+      : firstSceneIndex) || Number(startsWithTitle(lines));
   return { start, end: findPlayEnd(lines, start) };
 }

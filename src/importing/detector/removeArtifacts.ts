@@ -11,6 +11,8 @@ const CONTINUATION_PATTERN =
 const RULE_PATTERN = /^[*_=~#•-][\s*_=~#•-]{2,}$|^\*$|^\[Illustration\]$/;
 const MARGIN_MARK_PATTERN =
   /^(?:FTLN \d+\s+|\d{1,4}[.)]?\t)|(?:\t| {2})\d{1,4}$|\s\*$/g;
+/** Some electronic editions repeat a copyright notice between acts. */
+const LEGAL_NOTICE_PATTERN = /^<<THIS ELECTRONIC VERSION/;
 const MIN_PAGE_LINE_COUNT = 12;
 const MAX_HEADER_LENGTH = 100;
 
@@ -75,6 +77,28 @@ async function findRunningHeaders(
   return new Set([...indexesByKey.values()].filter(isHeader).flat());
 }
 
+function cleanLine(line: LayoutLine): LayoutLine {
+  const unmarkedText = line.text.replace(MARGIN_MARK_PATTERN, '').trim();
+  const text = removeLetterSpacing(unmarkedText);
+  if (text === line.text || text === '') {
+    return line;
+  }
+  const hadLeadingMark = !line.text.startsWith(unmarkedText);
+  const cellIndents = line.cellIndents
+    ?.slice(Number(hadLeadingMark))
+    .slice(0, text.split('\t').length);
+  return {
+    ...line,
+    text,
+    indent: cellIndents?.[0] ?? line.indent,
+    width: line.cellIndents ? text.length : line.width,
+    cellIndents: cellIndents?.length === 1 ? undefined : cellIndents,
+    // Letter spacing is emphasis, as bold type is.
+    styledPrefix:
+      text === unmarkedText ? line.styledPrefix : { text: '', isBold: true },
+  };
+}
+
 /** Removes what printing added: page numbers, (MORE), line numbers and revision stars. */
 export async function removeArtifacts(
   lines: readonly LayoutLine[],
@@ -83,7 +107,11 @@ export async function removeArtifacts(
   const headerIndexes = await findRunningHeaders(lines, task);
   const keptLines: LayoutLine[] = [];
   let inheritedProperties: Partial<LayoutLine> | undefined;
+  let isInNotice = false;
   await task.forEach(lines, (line, index) => {
+    isInNotice =
+      (isInNotice && line.gapBefore === 0 && isUpperCase(line.text)) ||
+      LEGAL_NOTICE_PATTERN.test(line.text);
     if (line.role) {
       keptLines.push(line);
     } else if (
@@ -92,18 +120,13 @@ export async function removeArtifacts(
       isPageNumber(lines, index)
     ) {
       inheritedProperties = { isPageStart: true, gapBefore: 0 };
-    } else if (RULE_PATTERN.test(line.text)) {
+    } else if (isInNotice || RULE_PATTERN.test(line.text)) {
       inheritedProperties = { gapBefore: 2 };
     } else {
-      const text = removeLetterSpacing(
-        line.text.replace(MARGIN_MARK_PATTERN, '').trim(),
-      );
-      const indent =
-        (line.text[0] === text[0] ? undefined : line.cellIndents?.[1]) ??
-        line.indent;
-      const isChanged = inheritedProperties || text !== line.text;
       keptLines.push(
-        isChanged ? { ...line, text, indent, ...inheritedProperties } : line,
+        cleanLine(
+          inheritedProperties ? { ...line, ...inheritedProperties } : line,
+        ),
       );
       inheritedProperties = undefined;
     }

@@ -16,10 +16,12 @@ export interface Block {
   text: string;
   lineCount: number;
   maxWidth: number;
+  followsShortLine: boolean;
   isItalic: boolean;
   italicPhrases: string[];
 }
 
+const MAX_BLOCK_LINE_COUNT = 200;
 const MAX_BRACKET_LINE_COUNT = 40;
 const BRACKET_PATTERN = /[()[\]]/;
 
@@ -54,6 +56,19 @@ function findClosingLine(lines: readonly MarkedLine[], index: number): number {
   return index;
 }
 
+/** Whether the first word of `line` would have fitted on `previous`, so that the break is deliberate. */
+function isShortLine(
+  previous: MarkedLine,
+  line: MarkedLine,
+  profile: LayoutProfile,
+): boolean {
+  const firstWordLength = line.text.indexOf(' ') + 1 || line.text.length;
+  return (
+    previous.width + (line.width * firstWordLength) / line.text.length <
+    profile.speechWidth * 0.9
+  );
+}
+
 function continuesBlock(
   block: Block,
   previous: MarkedLine,
@@ -63,52 +78,61 @@ function continuesBlock(
   const { label, heading, isTechnicalCue } = block.firstLine;
   const isDirectionOnly =
     /[)\]]/.test(previous.text.slice(-3)) && isBracketed(block.text);
-  if (!profile.isWrapped || block.text === '' || isDirectionOnly) {
+  if (
+    !profile.isWrapped ||
+    block.text === '' ||
+    isDirectionOnly ||
+    block.lineCount === MAX_BLOCK_LINE_COUNT
+  ) {
     return false;
   }
   const isSameIndent =
     Math.abs(line.indent - previous.indent) <= profile.indentTolerance;
   const isMidSentence = !endsSentence(previous.text);
+  const isLowerCase = startsInLowerCase(line.text);
   if (line.gapBefore > 0) {
-    return isSameIndent && isMidSentence && startsInLowerCase(line.text);
+    return isSameIndent && isMidSentence && isLowerCase;
+  }
+  if (
+    !isMidSentence &&
+    !isLowerCase &&
+    Boolean(line.isItalic) !== Boolean(previous.isItalic)
+  ) {
+    return false;
   }
   if (!isSameIndent) {
-    if (label && block.lineCount === 1 && profile.isSpeechIndent(line.indent)) {
-      return true;
-    }
-    return (
-      !profile.hasActionColumn &&
+    const isHangingLine =
+      label &&
+      block.lineCount === 1 &&
       isMidSentence &&
-      (startsInLowerCase(line.text) ||
-        (block.isItalic && line.isItalic === true))
+      profile.isSpeechIndent(line.indent);
+    return (
+      isHangingLine ||
+      (!profile.hasActionColumn &&
+        (isLowerCase || (block.isItalic && isMidSentence)))
     );
   }
-  if (startsInLowerCase(line.text)) {
-    return true;
-  }
-  const firstWordWidth =
-    (line.width * (line.text.indexOf(' ') + 1 || line.text.length)) /
-    line.text.length;
-  const isPreviousShort =
-    previous.width + firstWordWidth < profile.speechWidth * 0.9;
-  if (isMidSentence) {
-    return !(
-      isPreviousShort &&
-      (heading || isTechnicalCue || line.isItalic !== previous.isItalic)
+  const isDeliberateBreak = isShortLine(previous, line, profile);
+  if (isLowerCase || isMidSentence) {
+    return (
+      isLowerCase ||
+      !(
+        isDeliberateBreak &&
+        (heading || isTechnicalCue || line.isItalic !== previous.isItalic)
+      )
     );
   }
-  const isWiderThanSpeech =
-    line.width > profile.speechWidth * 1.15 &&
-    block.maxWidth <= profile.speechWidth * 1.15;
+  // Copied from a PDF, a screenplay's action can start after any line of dialogue.
+  const canEndDialogue =
+    Number.isFinite(profile.maxSpeechWidth) &&
+    !profile.hasGaps &&
+    !profile.hasActionColumn &&
+    block.maxWidth <= profile.maxSpeechWidth;
   return !(
-    isPreviousShort ||
-    isWiderThanSpeech ||
+    isDeliberateBreak ||
+    canEndDialogue ||
     line.isPageStart ||
-    DIRECTION_START_PATTERN.test(line.text) ||
-    (profile.isScreenplay &&
-      !profile.hasGaps &&
-      !profile.hasActionColumn &&
-      block.maxWidth <= profile.speechWidth * 1.15)
+    DIRECTION_START_PATTERN.test(line.text)
   );
 }
 
@@ -141,6 +165,10 @@ export async function segmentBlocks(
         text: getOwnText(line),
         lineCount: 1,
         maxWidth: line.width,
+        followsShortLine:
+          profile.isWrapped &&
+          index > 0 &&
+          isShortLine(lines[index - 1]!, line, profile),
         isItalic: line.isItalic ?? false,
         italicPhrases: line.italicPhrases?.slice() ?? [],
       });

@@ -6,6 +6,10 @@ import { formatTitleCase } from './names';
 import { startsInLowerCase, startsWithBracket } from './textPatterns';
 import { CAST_HEADING_PATTERN } from './vocabulary';
 
+const TITLE_FIELD_PATTERNS = [
+  /^title:\s?(.+)/i,
+  /Project Gutenberg(?:'s)? E-?(?:text|book) of (.{1,80}?),? by /i,
+];
 const MAX_TITLE_LENGTH = 80;
 const MIN_WRAPPED_WIDTH = 55;
 
@@ -55,13 +59,18 @@ export function isTitleLine(line: MarkedLine | undefined): line is MarkedLine {
   );
 }
 
-/** Returns the value of a "Title:" field, or else the first line of the front matter. */
+/** Returns the title that the front matter states, or else its first line. */
 export function findTitle(
+  licenceLines: readonly MarkedLine[],
   frontLines: readonly MarkedLine[],
 ): string | undefined {
-  const field = frontLines.find(({ text }) => /^title: ?\S/i.test(text));
+  const [statedTitle] = TITLE_FIELD_PATTERNS.flatMap(pattern =>
+    [...licenceLines, ...frontLines]
+      .slice(0, 400)
+      .flatMap(({ text }) => pattern.exec(text)?.[1] ?? []),
+  );
   const title =
-    field?.text.slice('title:'.length) ??
+    statedTitle ??
     (isTitleLine(frontLines[0]) ? frontLines[0].text : undefined);
   return (
     title &&

@@ -26,7 +26,7 @@ export const SCENE_WORDS = createAlternatives(
 );
 
 export const NUMBER_WORDS = createAlternatives(
-  `\\d{1,3}(?:[.-]\\d{1,3})?(?:st|nd|rd|th|[a-z])? [ivxl]{1,7}
+  `\\d{1,3}(?:[.-][\\dIVX]{1,4})?(?:st|nd|rd|th|[a-z])? [ivxl]{1,7}
   one two three four five six seven eight nine ten eleven twelve [a-z]{3,5}teen(?:th)? twenty
   first second third fourth fifth sixth seventh eighth ninth tenth last
   premi[eè]re? seconde [a-z-]{3,12}i[eè]me derni[eè]re
@@ -52,6 +52,9 @@ export const BACK_MATTER_PATTERN = createWholePattern(
   `(?:the_)?end(?:_of_(?:the_)?play)? finis fin ende конец (?:foot|end)?notes glossary
   appendix anmerkungen notas примечания комментарии transcriber.s_notes?`,
 );
+
+export const CREDIT_PATTERN =
+  /^(?:(?:written|screenplay|teleplay|a play) by\b|by$)/i;
 
 /** Labels that look like a character's name but introduce no speech. */
 export const NON_SPEAKER_PATTERN = createWholePattern(
@@ -106,7 +109,8 @@ export const JOINT_SPEAKER_PATTERN = createWholePattern(
 export const DIRECTION_WORDS = createWordSet(
   `enters exits exit exeunt aside pause beat sits stands rises turns looks nods smiles
   laughs laughing sighs shrugs walks crosses picks stares whispers quietly softly offstage
-  reads sings dies sort sortent entrent tritt treten beiseite vase vanse aparte entran
+  reads sings dies kneels sleeps vorige vorigen précédents mêmes dichos
+  sort sortent entrent tritt treten beiseite vase vanse aparte entran
   входит входят уходит уходят слышно слышен слышится сценой садится пауза`,
 );
 

@@ -126,6 +126,7 @@ export class ParagraphCollector {
       cellLines.forEach((line, index) => {
         if (index === 0 && labelLine) {
           labelLine.text += `\t${line.text}`;
+          labelLine.cellIndents = [0, cellIndex * CELL_COLUMNS];
           labelLine.italicPhrases = line.italicPhrases;
           labelLine.isItalic &&= line.isItalic;
         } else {

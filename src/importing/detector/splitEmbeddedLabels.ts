@@ -3,49 +3,9 @@ import type { ImportTask } from '../ImportTask';
 import type { Cast } from './Cast';
 import { getNameKey } from './names';
 import type { Block } from './segmentBlocks';
-import { CONJUNCTION_PATTERN } from './vocabulary';
 
 const MAX_EMBEDDED_NAME_COUNT = 40;
 const MIN_EMBEDDED_RATIO = 0.04;
-
-/** Whether the block under a heading lists who is on stage, as "Conti. The Prince." does. */
-function isSceneCastList(
-  { firstLine: { label }, text }: Block,
-  cast: Cast,
-): boolean {
-  if (
-    label?.placement !== 'run-in' ||
-    label.separator !== 'period' ||
-    /[!?]/.test(text) ||
-    text.length > 300
-  ) {
-    return false;
-  }
-  const [firstPhrase = ''] = text
-    .replace(/^\([^()]*\)\W*/, '')
-    .split(/[.,(]/, 1);
-  const words = firstPhrase.trim().split(/\s/);
-  return (
-    CONJUNCTION_PATTERN.test(label.name) ||
-    [1, 2, 3].some(count => cast.hasName(words.slice(0, count).join(' ')))
-  );
-}
-
-export function removeSceneCastLabels(
-  blocks: readonly Block[],
-  cast: Cast,
-): Block[] {
-  return blocks.map((block, index) => {
-    if (
-      !blocks[index - 1]?.firstLine.heading ||
-      !isSceneCastList(block, cast)
-    ) {
-      return block;
-    }
-    const { label, ...firstLine } = block.firstLine;
-    return { ...block, firstLine, text: `${label!.name}. ${block.text}` };
-  });
-}
 
 /** Splits off labels that follow another speech on its line, if the document often has them. */
 export async function splitEmbeddedLabels(
@@ -72,9 +32,9 @@ export async function splitEmbeddedLabels(
     `(?<=${isAmbiguous ? '[—-]\\n?' : '[.!?—)\\]-]\\s{1,2}'})(${names.join('|')})(?:\\s(\\([^()]{1,300}\\)))?${model.separator === 'colon' ? ':' : '\\.'}\\s+(?=\\S)`,
   );
   const splitBlocks = await task.map(blocks, (block): Block[] => {
-    const [text = '', ...parts] = block.firstLine.label
-      ? block.text.split(pattern)
-      : [block.text];
+    const [text = '', ...parts] = block.firstLine.heading
+      ? [block.text]
+      : block.text.split(pattern);
     const isInsideBracket = /[([][^)\]]*$/.test(text.slice(-200));
     if (parts.length === 0 || isInsideBracket) {
       return [block];

@@ -1,0 +1,91 @@
+import type { ImportTask } from '../ImportTask';
+import { countValues, incrementCount } from '../statistics';
+import type { Label } from './labelCandidates';
+import { isInterjection, type LabelConvention } from './labelConvention';
+import { INTERJECTION_PATTERN } from './vocabulary';
+
+/** A candidate that follows the convention, or departs from it in one way. */
+export interface LabelMatch {
+  label: Label;
+  isRegular: boolean;
+}
+
+/** Drops "K" from "K. Hen. Speech" where a longer name nearly always follows it. */
+async function removeIncompleteNames(
+  matchesByLine: readonly LabelMatch[][],
+  task: ImportTask,
+): Promise<LabelMatch[][]> {
+  const counts = countValues(
+    matchesByLine.flat().map(({ label }) => label.key),
+  );
+  const extendedCounts = new Map<string, number>();
+  await task.forEach(matchesByLine, matches =>
+    matches.slice(1).forEach(({ label, isRegular }, index) => {
+      const lastWord = label.name.split(' ').at(-1)!;
+      if (
+        isRegular &&
+        counts.get(label.key)! > 1 &&
+        !INTERJECTION_PATTERN.test(lastWord)
+      ) {
+        incrementCount(extendedCounts, matches[index]!.label.key);
+      }
+    }),
+  );
+  const isComplete = ({ key }: Label) =>
+    (extendedCounts.get(key) ?? 0) < counts.get(key)! * 0.8;
+  return task.map(matchesByLine, matches =>
+    matches.filter(
+      match => match === matches.at(-1) || isComplete(match.label),
+    ),
+  );
+}
+
+/** Returns the matches of each line that has any. */
+export async function matchCandidates(
+  candidatesByLine: readonly (readonly Label[])[],
+  convention: LabelConvention,
+  task: ImportTask,
+): Promise<LabelMatch[][]> {
+  const matchesByLine = await task.map(candidatesByLine, candidates =>
+    candidates.flatMap(label => {
+      const mismatchCount = convention.countMismatches(label);
+      return mismatchCount > 1 ? [] : { label, isRegular: mismatchCount === 0 };
+    }),
+  );
+  return removeIncompleteNames(
+    matchesByLine.filter(matches => matches.length > 0),
+    task,
+  );
+}
+
+/** Counts each name's regular labels, other than a short speech under another label. */
+export async function countNames(
+  matchesByLine: readonly LabelMatch[][],
+  convention: LabelConvention,
+  task: ImportTask,
+): Promise<Map<string, number>> {
+  const counts = new Map<string, number>();
+  const rawCounts = countValues(
+    matchesByLine.map(([match]) => match!.label.key),
+  );
+  let speechIndex = -1;
+  await task.forEach(matchesByLine, matches => {
+    const label = matches.find(match => match.isRegular)?.label;
+    const isVocative =
+      label?.directionStyle === 'comma' && label.letterCase !== 'upper';
+    if (
+      !label ||
+      isVocative ||
+      label.lineIndex === speechIndex ||
+      isInterjection(label) ||
+      !convention.hasSpeech(label)
+    ) {
+      return;
+    }
+    incrementCount(counts, label.key);
+    if (label.placement === 'own-line' && (rawCounts.get(label.key) ?? 0) > 2) {
+      speechIndex = label.lineIndex + 1;
+    }
+  });
+  return counts;
+}

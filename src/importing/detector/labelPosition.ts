@@ -1,0 +1,128 @@
+import type { LayoutDocument, LayoutLine } from '../layout/layoutDocument';
+import {
+  createPositionMatcher,
+  getMatchRatio,
+  getPercentile,
+  sampleEvenly,
+} from '../statistics';
+import type { Label } from './labelCandidates';
+import { endsSentence, startsWithBracket } from './textPatterns';
+
+/** The ratio of examples from which a trait counts as a rule. */
+export const RULE_RATIO = 0.85;
+/** The ratio of examples from which a trait counts as an accepted variant. */
+export const VARIANT_RATIO = 0.04;
+
+function getCenter(line: LayoutLine): number {
+  return line.indent + line.width / 2;
+}
+
+function createAlignmentTest(
+  exampleLines: readonly LayoutLine[],
+  tolerance: number,
+): (line: LayoutLine) => boolean {
+  const measureSpread = (positions: number[]) =>
+    getPercentile(positions, 0.8) - getPercentile(positions, 0.2);
+  const indents = exampleLines.map(line => line.indent);
+  const centers = exampleLines.map(getCenter);
+  const matchesIndent = createPositionMatcher(
+    indents,
+    tolerance,
+    VARIANT_RATIO,
+  );
+  const matchesCenter = createPositionMatcher(centers, tolerance, 0.2);
+  const isCentered =
+    getPercentile(indents, 0.5) > 4 &&
+    measureSpread(centers) <= measureSpread(indents) + 0.5;
+  return line =>
+    matchesIndent(line.indent) ||
+    (isCentered && matchesCenter(getCenter(line)));
+}
+
+/** Returns a count of the ways in which a label's position and style differ from the examples'. */
+export function createPositionTest(
+  examples: readonly Label[],
+  isAmbiguous: boolean,
+  { lines, indentTolerance, isWrapped }: LayoutDocument,
+): (label: Label) => number {
+  const exampleLines = examples.map(label => lines[label.lineIndex]!);
+  const hasGap = (line: LayoutLine) =>
+    line.gapBefore > 0 || line.isPageStart || line === lines[0];
+  const needsGap = getMatchRatio(exampleLines, hasGap) >= RULE_RATIO;
+  const needsStyle =
+    getMatchRatio(exampleLines, line => line.styledPrefix) >= RULE_RATIO;
+  const allowsItalic =
+    getMatchRatio(exampleLines, line => line.styledPrefix?.isItalic) >= 0.3;
+  const isAligned = createAlignmentTest(exampleLines, indentTolerance);
+  const wrapWidth = getPercentile(
+    sampleEvenly(lines).map(line => line.width),
+    0.95,
+  );
+  // A name with no punctuation has only its position to show that it is one.
+  const alignmentWeight = examples[0]!.separator === 'none' ? 2 : 1;
+
+  return ({ lineIndex, placement }) => {
+    const line = lines[lineIndex]!;
+    const previousLine = lines[lineIndex - 1]!;
+    const isMidSentence =
+      isWrapped &&
+      !hasGap(line) &&
+      previousLine.width > wrapWidth * 0.75 &&
+      !endsSentence(previousLine.text);
+    return (
+      Number(needsGap && !hasGap(line)) +
+      Number(needsStyle && !line.styledPrefix) +
+      Number(!allowsItalic && line.styledPrefix?.isItalic === true) * 2 +
+      Number(!isAligned(line)) * alignmentWeight +
+      Number(isMidSentence) * (isAmbiguous && placement === 'run-in' ? 2 : 1)
+    );
+  };
+}
+
+/** Returns a test of whether the line under a name is laid out like the examples' speeches. */
+export function createSpeechTest(
+  examples: readonly Label[],
+  { lines, isWrapped, indentTolerance }: LayoutDocument,
+): (label: Label) => boolean {
+  if (examples[0]!.placement === 'run-in') {
+    return () => true;
+  }
+  const nextLines = examples.flatMap(label => lines[label.lineIndex + 1] ?? []);
+  const isAttached =
+    getMatchRatio(nextLines, line => line.gapBefore === 0) >= RULE_RATIO;
+  const isUnmarked =
+    getMatchRatio(
+      examples,
+      ({ lineIndex }) =>
+        lines[lineIndex]!.gapBefore + lines[lineIndex]!.indent < 1,
+    ) > 0.5;
+  const isMeasurable = examples.length >= 8;
+  const maxWidth =
+    isWrapped && isUnmarked && isMeasurable
+      ? getPercentile(
+          nextLines.map(line => line.width),
+          0.98,
+        ) * 1.2
+      : Infinity;
+  const matchesIndent = createPositionMatcher(
+    nextLines.map(line => line.indent),
+    indentTolerance + 1,
+    0.15,
+  );
+  const needsIndent = isMeasurable && examples[0]!.separator === 'none';
+  return ({ lineIndex, placement }) => {
+    const line = lines[lineIndex + 1];
+    if (
+      placement !== 'own-line' ||
+      (line && (startsWithBracket(line.text) || line.isItalic))
+    ) {
+      return true;
+    }
+    return (
+      line !== undefined &&
+      line.width <= maxWidth &&
+      (!isAttached || line.gapBefore === 0) &&
+      (!needsIndent || matchesIndent(line.indent))
+    );
+  };
+}
