@@ -1,5 +1,10 @@
-// PDF.js needs these built-ins, which Hermes and Node 20 lack.
-import 'core-js/actual/array-buffer/transfer-to-fixed-length';
-import 'core-js/actual/iterator';
-import 'core-js/actual/promise/try';
-import 'core-js/actual/promise/with-resolvers';
+// PDF.js needs these built-ins, which Hermes and Node 20 lack. The iterator
+// helpers are listed singly because Metro takes core-js's "iterator.zip" for an asset.
+import 'core-js/es/array-buffer/transfer-to-fixed-length';
+import 'core-js/es/iterator/every';
+import 'core-js/es/iterator/filter';
+import 'core-js/es/iterator/find';
+import 'core-js/es/iterator/for-each';
+import 'core-js/es/iterator/map';
+import 'core-js/es/iterator/some';
+import 'core-js/es/iterator/to-array';
