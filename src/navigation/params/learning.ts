@@ -1,7 +1,8 @@
-import type { PracticeTarget } from '../../types/script';
+import type { LearnTarget } from '../../types/progress';
 
 export type LearningParams = {
-  Learn: PracticeTarget;
-  Test: PracticeTarget;
+  Learn: LearnTarget;
+  Test: LearnTarget;
+  TestResult: { scriptId: string; attemptId: string };
   OffBookPlan: { scriptId: string };
 };
