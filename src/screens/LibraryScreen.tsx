@@ -1,13 +1,12 @@
 import FilePlus from 'lucide-react-native/icons/file-plus';
-import Library from 'lucide-react-native/icons/library';
 import Menu from 'lucide-react-native/icons/menu';
 import Plus from 'lucide-react-native/icons/plus';
-import Settings from 'lucide-react-native/icons/settings';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState, type ReactElement } from 'react';
+import { UpNextCard } from '../components/learning/UpNextCard';
 import { RefusedChanges } from '../components/library/RefusedChanges';
 import { ScriptList } from '../components/library/ScriptList';
 import { SidePanel } from '../components/library/SidePanel';
+import type { AppSection } from '../components/library/SidePanelMenu';
 import { StarterOffer } from '../components/library/StarterOffer';
 import {
   Button,
@@ -19,15 +18,20 @@ import {
 import { useLibrary } from '../hooks/library/useLibrary';
 import { useStarterOffer } from '../hooks/library/useStarterOffer';
 import { useIsOnline } from '../hooks/useIsOnline';
+import type { LearnTarget } from '../types/progress';
 
 interface LibraryScreenProps {
   onImport(): void;
+  onLearn(target: LearnTarget): void;
+  onOpenPlan(scriptId: string): void;
   onOpenScript(scriptId: string): void;
-  onOpenSection(section: 'notes' | 'settings'): void;
+  onOpenSection(section: AppSection): void;
 }
 
 export function LibraryScreen({
   onImport,
+  onLearn,
+  onOpenPlan,
   onOpenScript,
   onOpenSection,
 }: LibraryScreenProps): ReactElement {
@@ -46,25 +50,7 @@ export function LibraryScreen({
     <SidePanel
       isOpen={isPanelOpen}
       onOpenChange={setIsPanelOpen}
-      destinations={[
-        {
-          title: 'Library',
-          icon: Library,
-          onPress: () => setIsPanelOpen(false),
-        },
-        {
-          title: 'Notes',
-          icon: StickyNote,
-          onPress: () => onOpenSection('notes'),
-        },
-      ]}
-      footerDestinations={[
-        {
-          title: 'Settings',
-          icon: Settings,
-          onPress: () => onOpenSection('settings'),
-        },
-      ]}
+      onOpenSection={onOpenSection}
     >
       <Screen
         title="Library"
@@ -84,7 +70,12 @@ export function LibraryScreen({
         {hasScripts && (
           <ScriptList
             entries={entries}
-            header={<RefusedChanges />}
+            header={
+              <>
+                <RefusedChanges />
+                <UpNextCard onLearn={onLearn} onOpenPlan={onOpenPlan} />
+              </>
+            }
             onOpenScript={onOpenScript}
           />
         )}

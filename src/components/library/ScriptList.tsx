@@ -1,10 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
+import sortBy from 'lodash/sortBy';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useMemorizedPercents } from '../../hooks/learning/useSummaries';
 import {
   filterLibrary,
   type LibraryEntry,
 } from '../../hooks/library/useLibrary';
+import { useTroupes } from '../../hooks/troupes/useTroupes';
 import { space } from '../../theme/tokens';
 import { AppText, GroupItem, GroupTitle, SearchField } from '../ui';
 import { ScriptRow } from './ScriptRow';
@@ -21,10 +24,45 @@ export function ScriptList({
   onOpenScript,
 }: ScriptListProps): ReactElement {
   const [query, setQuery] = useState('');
+  const { troupesById } = useTroupes();
+  const memorizedPercents = useMemorizedPercents();
   const matches = useMemo(
-    () => filterLibrary(entries, query),
+    () =>
+      sortBy(
+        filterLibrary(entries, query),
+        ({ script }) => script.troupeId ?? '',
+      ),
     [entries, query],
   );
+
+  const renderEntry = (entry: LibraryEntry, index: number): ReactElement => {
+    const { id, troupeId } = entry.script;
+    const isFirst = matches[index - 1]?.script.troupeId !== troupeId;
+    return (
+      <>
+        {isFirst && (
+          <View style={styles.groupTitle}>
+            <GroupTitle>
+              {troupeId === null
+                ? 'Your scripts'
+                : (troupesById.get(troupeId)?.name ?? 'Shared with you')}
+            </GroupTitle>
+          </View>
+        )}
+        <GroupItem
+          isFirst={isFirst}
+          isLast={matches[index + 1]?.script.troupeId !== troupeId}
+        >
+          <ScriptRow
+            entry={entry}
+            memorizedPercent={memorizedPercents.get(id) ?? 0}
+            onPress={() => onOpenScript(id)}
+          />
+        </GroupItem>
+      </>
+    );
+  };
+
   return (
     <FlashList
       data={matches}
@@ -40,20 +78,12 @@ export function ScriptList({
             value={query}
             onChange={setQuery}
           />
-          <GroupTitle>Your scripts</GroupTitle>
+          {matches.length === 0 && (
+            <AppText tone="quiet">No title or role matches “{query}”.</AppText>
+          )}
         </View>
       }
-      ListEmptyComponent={
-        <AppText tone="quiet">No title or role matches “{query}”.</AppText>
-      }
-      renderItem={({ item, index }) => (
-        <GroupItem isFirst={index === 0} isLast={index === matches.length - 1}>
-          <ScriptRow
-            entry={item}
-            onPress={() => onOpenScript(item.script.id)}
-          />
-        </GroupItem>
-      )}
+      renderItem={({ item, index }) => renderEntry(item, index)}
     />
   );
 }
@@ -61,4 +91,5 @@ export function ScriptList({
 const styles = StyleSheet.create({
   content: { padding: space.lg },
   header: { gap: space.md },
+  groupTitle: { paddingTop: space.md },
 });

@@ -1,38 +1,20 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { BackHandler, Platform, StyleSheet } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
-import { SafeAreaView } from 'react-native-safe-area-context';
 import { usePalette } from '../../theme/appearance';
-import { space } from '../../theme/tokens';
-import { CueLamp, Row, RowGroup } from '../ui';
-
-export interface Destination {
-  title: string;
-  subtitle?: string;
-  icon: LucideIcon;
-  onPress(): void;
-}
+import { SidePanelMenu, type AppSection } from './SidePanelMenu';
 
 interface SidePanelProps {
   isOpen: boolean;
   onOpenChange(isOpen: boolean): void;
-  destinations: readonly Destination[];
-  footerDestinations: readonly Destination[];
+  onOpenSection(section: AppSection): void;
   children: ReactNode;
 }
 
 export function SidePanel({
   isOpen,
   onOpenChange,
-  destinations,
-  footerDestinations,
+  onOpenSection,
   children,
 }: SidePanelProps): ReactElement {
   const palette = usePalette();
@@ -53,21 +35,6 @@ export function SidePanel({
     return () => subscription.remove();
   }, [isOpen, onOpenChange]);
 
-  const renderGroup = (group: readonly Destination[]): ReactElement => (
-    <RowGroup>
-      {group.map(destination => (
-        <Row
-          key={destination.title}
-          {...destination}
-          onPress={() => {
-            onOpenChange(false);
-            destination.onPress();
-          }}
-        />
-      ))}
-    </RowGroup>
-  );
-
   return (
     <Drawer
       open={isOpen}
@@ -82,16 +49,10 @@ export function SidePanel({
       onTransitionEnd={() => setIsMoving(false)}
       renderDrawerContent={() =>
         (isOpen || isMoving) && (
-          <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.fill}>
-            <ScrollView contentContainerStyle={styles.content}>
-              <View style={styles.brand}>
-                <CueLamp state="go" label="Cuelight" variant="title" />
-              </View>
-              {renderGroup(destinations)}
-              <View style={styles.fill} />
-              {renderGroup(footerDestinations)}
-            </ScrollView>
-          </SafeAreaView>
+          <SidePanelMenu
+            onClose={() => onOpenChange(false)}
+            onOpenSection={onOpenSection}
+          />
         )
       }
     >
@@ -102,7 +63,4 @@ export function SidePanel({
 
 const styles = StyleSheet.create({
   drawer: { width: 280 },
-  fill: { flex: 1 },
-  content: { flexGrow: 1, paddingBottom: space.lg },
-  brand: { padding: space.xl },
 });

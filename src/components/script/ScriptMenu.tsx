@@ -1,7 +1,12 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Compass from 'lucide-react-native/icons/compass';
 import Drama from 'lucide-react-native/icons/drama';
 import FileDiff from 'lucide-react-native/icons/file-diff';
+import Film from 'lucide-react-native/icons/film';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
+import Share from 'lucide-react-native/icons/share';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
@@ -24,11 +29,20 @@ import {
   RowGroup,
   Sheet,
 } from '../ui';
+import { ExportScriptSheet } from './ExportScriptSheet';
 import { RolePickerSheet } from './RolePickerSheet';
 import type { OpenScript } from './ScriptGate';
 
+const PAGES = [
+  { page: 'plan', title: 'Off-book plan', icon: CalendarCheck },
+  { page: 'guidedSession', title: 'Guided session', icon: Compass },
+  { page: 'notes', title: 'My notes', icon: StickyNote },
+  { page: 'recordCues', title: 'Record cues', icon: AudioLines },
+  { page: 'takes', title: 'Takes', icon: Film },
+] as const;
+
 /** The screens that belong to a whole script. */
-export type ScriptPage = 'notes' | 'newDraft';
+export type ScriptPage = (typeof PAGES)[number]['page'] | 'newDraft';
 
 interface ScriptMenuProps extends OpenScript {
   scene: Scene | undefined;
@@ -41,6 +55,7 @@ interface ScriptMenuProps extends OpenScript {
 type Step =
   | 'menu'
   | 'role'
+  | 'export'
   | 'renameScript'
   | 'renameScene'
   | 'renameCharacter'
@@ -68,6 +83,10 @@ export function ScriptMenu({
     case 'role':
       return (
         <RolePickerSheet content={content} role={role} onClose={onClose} />
+      );
+    case 'export':
+      return (
+        <ExportScriptSheet content={content} role={role} onClose={onClose} />
       );
     case 'renameCharacter':
       return (
@@ -137,10 +156,18 @@ export function ScriptMenu({
               subtitle={role.label}
               onPress={() => setStep('role')}
             />
+            {PAGES.map(({ page, title, icon }) => (
+              <Row
+                key={page}
+                icon={icon}
+                title={title}
+                onPress={() => openPage(page)}
+              />
+            ))}
             <Row
-              icon={StickyNote}
-              title="My notes"
-              onPress={() => openPage('notes')}
+              icon={Share}
+              title="Export"
+              onPress={() => setStep('export')}
             />
           </RowGroup>
           <View style={styles.groupTitle}>

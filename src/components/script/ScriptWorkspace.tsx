@@ -2,6 +2,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 import { useScriptEditor } from '../../hooks/editing/useScriptEditor';
+import { useScriptProgress } from '../../hooks/learning/usePart';
 import { useNotesByLineId } from '../../hooks/notes/useNotes';
 import { useScriptPosition } from '../../hooks/scripts/useScriptPosition';
 import type { Line, PracticeTarget } from '../../types/script';
@@ -45,6 +46,7 @@ export function ScriptWorkspace({
   );
   const editor = useScriptEditor(script.id);
   const notesByLineId = useNotesByLineId(script.id);
+  const { memorizedPercent, weakLineIds } = useScriptProgress(content, role);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const sheetProps = { content, role, onClose: () => setSheet(null) };
 
@@ -86,6 +88,7 @@ export function ScriptWorkspace({
       footer={
         <ScriptToolbar
           role={role}
+          memorizedPercent={memorizedPercent}
           onChooseRole={() => setSheet({ name: 'role' })}
           onPractice={startPractice}
         />
@@ -106,7 +109,10 @@ export function ScriptWorkspace({
             lines={content.linesBySceneId.get(scene.id) ?? []}
             focusedLineId={focusedLineId}
             renderBadges={line => (
-              <LineBadges hasNote={notesByLineId.has(line.id)} />
+              <LineBadges
+                isWeak={weakLineIds.has(line.id)}
+                hasNote={notesByLineId.has(line.id)}
+              />
             )}
             pressHint="Opens the actions for this line"
             onPressLine={line => setSheet({ name: 'line', line })}

@@ -2,9 +2,29 @@ import { LibraryScreen } from '../../screens/LibraryScreen';
 import { ScriptScreen } from '../../screens/ScriptScreen';
 import { Stack } from '../Stack';
 
-const PRACTICE_ROUTES = { rehearse: 'Rehearse' } as const;
-const SCRIPT_PAGE_ROUTES = { notes: 'Notes' } as const;
-const SECTION_ROUTES = { notes: 'Notebooks', settings: 'Settings' } as const;
+const PRACTICE_ROUTES = {
+  learn: 'Learn',
+  test: 'Test',
+  listen: 'Listen',
+  rehearse: 'Rehearse',
+  selfTape: 'SelfTape',
+} as const;
+const SCRIPT_PAGE_ROUTES = {
+  notes: 'Notes',
+  plan: 'OffBookPlan',
+  guidedSession: 'GuidedSession',
+  recordCues: 'RecordCues',
+  takes: 'Takes',
+} as const;
+const SECTION_ROUTES = {
+  train: 'Train',
+  troupes: 'Troupes',
+  feedback: 'Feedback',
+  feed: 'Feed',
+  account: 'Account',
+  notes: 'Notebooks',
+  settings: 'Settings',
+} as const;
 
 export const libraryRoutes = (
   <>
@@ -12,6 +32,10 @@ export const libraryRoutes = (
       {({ navigation }) => (
         <LibraryScreen
           onImport={() => navigation.navigate('Import')}
+          onLearn={target => navigation.navigate('Learn', target)}
+          onOpenPlan={scriptId =>
+            navigation.navigate('OffBookPlan', { scriptId })
+          }
           onOpenScript={scriptId => navigation.navigate('Script', { scriptId })}
           onOpenSection={section =>
             navigation.navigate(SECTION_ROUTES[section])
