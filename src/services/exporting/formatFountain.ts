@@ -48,7 +48,7 @@ export function formatFountain(
   const paragraphs = [
     `Title: ${escapeMarkup(content.script.title)}`,
     ...content.scenes.flatMap(scene => [
-      `.${escapeMarkup(scene.heading)}`,
+      `.${escapeMarkup(scene.heading).replace(/^\./, '\\.')}`,
       ...(content.linesBySceneId.get(scene.id) ?? []).flatMap(line => {
         const note = notesByLineId.get(line.id);
         return note
