@@ -10,7 +10,7 @@ const MAX_PHOTO_SIZE = 3000;
 
 interface PhotoRequest {
   origin: 'camera' | 'gallery';
-  /** The photo to replace. Without it, new photos are appended. */
+  /** The photo to retake. Without it, new photos are appended. */
   replacedUri?: string;
 }
 
@@ -48,7 +48,6 @@ export function usePagePhotos(): PagePhotos {
 
   const pickPhotos = async ({
     origin,
-    replacedUri,
   }: PhotoRequest): Promise<PickedMedia[]> => {
     if (origin === 'camera') {
       const photo = await mediaPicker.takePhoto({
@@ -58,7 +57,7 @@ export function usePagePhotos(): PagePhotos {
     }
     return mediaPicker.pickFromGallery({
       kind: 'photo',
-      maxCount: replacedUri ? 1 : remainingCount,
+      maxCount: remainingCount,
       maxPhotoSize: MAX_PHOTO_SIZE,
     });
   };
@@ -82,9 +81,6 @@ export function usePagePhotos(): PagePhotos {
     }
   });
 
-  const omitPhoto = (omittedIndex: number): string[] =>
-    uris.filter((_uri, index) => index !== omittedIndex);
-
   return {
     uris,
     isFull: remainingCount === 0,
@@ -96,7 +92,7 @@ export function usePagePhotos(): PagePhotos {
       changeUris(reorderedUris);
     },
     removePhoto(index) {
-      setUris(omitPhoto(index));
+      setUris(uris.filter(uri => uri !== uris[index]));
       showToast(`Page ${index + 1} removed`, {
         label: 'Undo',
         onPress: () => setUris(uris),

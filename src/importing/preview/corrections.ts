@@ -58,21 +58,33 @@ export function convertToActionWithName(line: ParsedLine): ParsedLine {
   return { ...convertToAction(line), text };
 }
 
-/** An action that starts with `speakerName` loses that prefix, which was the undetected speaker. */
+/** Removes a leading `name` that is followed by a separator or is in capitals. */
+function stripSpeakerPrefix(text: string, name: string): string {
+  const separatedName = new RegExp(
+    `^${escapeRegExp(name)}(\\s*[:.–—]|\\s+-)\\s+(?=\\S)`,
+    'i',
+  );
+  const capitalizedName = new RegExp(
+    `^${escapeRegExp(name.toUpperCase())}[:\\s]+(?=\\S)`,
+  );
+  return text.replace(
+    separatedName.test(text) ? separatedName : capitalizedName,
+    '',
+  );
+}
+
 export function assignSpeaker(
   line: ParsedLine,
   speakerName: string,
 ): ParsedLine {
-  const namePrefix = new RegExp(
-    `^${escapeRegExp(speakerName)}(\\s*[:.–—]\\s*|\\s+-\\s+|\\s+)(?=\\S)`,
-    'i',
-  );
   return {
     ...confirmLine(line),
     kind: 'dialogue',
     speakers: [speakerName],
     text:
-      line.kind === 'action' ? line.text.replace(namePrefix, '') : line.text,
+      line.kind === 'action'
+        ? stripSpeakerPrefix(line.text, speakerName)
+        : line.text,
   };
 }
 
