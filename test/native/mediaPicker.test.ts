@@ -42,11 +42,9 @@ test('an error code rejects with a user message', async () => {
 });
 
 test('a gallery video is reported as a clip', async () => {
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [{ uri: 'file:///a.mp4', type: 'video/mp4', fileSize: 9 }],
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [{ uri: 'file:///a.mp4', type: 'video/mp4', fileSize: 9 }],
+  });
   expect(
     await mediaPicker.pickFromGallery({
       ...PHOTO_OPTIONS,

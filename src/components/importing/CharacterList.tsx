@@ -12,13 +12,13 @@ import { RowIconButton } from './RowIconButton';
 interface CharacterListProps {
   editor: PreviewEditor;
   canChooseRoles: boolean;
-  suggestions: ReactElement;
+  header: ReactElement;
 }
 
 export function CharacterList({
   editor,
   canChooseRoles,
-  suggestions,
+  header,
 }: CharacterListProps): ReactElement {
   const { characters, preview } = editor;
   const [editedName, setEditedName] = useState<string | null>(null);
@@ -31,7 +31,7 @@ export function CharacterList({
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
-            {suggestions}
+            {header}
             <GroupTitle>
               {canChooseRoles ? 'Who do you play?' : 'Characters'}
             </GroupTitle>

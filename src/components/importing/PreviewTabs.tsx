@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useMergeSuggestions } from '../../hooks/importing/useMergeSuggestions';
 import type { PreviewEditor } from '../../hooks/importing/usePreviewEditor';
 import type { LineFilter } from '../../importing/preview/previewRows';
@@ -11,6 +11,9 @@ import { OriginalPages } from './OriginalPages';
 import { PreviewLines } from './PreviewLines';
 import { PreviewSuggestions } from './PreviewSuggestions';
 import { PreviewTitle } from './PreviewTitle';
+
+/** In a shorter window the title scrolls with the cast, so that the lists keep their room. */
+const MIN_HEIGHT_FOR_PINNED_TITLE = 640;
 
 const TABS = [
   { value: 'characters', label: 'Characters' },
@@ -35,6 +38,8 @@ export function PreviewTabs({
   const [lineFilter, setLineFilter] = useState<LineFilter>('all');
   const [shownPageNumber, setShownPageNumber] = useState<number | null>(null);
   const merges = useMergeSuggestions(editor);
+  const { height, fontScale } = useWindowDimensions();
+  const isTitlePinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_TITLE;
   const hasOriginal = ['pdf', 'photo'].includes(result.script.sourceType);
 
   const reviewDoubtfulLines = (): void => {
@@ -45,7 +50,7 @@ export function PreviewTabs({
   return (
     <>
       <View style={styles.header}>
-        <PreviewTitle editor={editor} />
+        {isTitlePinned && <PreviewTitle editor={editor} />}
         <Segments
           label="Part of the import"
           options={TABS.filter(
@@ -59,12 +64,15 @@ export function PreviewTabs({
         <CharacterList
           editor={editor}
           canChooseRoles={canChooseRoles}
-          suggestions={
-            <PreviewSuggestions
-              merges={merges}
-              doubtfulLineCount={editor.doubtfulLineCount}
-              onReviewLines={reviewDoubtfulLines}
-            />
+          header={
+            <>
+              {!isTitlePinned && <PreviewTitle editor={editor} />}
+              <PreviewSuggestions
+                merges={merges}
+                doubtfulLineCount={editor.doubtfulLineCount}
+                onReviewLines={reviewDoubtfulLines}
+              />
+            </>
           }
         />
       )}

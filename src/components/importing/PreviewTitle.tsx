@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import FileText from 'lucide-react-native/icons/file-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
@@ -36,7 +37,7 @@ export function PreviewTitle({
       <RowGroup>
         <Row
           icon={FileText}
-          title={title}
+          title={truncate(title, { length: 60, omission: '…' })}
           subtitle={summary}
           trailing={
             <RowIconButton

@@ -47,7 +47,7 @@ export function listCharacters(
 export function createPreview(script: ParsedScript): ImportPreview {
   const names = listCharacters(script.scenes).map(({ name }) => name);
   const supplementaryIndexes = script.scenes.flatMap((scene, index) =>
-    'isSupplementary' in scene && scene.isSupplementary ? index : [],
+    scene.isSupplementary ? index : [],
   );
   const hasMainScene = supplementaryIndexes.length < script.scenes.length;
   return {
