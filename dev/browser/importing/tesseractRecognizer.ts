@@ -9,13 +9,13 @@ const PAGE_WIDTH_PIXELS = 2000;
 
 /** dev/server/importRouter.ts serves these paths, so tesseract.js contacts no CDN. */
 const loadWorker = once(async () => {
-  const { createWorker, OEM } = await import('tesseract.js');
+  const { startTesseractWorker } =
+    await import('../../ocr/startTesseractWorker');
   const baseUrl = `${window.location.origin}/ocr`;
-  return createWorker('eng', OEM.LSTM_ONLY, {
+  return startTesseractWorker({
     workerPath: `${baseUrl}/worker/worker.min.js`,
     corePath: `${baseUrl}/core`,
     langPath: `${baseUrl}/languages`,
-    cacheMethod: 'none',
   });
 });
 
