@@ -4,7 +4,6 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { PdfViewProps } from '../../../src/device/importDevices';
 import { loadPdf, renderPdfPage } from './pdfPages';
 
-const PAGE_WIDTH_PIXELS = 1200;
 const PAGE_STYLE = { aspectRatio: '8.5 / 11', marginBottom: 8 };
 
 interface CanvasPageProps extends Pick<PdfViewProps, 'uri' | 'onError'> {
@@ -18,10 +17,15 @@ function CanvasPage({
 }: CanvasPageProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   useEffect(() => {
-    renderPdfPage(uri, pageNumber, PAGE_WIDTH_PIXELS).then(canvas => {
-      canvas.style.cssText = 'display: block; width: 100%';
-      containerRef.current?.replaceChildren(canvas);
-    }, onError);
+    const container = containerRef.current;
+    if (container) {
+      const width =
+        container.clientWidth * Math.max(2, window.devicePixelRatio);
+      renderPdfPage(uri, pageNumber, width).then(canvas => {
+        canvas.style.cssText = 'display: block; width: 100%';
+        container.replaceChildren(canvas);
+      }, onError);
+    }
   }, [uri, pageNumber, onError]);
   return (
     <div

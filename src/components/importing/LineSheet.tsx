@@ -6,6 +6,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import TextQuote from 'lucide-react-native/icons/text-quote';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { PreviewEditor } from '../../hooks/importing/usePreviewEditor';
 import {
   assignSpeaker,
@@ -16,6 +17,7 @@ import {
 } from '../../importing/preview/corrections';
 import { findCharacterName } from '../../importing/preview/importPreview';
 import type { LineRow } from '../../importing/preview/previewRows';
+import { space } from '../../theme/tokens';
 import type { ParsedLine } from '../../types/parsedScript';
 import { characterNameSchema } from '../../types/script';
 import { LineView } from '../script/LineView';
@@ -86,11 +88,13 @@ export function LineSheet({
       return (
         <Sheet title="Correct this line" isPadded={false} onClose={onClose}>
           <RowGroup>
-            <LineView
-              line={line}
-              speakerName={line.speakers.join(' & ')}
-              numberOfLines={3}
-            />
+            <View style={styles.line}>
+              <LineView
+                line={line}
+                speakerName={line.speakers.join(' & ')}
+                numberOfLines={3}
+              />
+            </View>
             {line.isDoubtful && (
               <Row
                 icon={Check}
@@ -140,3 +144,7 @@ export function LineSheet({
       );
   }
 }
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: space.xs },
+});

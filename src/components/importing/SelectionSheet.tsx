@@ -13,13 +13,9 @@ import {
 import { createPageRangeSchema } from '../../importing/preview/pageRangeSchema';
 import { space } from '../../theme/tokens';
 import type { ParsedScene } from '../../types/parsedScript';
-import { Button, Chip, ChipGroup, Row, TextField } from '../ui';
+import { Button, Chip, ChipGroup, Row } from '../ui';
 import { ListSheet, MAX_SHORT_LIST_LENGTH } from './ListSheet';
-
-const PAGE_FIELDS = [
-  { name: 'first', label: 'From page' },
-  { name: 'last', label: 'To page' },
-] as const;
+import { PageRangeFields } from './PageRangeFields';
 
 function countSpeeches({ lines }: ParsedScene): number {
   return lines.filter(({ kind }) => kind === 'dialogue').length;
@@ -79,25 +75,12 @@ export function SelectionSheet({
   const header = (
     <View style={styles.header}>
       {bounds && bounds.last > bounds.first && (
-        <View style={styles.pageFields}>
-          {PAGE_FIELDS.map(({ name, label }) => (
-            <View key={name} style={styles.pageField}>
-              <TextField
-                label={label}
-                inputMode="numeric"
-                placeholder={String(bounds[name])}
-                value={pageTexts[name]}
-                errorMessage={
-                  validation?.error?.issues.find(({ path }) => path[0] === name)
-                    ?.message
-                }
-                onChangeText={text =>
-                  setPageTexts({ ...pageTexts, [name]: text })
-                }
-              />
-            </View>
-          ))}
-        </View>
+        <PageRangeFields
+          bounds={bounds}
+          texts={pageTexts}
+          error={validation?.error}
+          onChange={setPageTexts}
+        />
       )}
       <ChipGroup>
         <Chip label="All" onPress={() => excludeScenes(() => false)} />
@@ -154,6 +137,4 @@ export function SelectionSheet({
 
 const styles = StyleSheet.create({
   header: { gap: space.sm, paddingHorizontal: space.lg },
-  pageFields: { flexDirection: 'row', gap: space.md },
-  pageField: { flex: 1 },
 });

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import type { PageRange } from './importPreview';
 
+export type PageRangeTexts = Record<keyof PageRange, string>;
+
 /** Validates typed page numbers. An empty field means that end of `bounds`. */
 export function createPageRangeSchema(
   bounds: PageRange,
-): z.ZodType<PageRange, Record<keyof PageRange, string>> {
+): z.ZodType<PageRange, PageRangeTexts> {
   const message = `Enter a page from 1 to ${bounds.last}.`;
   const createPageSchema = (defaultPage: number) =>
     z
