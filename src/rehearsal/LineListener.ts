@@ -8,8 +8,6 @@ import {
   type CueReason,
 } from './cue/CueEngine';
 
-/** The room's echo and the output's latency outlast the app's own voice by this much. */
-const ECHO_DURATION_MS = 200;
 /** Past this, the microphone reopens between lines, so that transcripts stay short. */
 const MAX_SKIPPED_WORD_COUNT = 200;
 const MIN_HINT_LENGTH = 7;
@@ -113,17 +111,12 @@ export class LineListener {
 
   private openMicrophone({ text, language }: ListenOptions): void {
     this.closeMicrophone();
-    const echoEndTime = this.clock.now() + ECHO_DURATION_MS;
     this.closeInput = this.input(listHints(tokenizeWords(text, language)), {
       onTranscript: transcript => {
         this.transcript = transcript;
         this.sendTranscript();
       },
-      onLevel: levelDb => {
-        if (this.clock.now() >= echoEndTime) {
-          this.engine.handleLevel(levelDb);
-        }
-      },
+      onLevel: levelDb => this.engine.handleLevel(levelDb),
       onError: error => {
         this.suspend();
         this.options?.onError(error);

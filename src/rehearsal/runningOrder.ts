@@ -35,7 +35,7 @@ export function isWholeScene(selection: Selection): boolean {
   return 'sceneId' in selection && selection.firstLineId === undefined;
 }
 
-function hasSpokenWords(line: Line): boolean {
+export function hasSpokenWords(line: Line): boolean {
   return (
     line.kind === 'dialogue' && /[\p{L}\p{N}]/u.test(getSpokenText(line.text))
   );
