@@ -27,7 +27,6 @@ export function unwrapLines(text: string): string {
 export class SpeechFormatter {
   /** The log odds that parentheses inside a speech hold a direction. */
   private readonly parenthesesPrior: number;
-  private readonly usesItalicDirections: boolean;
   private readonly usesDialogueDash: boolean;
 
   constructor(
@@ -60,9 +59,6 @@ export class SpeechFormatter {
       (parentheses.length >= 10 &&
         getMatchRatio(parentheses, text => model.isPersonal(text)) < 0.15);
     this.parenthesesPrior = usesParentheses ? 4 : hasEvidence ? -1 : 0.5;
-    this.usesItalicDirections =
-      speeches.filter(block => block.italicPhrases.length > 0).length >
-      roundCount + squareCount;
     this.usesDialogueDash =
       getMatchRatio(speeches, ({ text }) => DIALOGUE_DASH_PATTERN.test(text)) >
       0.7;
@@ -97,9 +93,7 @@ export class SpeechFormatter {
     if (block.firstLine.role || block.text === '') {
       return unwrapLines(block.text);
     }
-    const text = this.markDirections(
-      this.usesItalicDirections ? this.markItalicDirections(block) : block.text,
-    );
+    const text = this.markDirections(block.text);
     const lines = this.profile.isVerse
       ? text.split(/\n(?=[^\p{Ll}])/u)
       : [text];
@@ -136,29 +130,5 @@ export class SpeechFormatter {
         formatDirection(unwrapLines(match)),
       )
       .replace(/^(\[[^\]]*\])\s?(?:[.:](?!\.)|--|—)/, '$1');
-  }
-
-  /** An italic phrase that stands between sentences is a direction; any other is emphasis. */
-  private markItalicDirections({
-    text,
-    italicPhrases,
-  }: ClassifiedBlock): string {
-    let result = '';
-    let remainder = text;
-    for (const phrase of italicPhrases) {
-      const index = remainder.indexOf(phrase);
-      if (index >= 0) {
-        result += remainder.slice(0, index);
-        remainder = remainder.slice(index + phrase.length);
-        const isDirection =
-          phrase !== text &&
-          !/[()[\]]/.test(phrase) &&
-          (result === '' || endsSentence(result.slice(-5).trimEnd())) &&
-          (endsSentence(phrase) || /^(?:$|\.|\n|\s\p{Lu})/u.test(remainder)) &&
-          this.model.scoreText(phrase) > -1;
-        result += isDirection ? formatDirection(phrase) : phrase;
-      }
-    }
-    return (result + remainder).replaceAll(']\n[', ' ');
   }
 }

@@ -36,6 +36,10 @@ function scoreContext(
   if (isTechnicalCue) {
     return 12;
   }
+  // A screenplay repeats the cue after action.
+  if (context === 'action' && profile.isScreenplay) {
+    return 20;
+  }
   if (gapBefore > 0) {
     return isScreenplay ? 7 : 0.5;
   }
@@ -49,9 +53,9 @@ function scoreContext(
   }
   if (isScreenplay) {
     // Wrapped dialogue has no short line before its last.
-    return hasGaps
+    return hasGaps || isMarkedDirection(previous)
       ? -8
-      : block.followsShortLine && !isMarkedDirection(previous)
+      : block.followsShortLine
         ? 8
         : -1;
   }

@@ -25,7 +25,7 @@ function isSceneDescription(
     .split(/[.,(]/, 1);
   const words = splitWords(firstPhrase);
   const isFollowedByName =
-    words.length <= 3 &&
+    words.length <= 4 &&
     [words.join(' '), ...words].some(word => cast.hasName(word));
   return (
     isFollowedByName ||

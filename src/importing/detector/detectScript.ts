@@ -2,6 +2,7 @@ import type { ParsedScene } from '../../types/parsedScript';
 import type { ImportTask } from '../ImportTask';
 import type { LayoutDocument } from '../layout/layoutDocument';
 import { assembleScenes } from './assembleScenes';
+import { bracketItalicDirections } from './bracketItalicDirections';
 import { Cast } from './Cast';
 import { classifyBlocks, classifyMonologueBlock } from './classifyBlocks';
 import { correctSceneOpenings } from './correctSceneOpenings';
@@ -69,7 +70,11 @@ export async function detectScript(
   const lines = await markLines({ ...document, lines: cleanLines }, task);
   const { start, end } = findPlayBounds(lines);
   await task.yieldControl();
-  const playLines = lines.slice(start, end);
+  const playLines = await bracketItalicDirections(
+    lines.slice(start, end),
+    document.isWrapped,
+    task,
+  );
   const headerLines = document.lines.slice(0, licence.start);
   const frontLines = [...headerLines, ...lines.slice(0, start)];
   const backLines = [...lines.slice(end), ...document.lines.slice(licence.end)];

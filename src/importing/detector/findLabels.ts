@@ -191,11 +191,15 @@ async function applyConvention(
 function isSecondaryConvention(
   { examples, isAmbiguous, model }: LabelConvention,
   labelCount: number,
+  { lines }: LayoutDocument,
 ): boolean {
   const counts = [...countValues(examples.map(label => label.key)).values()];
   return (
     !isAmbiguous &&
     model.separator !== 'none' &&
+    (model.letterCase === 'upper' ||
+      getMatchRatio(examples, label => lines[label.lineIndex]!.gapBefore) >
+        0.5) &&
     examples.length >= labelCount * 0.1 &&
     counts.filter(count => count >= 3).length >= 2
   );
@@ -218,7 +222,7 @@ export async function findLabels(
     const convention = await learnConvention(remaining.flat(), document, task);
     if (
       !convention ||
-      (round > 0 && !isSecondaryConvention(convention, labels.size))
+      (round > 0 && !isSecondaryConvention(convention, labels.size, document))
     ) {
       break;
     }

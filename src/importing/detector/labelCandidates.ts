@@ -39,9 +39,9 @@ type LabelTail = Pick<
 const MAX_LABEL_LENGTH = 70;
 const MAX_NAME_WORD_COUNT = 5;
 const MAX_CANDIDATE_COUNT = 4;
-const BOUNDARY_PATTERN = /[.:：,([（\t—–]|--| - | {2}|$/g;
+const BOUNDARY_PATTERN = /[.:：](?<!\d.(?=\d))|[,([（\t—–]|--| - | {2}|$/g;
 const SEPARATOR_PATTERN =
-  /^\s*(?:(\.?\s?[:：])|(\.?\s*(?:[—–]|--+)|\.-|\.? -(?= |$))|(\.(?!\.)))?\s*/;
+  /^\s*(?:(\.?\s?[:：])|(\.?\s*(?:[—–]|--+)|\.-|\.? ?-(?= |$))|(\.(?!\.)))?\s*/;
 const NON_NAME_PATTERN =
   /[!?;:…«»“”„<>=*|()[\]{}¿¡—，。！？、]|--|\.\.|^[\s\d.,'"#&/+-]*$|^[-–"'.,]/;
 const DECORATION_PATTERN =
@@ -157,17 +157,12 @@ function markStyleBoundaries({
   const direction = italicPhrases?.[0] ?? '';
   const start = text.indexOf(direction);
   const rest = text.slice(start + direction.length);
-  if (
-    start > 0 &&
-    /^[^.:,\t([]{1,40} $/.test(text.slice(0, start)) &&
-    !startsWithBracket(direction) &&
-    (/^[.:]|^$/.test(rest) || /[.:]$/.test(direction))
-  ) {
-    return (
-      text.slice(0, start) +
-      direction.replace(/^(.*?)([.:]?)$/, '[$1]$2') +
-      rest
-    );
+  const followsName =
+    start > 0 && /^[^:\t([]{0,50}[^.:!?\t([—–-] $/.test(text.slice(0, start));
+  const endsLabel = /[.:]$/.test(direction) || /^(?:$|\s?[.:\t—–-])/.test(rest);
+  if (followsName && endsLabel && !startsWithBracket(direction)) {
+    const name = text.slice(0, start).replace(/, $/, ' ');
+    return name + direction.replace(/^(.*?)([.:]?)$/, '[$1]$2') + rest;
   }
   const length = styledPrefix?.text.length ?? 0;
   return length > 0 &&

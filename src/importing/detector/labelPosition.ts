@@ -13,6 +13,8 @@ export const RULE_RATIO = 0.85;
 /** The ratio of examples from which a trait counts as an accepted variant. */
 export const VARIANT_RATIO = 0.04;
 
+const MIN_CUE_INDENT = 18;
+
 function getCenter(line: LayoutLine): number {
   return line.indent + line.width / 2;
 }
@@ -31,11 +33,15 @@ function createAlignmentTest(
     VARIANT_RATIO,
   );
   const matchesCenter = createPositionMatcher(centers, tolerance, 0.2);
+  const medianIndent = getPercentile(indents, 0.5);
   const isCentered =
-    getPercentile(indents, 0.5) > 4 &&
-    measureSpread(centers) <= measureSpread(indents) + 0.5;
+    medianIndent > 4 && measureSpread(centers) <= measureSpread(indents) + 0.5;
+  // Text copied from a PDF shifts by a few columns from page to page.
+  const isNearCueIndent = (indent: number) =>
+    medianIndent >= MIN_CUE_INDENT && Math.abs(indent - medianIndent) <= 6;
   return line =>
     matchesIndent(line.indent) ||
+    isNearCueIndent(line.indent) ||
     (isCentered && matchesCenter(getCenter(line)));
 }
 
@@ -69,13 +75,22 @@ export function createPositionTest(
       !hasGap(line) &&
       previousLine.width > wrapWidth * 0.75 &&
       !endsSentence(previousLine.text);
-    return (
+    const count =
       Number(needsGap && !hasGap(line)) +
       Number(needsStyle && !line.styledPrefix) +
       Number(!allowsItalic && line.styledPrefix?.isItalic === true) * 2 +
       Number(!isAligned(line)) * alignmentWeight +
-      Number(isMidSentence) * (isAmbiguous && placement === 'run-in' ? 2 : 1)
-    );
+      Number(isMidSentence) * (isAmbiguous && placement === 'run-in' ? 2 : 1);
+    // A punctuated name alone after a finished sentence is a label that was set wrongly.
+    const isMisplaced =
+      count === 2 &&
+      placement === 'own-line' &&
+      examples[0]!.placement === placement &&
+      alignmentWeight === 1 &&
+      !line.isItalic &&
+      !hasGap(line) &&
+      endsSentence(previousLine.text);
+    return isMisplaced ? 1 : count;
   };
 }
 
@@ -109,6 +124,13 @@ export function createSpeechTest(
     indentTolerance + 1,
     0.15,
   );
+  const getOffset = (lineIndex: number) =>
+    lines[lineIndex]!.indent - (lines[lineIndex + 1]?.indent ?? 0);
+  const matchesOffset = createPositionMatcher(
+    examples.map(label => getOffset(label.lineIndex)),
+    indentTolerance,
+    0.5,
+  );
   const needsIndent = isMeasurable && examples[0]!.separator === 'none';
   return ({ lineIndex, placement }) => {
     const line = lines[lineIndex + 1];
@@ -122,7 +144,9 @@ export function createSpeechTest(
       line !== undefined &&
       line.width <= maxWidth &&
       (!isAttached || line.gapBefore === 0) &&
-      (!needsIndent || matchesIndent(line.indent))
+      (!needsIndent ||
+        matchesIndent(line.indent) ||
+        matchesOffset(getOffset(lineIndex)))
     );
   };
 }

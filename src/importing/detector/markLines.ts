@@ -26,6 +26,15 @@ export interface MarkedLine extends LayoutLine {
   isTechnicalCue?: boolean;
 }
 
+/** Returns the text of `line` that is neither its heading nor its label. */
+export function getOwnText(line: MarkedLine | undefined): string {
+  return (
+    (line?.heading
+      ? line.heading.description
+      : (line?.label?.speech ?? line?.text)) ?? ''
+  );
+}
+
 /** Marks each line that is a heading, a technical cue or the start of a speech. */
 export async function markLines(
   document: LayoutDocument,

@@ -1,6 +1,6 @@
 import type { ImportTask } from '../ImportTask';
 import type { LayoutProfile } from './layoutProfile';
-import type { MarkedLine } from './markLines';
+import { getOwnText, type MarkedLine } from './markLines';
 import {
   endsSentence,
   isBracketed,
@@ -25,12 +25,6 @@ const MAX_BLOCK_LINE_COUNT = 200;
 const MAX_BRACKET_LINE_COUNT = 40;
 const BRACKET_PATTERN = /[()[\]]/;
 
-function getOwnText(line: MarkedLine): string {
-  return line.heading
-    ? (line.heading.description ?? '')
-    : (line.label?.speech ?? line.text);
-}
-
 /** Returns the index of the line that closes a bracket left open at `index`, or else `index`. */
 function findClosingLine(lines: readonly MarkedLine[], index: number): number {
   let depth = 0;
@@ -48,7 +42,8 @@ function findClosingLine(lines: readonly MarkedLine[], index: number): number {
     ) {
       break;
     }
-    depth += line.text.split(/[([]/).length - line.text.split(/[)\]]/).length;
+    const text = getOwnText(line);
+    depth += text.split(/[([]/).length - text.split(/[)\]]/).length;
     if (depth <= 0) {
       return current;
     }
@@ -77,7 +72,7 @@ function continuesBlock(
 ): boolean {
   const { label, heading, isTechnicalCue } = block.firstLine;
   const isDirectionOnly =
-    /[)\]]/.test(previous.text.slice(-3)) && isBracketed(block.text);
+    /[)\]]/.test(getOwnText(previous).slice(-3)) && isBracketed(block.text);
   if (
     !profile.isWrapped ||
     block.text === '' ||
@@ -176,7 +171,7 @@ export async function segmentBlocks(
     if (
       index >= bracketEndIndex &&
       !line.role &&
-      BRACKET_PATTERN.test(line.text)
+      BRACKET_PATTERN.test(getOwnText(line))
     ) {
       bracketEndIndex = findClosingLine(lines, index);
     }

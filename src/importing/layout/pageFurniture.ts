@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
 import type { ImportTask } from '../ImportTask';
 import { getMatchRatio, incrementCount } from '../statistics';
 import { getRowText, type PageRow } from './pageRows';
@@ -56,19 +57,33 @@ export async function findPageFurniture(
     incrementCount(edgeCounts, getRepetitionKey(row)),
   );
 
+  const rowsByPosition = groupBy(pages.flat(), getPositionKey);
+  const edgeRowSet = new Set(edgeRows);
+  // Text at a position where other pages have running text is in the body.
+  const marginRatios = mapValues(rowsByPosition, rows =>
+    getMatchRatio(
+      rows,
+      row => edgeRowSet.has(row) && edgeCounts.get(getRepetitionKey(row))! > 1,
+    ),
+  );
+
   const isFurniture = (row: PageRow, depth: number): boolean => {
     const text = getRowText(row).trim();
     const key = getRepetitionKey(row);
     const edgeCount = edgeCounts.get(key) ?? 0;
     const minCount = NUMBERED_HEADING_PATTERN.test(text)
       ? Math.max(4, pages.length * 0.9)
-      : Math.max(2, Math.min(6, pages.length * 0.4));
+      : Math.max(
+          2,
+          Math.min(6, pages.length < 6 ? pages.length - 1 : pages.length * 0.4),
+        );
     return (
       (depth === 0 && PAGE_NUMBER_PATTERN.test(text)) ||
       (depth === 0 && row.fontSize < fontSize * 0.7) ||
       REVISION_HEADER_PATTERN.test(text) ||
       // A title page can repeat the running header once.
       (key !== '' &&
+        marginRatios[getPositionKey(row)]! > 0.7 &&
         edgeCount >= minCount &&
         edgeCount >= (totalCounts.get(key) ?? 0) * 0.9 - Number(edgeCount > 2))
     );
@@ -82,7 +97,7 @@ export async function findPageFurniture(
       .forEach(row => furniture.add(row));
   });
   // A header whose text changes, such as the act's name, keeps its position.
-  for (const rows of Object.values(groupBy(pages.flat(), getPositionKey))) {
+  for (const rows of Object.values(rowsByPosition)) {
     if (
       rows.length > 3 &&
       getMatchRatio(rows, row => furniture.has(row)) > 0.7

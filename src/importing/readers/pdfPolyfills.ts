@@ -8,3 +8,8 @@ import 'core-js/es/iterator/for-each';
 import 'core-js/es/iterator/map';
 import 'core-js/es/iterator/some';
 import 'core-js/es/iterator/to-array';
+
+// PDF.js passes null options, as the standard allows; Expo's polyfill throws on them.
+const cloneValue = globalThis.structuredClone;
+globalThis.structuredClone = (value, options) =>
+  cloneValue(value, options ?? undefined);

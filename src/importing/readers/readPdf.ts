@@ -74,8 +74,7 @@ export async function readPdf(
   bytes: Uint8Array,
   task: ImportTask,
 ): Promise<LayoutDocument> {
-  // Images are never decoded: they cost far more than the text.
-  const pdf = await openPdf(bytes, { maxImageSize: 0 });
+  const pdf = await openPdf(bytes);
   try {
     if (pdf.numPages > IMPORT_LIMITS.pdfPageCount) {
       throw createImportError(
