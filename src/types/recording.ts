@@ -27,11 +27,15 @@ export const recordingSchema = syncedRecordSchema.extend({
   durationMs: z.number(),
   /** Identifies the words that the line had when it was recorded. */
   textHash: z.string(),
+  /** Of two phones' recordings of a line, the later one is kept. */
+  recordedAt: z.number(),
 });
 export type Recording = z.infer<typeof recordingSchema>;
 
 /** `scripts/{scriptId}/recordingShares/{authorId}`: whether the troupe may hear that author's recordings. */
 export const recordingShareSchema = syncedRecordSchema.extend({
+  /** Repeats the id, so that a collection group query can find an author's documents. */
+  authorId: z.string(),
   isShared: z.boolean(),
 });
 export type RecordingShare = z.infer<typeof recordingShareSchema>;

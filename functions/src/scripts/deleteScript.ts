@@ -1,5 +1,7 @@
 import { scriptSchema } from '../../../src/types/script';
 import { deleteScriptCallable } from '../../../src/types/scriptEdits';
+import { deleteRecordingMedia } from '../media/deleteRecordingMedia';
+import type { MediaContext } from '../media/MediaContext';
 import type { CoreContext } from '../shared/CoreContext';
 import {
   createCallable,
@@ -8,7 +10,9 @@ import {
 } from '../shared/createCallable';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
 
-export function createDeleteScript(context: CoreContext): Callable {
+export function createDeleteScript(
+  context: CoreContext & MediaContext,
+): Callable {
   const { firestore } = context;
   return createCallable(
     context,
@@ -33,6 +37,7 @@ export function createDeleteScript(context: CoreContext): Callable {
           memberIds: [],
         }),
       );
+      await deleteRecordingMedia(context, script);
       for (const collection of await reference.listCollections()) {
         await firestore.recursiveDelete(collection);
       }

@@ -1,5 +1,7 @@
 import type { RecordingDevices } from '../recordingDevices';
+import { microphoneMeter } from './microphoneMeter';
+import { recorder } from './recorder';
 
 export function createRecordingDevices(): RecordingDevices {
-  return {};
+  return { microphoneMeter, recorder };
 }
