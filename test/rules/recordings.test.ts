@@ -1,15 +1,16 @@
 import { collection, getDocs, query, where } from 'firebase/firestore';
 import { isAllowed, setUpRules } from '../support/rules';
 
-const { canRead, canWrite, canDelete, seedDocuments, getDatabase } = setUpRules([
-  'owner',
-  'author',
-  'member',
-  'stranger',
-]);
+const { canRead, canWrite, canDelete, seedDocuments, getDatabase } = setUpRules(
+  ['owner', 'author', 'member', 'stranger'],
+);
 const PATH = 'scripts/play/recordings/author_l1';
 const SHARE_PATH = 'scripts/play/recordingShares/author';
-const SCRIPT = { ownerId: 'owner', memberIds: ['author', 'member'], isDeleted: false };
+const SCRIPT = {
+  ownerId: 'owner',
+  memberIds: ['author', 'member'],
+  isDeleted: false,
+};
 const SHARE = { authorId: 'author', isShared: true };
 const RECORDING = {
   authorId: 'author',
@@ -22,12 +23,26 @@ const RECORDING = {
   textHash: 'abc',
   recordedAt: 1,
 };
-const AUTHOR_ONLY = [['author', true], ['owner', false], ['member', false], ['stranger', false], [null, false]];
-const TROUPE_ONLY = [['author', true], ['owner', true], ['member', true], ['stranger', false], [null, false]];
+const AUTHOR_ONLY = [
+  ['author', true],
+  ['owner', false],
+  ['member', false],
+  ['stranger', false],
+  [null, false],
+];
+const TROUPE_ONLY = [
+  ['author', true],
+  ['owner', true],
+  ['member', true],
+  ['stranger', false],
+  [null, false],
+];
 
 function canListRecordings(userId) {
   const recordings = collection(getDatabase(userId), 'scripts/play/recordings');
-  return isAllowed(getDocs(query(recordings, where('authorId', '==', 'author'))));
+  return isAllowed(
+    getDocs(query(recordings, where('authorId', '==', 'author'))),
+  );
 }
 
 beforeEach(() => seedDocuments({ 'scripts/play': SCRIPT }));
@@ -35,26 +50,46 @@ beforeEach(() => seedDocuments({ 'scripts/play': SCRIPT }));
 describe('reading a recording', () => {
   beforeEach(() => seedDocuments({ [PATH]: RECORDING }));
 
-  test.each(AUTHOR_ONLY)('unshared, by %s is allowed: %s', async (userId, expected) => {
-    expect(await canRead(userId, PATH)).toBe(expected);
-  });
+  test.each(AUTHOR_ONLY)(
+    'unshared, by %s is allowed: %s',
+    async (userId, expected) => {
+      expect(await canRead(userId, PATH)).toBe(expected);
+    },
+  );
 
-  test.each(TROUPE_ONLY)('shared, by %s is allowed: %s', async (userId, expected) => {
-    await seedDocuments({ [SHARE_PATH]: SHARE });
-    expect(await canListRecordings(userId)).toBe(expected);
-  });
+  test.each(TROUPE_ONLY)(
+    'shared, by %s is allowed: %s',
+    async (userId, expected) => {
+      await seedDocuments({ [SHARE_PATH]: SHARE });
+      expect(await canListRecordings(userId)).toBe(expected);
+    },
+  );
 
   test.each([
-    ['sharing is switched off', { [SHARE_PATH]: { ...SHARE, isShared: false } }],
-    ['the reader is removed', { 'scripts/play': { ...SCRIPT, memberIds: ['author'] } }],
-    ['the author is removed', { 'scripts/play': { ...SCRIPT, memberIds: ['member'] } }],
+    [
+      'sharing is switched off',
+      { [SHARE_PATH]: { ...SHARE, isShared: false } },
+    ],
+    [
+      'the reader is removed',
+      { 'scripts/play': { ...SCRIPT, memberIds: ['author'] } },
+    ],
+    [
+      'the author is removed',
+      { 'scripts/play': { ...SCRIPT, memberIds: ['member'] } },
+    ],
   ])('is denied after %s', async (_, documents) => {
     await seedDocuments({ [SHARE_PATH]: SHARE, ...documents });
     expect(await canListRecordings('member')).toBe(false);
   });
 
-  test.each([['author', true], ['member', false]])('that is missing, by %s is allowed: %s', async (userId, expected) => {
-    expect(await canRead(userId, 'scripts/play/recordings/author_l2')).toBe(expected);
+  test.each([
+    ['author', true],
+    ['member', false],
+  ])('that is missing, by %s is allowed: %s', async (userId, expected) => {
+    expect(await canRead(userId, 'scripts/play/recordings/author_l2')).toBe(
+      expected,
+    );
   });
 });
 
@@ -72,7 +107,9 @@ describe('writing a recording', () => {
     ['a negative duration', { durationMs: -1 }],
     ['a name over the limit', { readerName: 'a'.repeat(61) }],
   ])('with %s is denied', async (_, fields) => {
-    expect(await canWrite('author', PATH, { ...RECORDING, ...fields })).toBe(false);
+    expect(await canWrite('author', PATH, { ...RECORDING, ...fields })).toBe(
+      false,
+    );
   });
 
   test.each([
@@ -90,15 +127,26 @@ describe('writing a recording', () => {
 });
 
 describe('a share document', () => {
-  test.each(AUTHOR_ONLY)('write by %s is allowed: %s', async (userId, expected) => {
-    expect(await canWrite(userId, SHARE_PATH, SHARE)).toBe(expected);
-  });
+  test.each(AUTHOR_ONLY)(
+    'write by %s is allowed: %s',
+    async (userId, expected) => {
+      expect(await canWrite(userId, SHARE_PATH, SHARE)).toBe(expected);
+    },
+  );
 
-  test.each(TROUPE_ONLY)('read by %s is allowed: %s', async (userId, expected) => {
-    expect(await canRead(userId, SHARE_PATH)).toBe(expected);
-  });
+  test.each(TROUPE_ONLY)(
+    'read by %s is allowed: %s',
+    async (userId, expected) => {
+      expect(await canRead(userId, SHARE_PATH)).toBe(expected);
+    },
+  );
 
-  test.each([{ isShared: 'yes' }, { authorId: 'member' }])('with %j is denied', async fields => {
-    expect(await canWrite('author', SHARE_PATH, { ...SHARE, ...fields })).toBe(false);
-  });
+  test.each([{ isShared: 'yes' }, { authorId: 'member' }])(
+    'with %j is denied',
+    async fields => {
+      expect(
+        await canWrite('author', SHARE_PATH, { ...SHARE, ...fields }),
+      ).toBe(false);
+    },
+  );
 });

@@ -24,14 +24,15 @@ function indexByLineId(recordings: readonly Recording[]): RecordingsByLineId {
 /** What this account recorded in the script, with friends' readings on its phones. */
 export function useOwnRecordings(scriptId: string): {
   isLoaded: boolean;
+  hasSynced: boolean;
   recordingsByLineId: RecordingsByLineId;
 } {
-  const { isLoaded, records } = useCollection(
+  const { isLoaded, hasSynced, records } = useCollection(
     defineRecordings(scriptId, useSession().userId),
   );
   return useMemo(
-    () => ({ isLoaded, recordingsByLineId: indexByLineId(records) }),
-    [isLoaded, records],
+    () => ({ isLoaded, hasSynced, recordingsByLineId: indexByLineId(records) }),
+    [isLoaded, hasSynced, records],
   );
 }
 

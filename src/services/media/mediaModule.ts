@@ -1,3 +1,4 @@
+import { startRecordingCleanup } from '../recording/recordingCleanup';
 import type { Session, SessionModule } from '../session/Session';
 import { mediaOperationHandlers } from './mediaQueue';
 import { getFileStore } from './mediaStores';
@@ -14,9 +15,12 @@ export const mediaModule: SessionModule = {
   start(session) {
     // After a failure, the next start finds the same files.
     deleteExports(session).catch(() => undefined);
-    return () =>
+    const stopCleanup = startRecordingCleanup(session);
+    return () => {
+      stopCleanup();
       getTransfers(session).uploadControllers.forEach(controller =>
         controller.abort(),
       );
+    };
   },
 };

@@ -1,6 +1,7 @@
 import hashText from '@emotion/hash';
-import truncate from 'lodash/truncate';
 import chunk from 'lodash/chunk';
+import difference from 'lodash/difference';
+import truncate from 'lodash/truncate';
 import type { RecordedAudio } from '../../device/recordingDevices';
 import type { ClipSource } from '../../device/speechDevices';
 import { getSpokenText } from '../../memory/lineText';
@@ -47,6 +48,26 @@ export function isRecordingUploaded({
   uploadedKey,
 }: Recording): boolean {
   return uploadedKey === mediaKey;
+}
+
+/** The media keys of the account's recordings that neither this phone nor the MediaStore has. */
+export async function listUnavailableKeys(
+  session: Session,
+  scriptId: string,
+): Promise<string[]> {
+  const { userId, store } = session;
+  const { records } = await store.loadCollection(
+    defineRecordings(scriptId, userId),
+  );
+  const files = await getFileStore(session).listFiles(
+    getRecordingKeyPrefix(userId, scriptId),
+  );
+  return difference(
+    records
+      .filter(recording => !isRecordingUploaded(recording))
+      .map(({ mediaKey }) => mediaKey),
+    files.map(({ key }) => key),
+  );
 }
 
 /** Downloads the file if the phone lacks it, and keeps it for use offline. */

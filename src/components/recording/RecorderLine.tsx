@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import type { CueRecording } from '../../hooks/recording/useCueRecorder';
+import { formatCharacterNames } from '../../memory/lineText';
+import type { ScriptContent } from '../../types/script';
+import { CueLine } from '../rehearsal/CueLine';
+import { CurrentLineCard } from '../rehearsal/CurrentLineCard';
+import { FollowingScrollView } from '../rehearsal/FollowingScrollView';
+
+interface RecorderLineProps {
+  content: ScriptContent;
+  cueRecording: CueRecording;
+}
+
+export function RecorderLine({
+  content,
+  cueRecording: { item, index, items, progress },
+}: RecorderLineProps): ReactElement {
+  const { line, cue } = item;
+  return (
+    <FollowingScrollView
+      key={line.id}
+      progress={progress}
+      header={
+        cue && (
+          <CueLine
+            speakerName={formatCharacterNames(content, cue.characterIds)}
+            text={cue.text}
+          />
+        )
+      }
+    >
+      <CurrentLineCard
+        heading={`${formatCharacterNames(content, line.characterIds)} · Line ${index + 1} of ${items.length}`}
+        isMine
+        text={line.text}
+        language={content.script.language}
+      />
+    </FollowingScrollView>
+  );
+}

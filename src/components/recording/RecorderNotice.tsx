@@ -1,0 +1,78 @@
+import MicOff from 'lucide-react-native/icons/mic-off';
+import type { ReactElement } from 'react';
+import { formatCount } from '../../constants/format';
+import type { CueRecording } from '../../hooks/recording/useCueRecorder';
+import { useDevices } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useToast';
+import type { RunResult } from '../../services/recording/CueRecorder';
+import { needsRecording } from '../../services/recording/recordingStatus';
+import { AppText, Banner } from '../ui';
+
+interface RecorderNoticeProps {
+  cueRecording: CueRecording;
+  onDone(): void;
+}
+
+function describeFailure({ reason, savedCount }: RunResult): string | null {
+  if (reason === 'interruption') {
+    return 'Recording was interrupted. The lines you finished are saved.';
+  }
+  return reason === 'timeout' || (reason !== 'cancel' && savedCount === 0)
+    ? "Cuelight didn't hear the line. Move closer to the phone and try again."
+    : null;
+}
+
+/** How the last run ended, or else what to do now. */
+export function RecorderNotice({
+  cueRecording: { outcome, errorMessage, items, item, phase, selectLine },
+  onDone,
+}: RecorderNoticeProps): ReactElement | null {
+  const { openSystemSettings } = useDevices();
+  const { showError } = useToast();
+
+  if (errorMessage !== null) {
+    return <Banner tone="danger" message={errorMessage} />;
+  }
+  if (outcome === 'denied') {
+    return (
+      <Banner
+        icon={MicOff}
+        message="Cuelight needs the microphone to record your cues. Allow it in Settings."
+        action={{
+          label: 'Open Settings',
+          onPress: () => void openSystemSettings().catch(showError),
+        }}
+      />
+    );
+  }
+  const failure = outcome && describeFailure(outcome);
+  if (failure) {
+    return <Banner message={failure} />;
+  }
+  if (outcome?.reason === 'next') {
+    const remainingCount = items.filter(needsRecording).length;
+    return remainingCount === 0 ? (
+      <Banner
+        tone="accent"
+        message="Every line is recorded."
+        action={{ label: 'Done', onPress: onDone }}
+      />
+    ) : (
+      <Banner
+        tone="accent"
+        message={`${formatCount(remainingCount, 'line')} still to record.`}
+        action={{
+          label: 'Show',
+          onPress: () => selectLine(items.findIndex(needsRecording)),
+        }}
+      />
+    );
+  }
+  return phase !== 'idle' || needsRecording(item) ? (
+    <AppText variant="caption" tone="quiet" isCentered>
+      {phase === 'idle'
+        ? 'Tap Record once, then read line after line.'
+        : 'Read the line. Pause, and it saves itself.'}
+    </AppText>
+  ) : null;
+}

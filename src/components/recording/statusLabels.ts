@@ -1,0 +1,30 @@
+import { formatDuration } from '../../constants/format';
+import type { RecordableLine } from '../../services/recording/recordingStatus';
+
+export function describeStatus({ status, recording }: RecordableLine): string {
+  if (!recording) {
+    return 'Not recorded';
+  }
+  if (status === 'outdated') {
+    return 'Line changed since recording';
+  }
+  if (status === 'unavailable') {
+    return 'Recorded on another phone';
+  }
+  const reader =
+    recording.readerName === null ? '' : ` by ${recording.readerName}`;
+  return `Recorded${reader} · ${formatDuration(Math.max(1, recording.durationMs / 1000))}`;
+}
+
+export function describeProgress(items: readonly RecordableLine[]): string {
+  const recordedCount = items.filter(
+    ({ status }) => status === 'recorded',
+  ).length;
+  const outdatedCount = items.filter(
+    ({ status }) => status === 'outdated',
+  ).length;
+  return (
+    `${recordedCount} of ${items.length} recorded` +
+    (outdatedCount > 0 ? ` · ${outdatedCount} changed` : '')
+  );
+}
