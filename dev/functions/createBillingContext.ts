@@ -1,5 +1,6 @@
 import type { BillingContext } from '../../functions/src/billing/BillingContext';
+import { fakeVerifier } from '../../test/support/billing/fakeReceipts';
 
 export function createBillingContext(): BillingContext {
-  return {};
+  return { loadReceiptVerifier: async () => fakeVerifier };
 }

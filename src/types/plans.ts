@@ -39,6 +39,7 @@ export interface PlanStatus {
   proExpiresAt: number | null;
   /** The current Pro month, at whose end both meters refill; null on Free. */
   period: Period | null;
+  subscription: QuotaFields['subscription'];
   firstScriptId: string | null;
   analyses: { limit: number; remaining: number };
   voice: {
@@ -112,6 +113,7 @@ export function getPlanStatus(
     isPro,
     proExpiresAt: isPro ? account.proRenewsAt : null,
     period,
+    subscription: quota.subscription,
     firstScriptId: account.firstScriptId,
     analyses: {
       limit: limits.analysisCount,

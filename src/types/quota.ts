@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { productIdSchema, storeSchema } from './billing';
 import { syncedRecordSchema, type RecordFields } from './records';
 
 /** `quotas/{uid}`: private, and written only by the server. */
@@ -13,6 +14,15 @@ export const quotaSchema = syncedRecordSchema.extend({
   freeVoiceGrantUsedSeconds: z.number(),
   /** The unspent balance. */
   purchasedVoiceSeconds: z.number(),
+  /** The latest subscription, kept after it lapses. `willRenew` is null until the store reports it. */
+  subscription: z
+    .object({
+      store: storeSchema,
+      productId: productIdSchema,
+      willRenew: z.boolean().nullable(),
+    })
+    .nullable()
+    .default(null),
 });
 export type Quota = z.infer<typeof quotaSchema>;
 export type QuotaFields = RecordFields<Quota>;
@@ -26,5 +36,6 @@ export function createInitialQuota(now: number): QuotaFields {
     freeAnalysesUsed: 0,
     freeVoiceGrantUsedSeconds: 0,
     purchasedVoiceSeconds: 0,
+    subscription: null,
   };
 }

@@ -1,7 +1,18 @@
 import type { FunctionsContext } from '../FunctionsContext';
+import { createRecheckSubscriptions } from './recheckSubscriptions';
+import { createRedeemReceipt } from './redeemReceipt';
+import {
+  createAppStoreNotificationHandler,
+  createPlayNotificationHandler,
+} from './storeNotifications';
 
 export function createBillingFunctions(
-  _context: FunctionsContext,
+  context: FunctionsContext,
 ): Record<string, unknown> {
-  return {};
+  return {
+    redeemReceipt: createRedeemReceipt(context),
+    handleAppStoreNotification: createAppStoreNotificationHandler(context),
+    handlePlayNotification: createPlayNotificationHandler(context),
+    recheckSubscriptions: createRecheckSubscriptions(context),
+  };
 }

@@ -12,7 +12,6 @@ import { addTimestamp, parseSnapshot } from '../shared/documents';
 /** One account's plan and quota inside one transaction. */
 export interface QuotaLedger {
   account: Account;
-  getQuota(): QuotaFields;
   /** Reflects every earlier `updateQuota` of this ledger. */
   getStatus(): PlanStatus;
   updateQuota(fields: Partial<QuotaFields>): void;
@@ -37,7 +36,6 @@ export async function readQuotaLedger(
   const readAt = now();
   return {
     account,
-    getQuota: () => quota,
     getStatus: () => getPlanStatus(account, quota, readAt),
     updateQuota(fields) {
       Object.assign(quota, fields);

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { usePlan } from '../../hooks/billing/usePlan';
+import { usePlanUntilPurchase } from '../../hooks/billing/usePlanUntilPurchase';
+import { useDevices } from '../../hooks/useServices';
 import type { PaywallReason } from '../../types/plans';
-import { AppText, Sheet } from '../ui';
-import { getPaywallText } from './paywallText';
+import { AppText, Banner, Button, Sheet } from '../ui';
+import { CheckoutSheet } from './CheckoutSheet';
+import { listOfferedProductIds } from './offers';
+import { BILLING_UNAVAILABLE_MESSAGE, getPaywallText } from './paywallText';
 import { ProBenefits } from './ProBenefits';
 
 interface PaywallSheetProps {
@@ -16,14 +18,41 @@ export function PaywallSheet({
   reason,
   onClose,
 }: PaywallSheetProps): ReactElement {
-  const plan = usePlan();
+  const { billing } = useDevices();
+  const plan = usePlanUntilPurchase(onClose);
   const { title, message } = getPaywallText(reason, plan);
-  return (
-    <Sheet title={title} onClose={onClose}>
-      <View testID={`paywall-${reason}`}>
-        <AppText tone="quiet">{message}</AppText>
-      </View>
+  const productIds = listOfferedProductIds(reason, plan.isPro);
+  const explanation = (
+    <>
+      <AppText testID={`paywall-${reason}`} tone="quiet">
+        {message}
+      </AppText>
       {!plan.isPro && <ProBenefits />}
+    </>
+  );
+
+  if (billing && productIds.length > 0) {
+    return (
+      <CheckoutSheet
+        title={title}
+        billing={billing}
+        productIds={productIds}
+        onClose={onClose}
+      >
+        {explanation}
+      </CheckoutSheet>
+    );
+  }
+  return (
+    <Sheet
+      title={title}
+      footer={<Button variant="secondary" label="OK" onPress={onClose} />}
+      onClose={onClose}
+    >
+      {explanation}
+      {productIds.length > 0 && (
+        <Banner message={BILLING_UNAVAILABLE_MESSAGE} />
+      )}
     </Sheet>
   );
 }

@@ -1,12 +1,16 @@
-import { format } from 'date-fns/format';
+import lowerFirst from 'lodash/lowerFirst';
 import { formatDuration } from '../../constants/format';
 import {
   PLAN_LIMITS,
   type PaywallReason,
   type PlanStatus,
 } from '../../types/plans';
+import { describeReset } from './planText';
 
 const { free, pro } = PLAN_LIMITS;
+
+export const BILLING_UNAVAILABLE_MESSAGE =
+  "Buying Pro or minutes isn't available in this version of Cuelight.";
 
 export interface PaywallText {
   title: string;
@@ -66,28 +70,25 @@ const FREE_TEXTS: Record<PaywallReason, PaywallText> = {
   },
 };
 
-export function formatPlanDate(time: number): string {
-  return format(time, 'd MMMM yyyy');
-}
-
 export function getPaywallText(
   reason: PaywallReason,
-  { period, analyses, voice }: PlanStatus,
+  plan: PlanStatus,
 ): PaywallText {
-  if (period === null) {
+  const resetNote = describeReset(plan);
+  if (resetNote === null) {
     return FREE_TEXTS[reason];
   }
-  const resetDate = formatPlanDate(period.end);
-  if (reason === 'analyses-used' && analyses.remaining === 0) {
+  const resetSentence = `Your monthly allowance ${lowerFirst(resetNote)}`;
+  if (reason === 'analyses-used' && plan.analyses.remaining === 0) {
     return {
-      title: `You've used this month's ${analyses.limit} analyses`,
-      message: `They reset on ${resetDate}. You can still reopen and answer every analysis you have run.`,
+      title: `You've used this month's ${pro.analysisCount} analyses`,
+      message: `${resetSentence} You can still reopen and answer every analysis you have run.`,
     };
   }
   if (reason === 'voice-time') {
     return {
       title: FREE_TEXTS[reason].title,
-      message: `You have ${formatDuration(voice.remainingSeconds)} left, and your ${voice.limitSeconds / 60} monthly minutes reset on ${resetDate}. The neutral voice and recordings stay free.`,
+      message: `You have ${formatDuration(plan.voice.remainingSeconds)} left. ${resetSentence} The neutral voice and recordings stay free.`,
     };
   }
   return { title: 'You have Pro', message: 'This is part of your plan.' };

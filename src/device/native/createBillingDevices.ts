@@ -1,5 +1,5 @@
 import type { BillingDevices } from '../billingDevices';
 
 export function createBillingDevices(): BillingDevices {
-  return {};
+  return { billing: null };
 }

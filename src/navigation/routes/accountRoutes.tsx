@@ -1,1 +1,13 @@
-export const accountRoutes = <></>;
+import { AccountScreen } from '../../screens/AccountScreen';
+import { Stack } from '../Stack';
+
+export const accountRoutes = (
+  <Stack.Screen name="Account">
+    {({ navigation }) => (
+      <AccountScreen
+        onBack={navigation.goBack}
+        onDeleteAccount={() => navigation.navigate('DeleteAccount')}
+      />
+    )}
+  </Stack.Screen>
+);

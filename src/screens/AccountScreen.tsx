@@ -1,0 +1,84 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { IdentityRow } from '../components/account/IdentityRow';
+import { PaywallSheet } from '../components/billing/PaywallSheet';
+import { BILLING_UNAVAILABLE_MESSAGE } from '../components/billing/paywallText';
+import { PlanGroup } from '../components/billing/PlanGroup';
+import { PurchasesGroup } from '../components/billing/PurchasesGroup';
+import { UsageMeters } from '../components/billing/UsageMeters';
+import {
+  Banner,
+  Button,
+  LoadingView,
+  OfflineBanner,
+  Row,
+  RowGroup,
+  Screen,
+} from '../components/ui';
+import { usePlan } from '../hooks/billing/usePlan';
+import { useDevices } from '../hooks/useServices';
+import type { PaywallReason } from '../types/plans';
+
+interface AccountScreenProps {
+  onBack(): void;
+  onDeleteAccount(): void;
+}
+
+export function AccountScreen({
+  onBack,
+  onDeleteAccount,
+}: AccountScreenProps): ReactElement {
+  const { billing } = useDevices();
+  const plan = usePlan();
+  const [paywallReason, setPaywallReason] = useState<PaywallReason | null>(
+    null,
+  );
+  const canUpgrade = billing !== null && plan.isLoaded && !plan.isPro;
+  return (
+    <Screen
+      title="Account"
+      onBack={onBack}
+      footer={
+        canUpgrade && (
+          <Button label="Go Pro" onPress={() => setPaywallReason('upgrade')} />
+        )
+      }
+    >
+      <OfflineBanner message="Your plan and meters update when you reconnect." />
+      <RowGroup>
+        <IdentityRow />
+      </RowGroup>
+      {plan.isLoaded ? (
+        <>
+          <PlanGroup plan={plan} />
+          <UsageMeters plan={plan} />
+        </>
+      ) : (
+        <LoadingView label="Getting your plan" />
+      )}
+      {billing ? (
+        <PurchasesGroup
+          billing={billing}
+          onBuyMinutes={() => setPaywallReason('voice-time')}
+        />
+      ) : (
+        <Banner message={BILLING_UNAVAILABLE_MESSAGE} />
+      )}
+      <RowGroup>
+        <Row
+          icon={Trash}
+          title="Delete account"
+          isDestructive
+          hasChevron
+          onPress={onDeleteAccount}
+        />
+      </RowGroup>
+      {paywallReason && (
+        <PaywallSheet
+          reason={paywallReason}
+          onClose={() => setPaywallReason(null)}
+        />
+      )}
+    </Screen>
+  );
+}
