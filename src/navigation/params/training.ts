@@ -1,3 +1,4 @@
 export type TrainingParams = {
   Train: undefined;
+  Routine: { routineId: string };
 };
