@@ -9,7 +9,10 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { formatCount } from '../../constants/format';
 import { usePlan } from '../../hooks/billing/usePlan';
+import { useStreakDayCount } from '../../hooks/training/useTrainingLog';
+import { useUnreadCommentCount } from '../../hooks/troupes/useCommentThreads';
 import { space } from '../../theme/tokens';
 import { CueLamp, Row, RowGroup } from '../ui';
 
@@ -26,6 +29,8 @@ export function SidePanelMenu({
   onOpenSection,
 }: SidePanelMenuProps): ReactElement {
   const { isPro } = usePlan();
+  const streakDayCount = useStreakDayCount();
+  const unreadCount = useUnreadCommentCount();
   const openSection = (section: AppSection): void => {
     onClose();
     onOpenSection(section);
@@ -46,6 +51,9 @@ export function SidePanelMenu({
           <Row
             icon={Flame}
             title="Train"
+            subtitle={
+              streakDayCount > 0 ? `${streakDayCount}-day streak` : undefined
+            }
             onPress={() => openSection('train')}
           />
           <Row
@@ -56,6 +64,11 @@ export function SidePanelMenu({
           <Row
             icon={Inbox}
             title="Feedback"
+            subtitle={
+              unreadCount > 0
+                ? formatCount(unreadCount, 'new comment')
+                : undefined
+            }
             onPress={() => openSection('feedback')}
           />
           <Row

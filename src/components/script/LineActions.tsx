@@ -1,4 +1,5 @@
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -10,6 +11,7 @@ import { useToast } from '../../hooks/useToast';
 import { cutLine } from '../../services/editing/lineChanges';
 import { space } from '../../theme/tokens';
 import { listNoteEntries } from '../../types/note';
+import { CommentsSheet } from '../comments/CommentsSheet';
 import { EditLineSheet } from '../editing/EditLineSheet';
 import type { LineEditSheetProps } from '../editing/LineEditSheetProps';
 import { RearrangeLineSheet } from '../editing/RearrangeLineSheet';
@@ -36,15 +38,17 @@ export function LineActions({
   const { content, role, line, editor, onClose } = props;
   const { showError } = useToast();
   const note = useNotesByLineId(content.script.id).get(line.id);
-  const [step, setStep] = useState<'menu' | 'edit' | 'note' | 'rearrange'>(
-    'menu',
-  );
+  const [step, setStep] = useState<
+    'menu' | 'edit' | 'note' | 'comment' | 'rearrange'
+  >('menu');
 
   switch (step) {
     case 'edit':
       return <EditLineSheet {...props} />;
     case 'note':
       return <NoteSheet {...props} />;
+    case 'comment':
+      return <CommentsSheet {...props} />;
     case 'rearrange':
       return <RearrangeLineSheet {...props} />;
     case 'menu':
@@ -73,6 +77,11 @@ export function LineActions({
                 icon={StickyNote}
                 label="Note"
                 onPress={() => setStep('note')}
+              />
+              <PanelButton
+                icon={MessageCircle}
+                label="Comment"
+                onPress={() => setStep('comment')}
               />
             </ControlPanel>
           </View>

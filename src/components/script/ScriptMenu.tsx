@@ -12,6 +12,7 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import UserPen from 'lucide-react-native/icons/user-pen';
+import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScriptEditorBinding } from '../../hooks/editing/useScriptEditor';
@@ -21,6 +22,7 @@ import { deleteScript, renameScript } from '../../services/scripts/editScript';
 import { space } from '../../theme/tokens';
 import { headingSchema, titleSchema, type Scene } from '../../types/script';
 import { RenameCharacterSheet } from '../editing/RenameCharacterSheet';
+import { ShareScriptSheet } from '../troupes/ShareScriptSheet';
 import {
   ConfirmSheet,
   GroupTitle,
@@ -56,6 +58,7 @@ type Step =
   | 'menu'
   | 'role'
   | 'export'
+  | 'share'
   | 'renameScript'
   | 'renameScene'
   | 'renameCharacter'
@@ -84,6 +87,8 @@ export function ScriptMenu({
       return (
         <RolePickerSheet content={content} role={role} onClose={onClose} />
       );
+    case 'share':
+      return <ShareScriptSheet script={script} onClose={onClose} />;
     case 'export':
       return (
         <ExportScriptSheet content={content} role={role} onClose={onClose} />
@@ -164,6 +169,11 @@ export function ScriptMenu({
                 onPress={() => openPage(page)}
               />
             ))}
+            <Row
+              icon={Users}
+              title="Share with a troupe"
+              onPress={() => setStep('share')}
+            />
             <Row
               icon={Share}
               title="Export"

@@ -5,7 +5,10 @@ import { useScriptEditor } from '../../hooks/editing/useScriptEditor';
 import { useScriptProgress } from '../../hooks/learning/usePart';
 import { useNotesByLineId } from '../../hooks/notes/useNotes';
 import { useScriptPosition } from '../../hooks/scripts/useScriptPosition';
+import { useThreadsByLineId } from '../../hooks/troupes/useCommentThreads';
 import type { Line, PracticeTarget } from '../../types/script';
+import { CommentBadge } from '../comments/CommentBadge';
+import { ConflictNotice } from '../troupes/ConflictNotice';
 import { IconButton, Screen } from '../ui';
 import { LineActions } from './LineActions';
 import { LineBadges } from './LineBadges';
@@ -47,6 +50,7 @@ export function ScriptWorkspace({
   const editor = useScriptEditor(script.id);
   const notesByLineId = useNotesByLineId(script.id);
   const { memorizedPercent, weakLineIds } = useScriptProgress(content, role);
+  const threadsByLineId = useThreadsByLineId(script.id);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const sheetProps = { content, role, onClose: () => setSheet(null) };
 
@@ -94,6 +98,7 @@ export function ScriptWorkspace({
         />
       }
     >
+      <ConflictNotice content={content} editor={editor} />
       {scene && (
         <>
           <SceneBar
@@ -109,10 +114,13 @@ export function ScriptWorkspace({
             lines={content.linesBySceneId.get(scene.id) ?? []}
             focusedLineId={focusedLineId}
             renderBadges={line => (
-              <LineBadges
-                isWeak={weakLineIds.has(line.id)}
-                hasNote={notesByLineId.has(line.id)}
-              />
+              <>
+                <LineBadges
+                  isWeak={weakLineIds.has(line.id)}
+                  hasNote={notesByLineId.has(line.id)}
+                />
+                <CommentBadge thread={threadsByLineId.get(line.id)} />
+              </>
             )}
             pressHint="Opens the actions for this line"
             onPressLine={line => setSheet({ name: 'line', line })}
