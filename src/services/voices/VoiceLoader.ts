@@ -1,0 +1,78 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import { createStore } from 'zustand/vanilla';
+import type { Clip, ClipSource } from '../../device/speechDevices';
+import type {
+  SyntheticSource,
+  VoiceSource,
+} from '../../rehearsal/voices/Casting';
+import { synthesizeCueCallable } from '../../types/voices';
+import { getFileStore, getStoredFile } from '../media/mediaStores';
+import { resolveRecordingClip } from '../recording/recordings';
+import type { Session } from '../session/Session';
+
+/** Brings recorded and synthetic cues onto the phone, and loads them for playback. */
+export class VoiceLoader {
+  /** The failure of the latest request for a synthetic cue; null after a success. */
+  readonly state = createStore<{ error: unknown }>(() => ({ error: null }));
+  private lastRequest: Promise<void> = Promise.resolve();
+
+  constructor(private readonly session: Session) {}
+
+  async isStored({ mediaKey }: SyntheticSource): Promise<boolean> {
+    return (await getFileStore(this.session).findFile(mediaKey)) !== null;
+  }
+
+  /**
+   * Spends voice time. Requests run one at a time, so the last seconds go to the
+   * earliest cue. A request whose `signal` aborts before its turn is never sent.
+   */
+  generateCue(source: SyntheticSource, signal: AbortSignal): Promise<void> {
+    const request = this.lastRequest.then(async () => {
+      if (!signal.aborted) {
+        await this.downloadCue(source);
+        this.state.setState({ error: null });
+      }
+    });
+    this.lastRequest = request.catch(error => this.state.setState({ error }));
+    return request;
+  }
+
+  /** Never spends voice time. Resolves to null if the clip is unavailable. */
+  loadClip(source: VoiceSource): Promise<Clip | null> {
+    return this.locateClip(source)
+      .then(clipSource => this.session.devices.clipPlayer.load(clipSource))
+      .catch(() => null);
+  }
+
+  /** Like `loadClip`, but first generates a synthetic cue that is not on the phone. */
+  async generateAndLoadClip(
+    source: VoiceSource,
+    signal: AbortSignal,
+  ): Promise<Clip | null> {
+    try {
+      if (source.kind === 'synthetic' && !(await this.isStored(source))) {
+        await this.generateCue(source, signal);
+      }
+    } catch {
+      return null;
+    }
+    return signal.aborted ? null : this.loadClip(source);
+  }
+
+  private locateClip(source: VoiceSource): Promise<ClipSource> {
+    return source.kind === 'recorded'
+      ? resolveRecordingClip(this.session, source.recording)
+      : getStoredFile(this.session, source.mediaKey);
+  }
+
+  private async downloadCue({ cue }: SyntheticSource): Promise<void> {
+    const { mediaKey, audioBase64 } = await this.session.backend.call(
+      synthesizeCueCallable,
+      cue,
+    );
+    await getFileStore(this.session).writeBytes(
+      mediaKey,
+      fromBase64(audioBase64),
+    );
+  }
+}
