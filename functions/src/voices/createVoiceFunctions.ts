@@ -1,7 +1,8 @@
 import type { FunctionsContext } from '../FunctionsContext';
+import { createSynthesizeCue } from './synthesizeCue';
 
 export function createVoiceFunctions(
-  _context: FunctionsContext,
+  context: FunctionsContext,
 ): Record<string, unknown> {
-  return {};
+  return { synthesizeCue: createSynthesizeCue(context) };
 }
