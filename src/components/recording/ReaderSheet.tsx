@@ -1,32 +1,18 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactElement } from 'react';
-import { useProfile } from '../../hooks/useAccount';
+import { useTroupeMembers } from '../../hooks/troupes/useTroupeMembers';
 import { useSession } from '../../hooks/useServices';
 import { readerNameSchema } from '../../types/recording';
 import type { Script } from '../../types/script';
 import { Avatar, PromptSheet, Row, Sheet } from '../ui';
 
-interface ReaderChoice {
+interface ReaderSheetProps {
+  script: Script;
   /** Null for the signed-in user. */
   readerName: string | null;
   onSelect(readerName: string | null): void;
-}
-
-function MemberRow({
-  memberId,
-  readerName,
-  onSelect,
-}: ReaderChoice & { memberId: string }): ReactElement | null {
-  const name = useProfile(memberId)?.displayName;
-  return name === undefined ? null : (
-    <Row
-      leading={<Avatar name={name} size={36} />}
-      title={name}
-      isSelected={name === readerName}
-      onPress={() => onSelect(name)}
-    />
-  );
+  onClose(): void;
 }
 
 export function ReaderSheet({
@@ -34,8 +20,9 @@ export function ReaderSheet({
   readerName,
   onSelect,
   onClose,
-}: ReaderChoice & { script: Script; onClose(): void }): ReactElement {
+}: ReaderSheetProps): ReactElement {
   const { userId } = useSession();
+  const members = useTroupeMembers(script.troupeId);
   const [isNaming, setIsNaming] = useState(false);
   const selectReader = (name: string | null): void => {
     onSelect(name);
@@ -62,14 +49,15 @@ export function ReaderSheet({
         isSelected={readerName === null}
         onPress={() => selectReader(null)}
       />
-      {[script.ownerId, ...script.memberIds]
-        .filter(memberId => memberId !== userId)
-        .map(memberId => (
-          <MemberRow
+      {members
+        .filter(member => member.userId !== userId)
+        .map(({ userId: memberId, displayName }) => (
+          <Row
             key={memberId}
-            memberId={memberId}
-            readerName={readerName}
-            onSelect={selectReader}
+            leading={<Avatar name={displayName} size={36} />}
+            title={displayName}
+            isSelected={displayName === readerName}
+            onPress={() => selectReader(displayName)}
           />
         ))}
       <Row

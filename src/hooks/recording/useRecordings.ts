@@ -1,18 +1,14 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useMemo } from 'react';
 import {
   defineRecordings,
   defineRecordingShares,
   listSharingAuthorIds,
 } from '../../services/recording/recordingCollections';
 import { isRecordingUploaded } from '../../services/recording/recordings';
-import type {
-  CollectionState,
-  SyncedCollection,
-} from '../../services/sync/SyncedCollection';
 import type { Recording } from '../../types/recording';
 import type { Script } from '../../types/script';
 import { useCollection } from '../useCollection';
+import { useCollections } from '../useCollections';
 import { useSession } from '../useServices';
 
 export type RecordingsByLineId = ReadonlyMap<string, Recording>;
@@ -51,42 +47,17 @@ export function useSharingAuthors(script: Script): {
   );
 }
 
-function useCollectionStates(
-  collections: readonly SyncedCollection<Recording>[],
-): CollectionState<Recording>[] {
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const stopCallbacks = collections.flatMap(collection => [
-        collection.retain(),
-        collection.state.subscribe(listener),
-      ]);
-      return () => stopCallbacks.forEach(stop => stop());
-    },
-    [collections],
-  );
-  const getStates = useShallow((sources: typeof collections) =>
-    sources.map(({ state }) => state.getState()),
-  );
-  return useSyncExternalStore(subscribe, () => getStates(collections));
-}
-
 /** The uploaded recordings that other members share. An author with none is left out. */
 export function useSharedRecordings(script: Script): {
   isLoaded: boolean;
   recordingsByAuthorId: ReadonlyMap<string, RecordingsByLineId>;
 } {
-  const { userId, store } = useSession();
+  const { userId } = useSession();
   const { isLoaded, authorIds } = useSharingAuthors(script);
-  const states = useCollectionStates(
-    useMemo(
-      () =>
-        authorIds
-          .filter(authorId => authorId !== userId)
-          .map(authorId =>
-            store.getCollection(defineRecordings(script.id, authorId)),
-          ),
-      [authorIds, userId, store, script.id],
-    ),
+  const states = useCollections(
+    authorIds
+      .filter(authorId => authorId !== userId)
+      .map(authorId => defineRecordings(script.id, authorId)),
   );
   return useMemo(() => {
     const recordingsByAuthorId = new Map<string, RecordingsByLineId>();

@@ -11,7 +11,6 @@ interface Span {
 }
 
 /** A microphone reports digital silence while it starts, which is not the room's level. */
-const WARM_UP_MS = 300;
 const DIGITAL_SILENCE_DB = -95;
 
 /** A sound this short and this far from the rest is a tap on the screen. */
@@ -91,7 +90,7 @@ export class SpeechTracker {
 
   addLevel(levelDb: number, timeMs: number): void {
     this.timeMs = timeMs;
-    if (timeMs > WARM_UP_MS || levelDb > DIGITAL_SILENCE_DB) {
+    if (this.readings.length > 0 || levelDb > DIGITAL_SILENCE_DB) {
       this.readings.push({ levelDb, timeMs });
       this.classifyLevel(levelDb, timeMs);
     }
