@@ -10,7 +10,7 @@ const PASSES_PER_NEW_LINE = 4;
 const MAX_ON_TRACK_MINUTES = 150;
 const ON_TRACK_TOLERANCE_PERCENT = 5;
 
-export type PlanStatus =
+export type PaceStatus =
   'noDate' | 'onTrack' | 'behind' | 'overdue' | 'offBook';
 
 /** What is left to do on one day. */
@@ -20,7 +20,7 @@ export interface DailyWork {
   minutes: number;
   /** Negative once the date has passed; null with no date. */
   daysLeft: number | null;
-  status: PlanStatus;
+  status: PaceStatus;
 }
 
 /** The time to read the cues and say the lines once. */
@@ -49,12 +49,12 @@ function countNewLines(
   return Math.min(unstarted.lineCount, Math.max(0, dailyCount - startedCount));
 }
 
-function getPlanStatus(
+function getPaceStatus(
   memorizedPercent: number,
   minutes: number,
   plan: OffBookPlan | null,
   today: number,
-): PlanStatus {
+): PaceStatus {
   if (memorizedPercent === 100) {
     return 'offBook';
   }
@@ -90,7 +90,7 @@ export function getDailyWork(
     reviewCount: sumBy(dueReviews, review => review.lineCount),
     minutes,
     daysLeft: plan && plan.offBookDay - today,
-    status: getPlanStatus(totals.memorizedPercent, minutes, plan, today),
+    status: getPaceStatus(totals.memorizedPercent, minutes, plan, today),
   };
 }
 

@@ -74,7 +74,7 @@ const offBookPlanSchema = z.object({
 });
 export type OffBookPlan = z.infer<typeof offBookPlanSchema>;
 
-const learnPositionSchema = z.object({
+export const learnPositionSchema = z.object({
   method: hideMethodSchema.default('words'),
   hideLevel: z.number().default(40),
   scope: scopeSchema.default({ kind: 'script' }),

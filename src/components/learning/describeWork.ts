@@ -1,7 +1,7 @@
 import { formatCount } from '../../constants/format';
-import type { DailyWork, PlanStatus } from '../../memory/dailyWork';
+import type { DailyWork, PaceStatus } from '../../memory/dailyWork';
 
-export const PLAN_STATUS_LABELS: Record<PlanStatus, string> = {
+export const PLAN_STATUS_LABELS: Record<PaceStatus, string> = {
   noDate: 'Set a date',
   onTrack: 'On track',
   behind: 'Behind',
@@ -9,7 +9,7 @@ export const PLAN_STATUS_LABELS: Record<PlanStatus, string> = {
   offBook: 'Off book',
 };
 
-export function isPlanLate(status: PlanStatus): boolean {
+export function isPlanLate(status: PaceStatus): boolean {
   return status === 'behind' || status === 'overdue';
 }
 

@@ -1,10 +1,12 @@
 import meanBy from 'lodash/meanBy';
+import pick from 'lodash/pick';
 import { PASS_SCORE, applyResult } from '../../memory/lineResults';
 import { getSpokenText } from '../../memory/lineText';
 import { scoreLine } from '../../memory/scoring';
 import { getCueExcerpt } from '../../rehearsal/cueExcerpt';
 import type { Answer, Attempt } from '../../types/attempt';
-import { lineProgressFieldsSchema } from '../../types/progress';
+import { lineProgressFieldsSchema, type Scope } from '../../types/progress';
+import type { RecordFields } from '../../types/records';
 import { SCRIPT_LIMITS, type Line } from '../../types/script';
 import type { Session } from '../session/Session';
 import { createPatch, type Patch } from '../sync/operations';
@@ -18,41 +20,44 @@ import {
 
 const OVERRULED_SCORE = 100;
 
-/** The fields of an attempt that do not derive from its answers. */
-export type AttemptHeader = Pick<
-  Attempt,
-  'id' | 'scope' | 'label' | 'lineCount' | 'createdAt' | 'isFinished'
->;
+/** What identifies a test. Nothing is stored until its first answer. */
+export type AttemptHeader = Pick<Attempt, 'id' | 'scope' | 'label' | 'createdAt'>;
 
+export function createAttemptHeader(
+  { createId, clock }: Session['devices'],
+  scope: Scope,
+  label: string,
+): AttemptHeader {
+  return { id: createId(), scope, label, createdAt: clock.now() };
+}
+
+/** Writes `fields`, and the totals of the stored answers with `newAnswer` among them. */
 async function createAttemptPatch(
   { userId, store, devices }: Session,
   scriptId: string,
-  { id, scope, label, lineCount, createdAt, isFinished }: AttemptHeader,
-  newAnswer?: Pick<Answer, 'id' | 'score'>,
+  attemptId: string,
+  fields: Partial<RecordFields<Attempt>>,
+  newAnswer: Pick<Answer, 'id' | 'score'>,
 ): Promise<Patch> {
   const definition = defineAttempts(userId, scriptId);
   const [attempts, answers] = await Promise.all([
     store.loadCollection(definition),
-    store.loadCollection(defineAnswers(userId, scriptId, id)),
+    store.loadCollection(defineAnswers(userId, scriptId, attemptId)),
   ]);
   const scored = [
-    ...answers.records.filter(answer => answer.id !== newAnswer?.id),
-    ...(newAnswer ? [newAnswer] : []),
+    ...answers.records.filter(answer => answer.id !== newAnswer.id),
+    newAnswer,
   ];
-  const previousSavedAt = attempts.recordsById.get(id)?.savedAt ?? 0;
+  const previousSavedAt = attempts.recordsById.get(attemptId)?.savedAt ?? 0;
   return createPatch(
     definition,
-    id,
+    attemptId,
     {
-      scope,
-      label,
-      lineCount,
-      createdAt,
-      isFinished,
+      ...fields,
       answerCount: scored.length,
       heldCount: scored.filter(({ score }) => score >= PASS_SCORE).length,
       score: Math.floor(meanBy(scored, ({ score }) => score)),
-      savedAt: Math.max(devices.clock.now(), previousSavedAt),
+      savedAt: Math.max(devices.clock.now(), previousSavedAt + 1),
     },
     'savedAt',
   );
@@ -62,7 +67,7 @@ async function createAttemptPatch(
 export async function saveAnswer(
   session: Session,
   part: Part,
-  attempt: AttemptHeader,
+  attempt: AttemptHeader & Pick<Attempt, 'lineCount' | 'isFinished'>,
   line: Line,
   { answerText: fullText, input }: Pick<Answer, 'answerText' | 'input'>,
 ): Promise<void> {
@@ -95,8 +100,7 @@ export async function saveAnswer(
       'answeredAt',
     ),
     createLineProgressPatch(session, script.id, line.id, progress),
-    await createAttemptPatch(session, script.id, attempt, {
-      id: line.id,
+    await createAttemptPatch(session, script.id, attempt.id, pick(attempt, ['scope', 'label', 'createdAt', 'lineCount', 'isFinished']), {id: line.id,
       score,
     }),
   ]);
@@ -118,7 +122,7 @@ export function canOverrule(
 export async function overruleAnswer(
   session: Session,
   part: Part,
-  attempt: AttemptHeader,
+  attemptId: string,
   answer: Answer,
 ): Promise<void> {
   const { script } = part.content;
@@ -135,7 +139,7 @@ export async function overruleAnswer(
   );
   await enqueueProgress(session, script, [
     createPatch(
-      defineAnswers(session.userId, script.id, attempt.id),
+      defineAnswers(session.userId, script.id, attemptId),
       answer.id,
       {
         score,
@@ -143,23 +147,23 @@ export async function overruleAnswer(
       },
     ),
     createLineProgressPatch(session, script.id, answer.id, progress),
-    await createAttemptPatch(session, script.id, attempt, {
-      id: answer.id,
+    await createAttemptPatch(session, script.id, attemptId, {}, {      id: answer.id,
       score,
     }),
   ]);
 }
 
-/** Ends a test early. `attempt` must have at least one answer. */
+/** Marks a test as finished, unless it is already or has no answers. */
 export async function finishAttempt(
   session: Session,
   { content: { script } }: Part,
-  attempt: AttemptHeader,
+  attemptId: string,
 ): Promise<void> {
-  await enqueueProgress(session, script, [
-    await createAttemptPatch(session, script.id, {
-      ...attempt,
-      isFinished: true,
-    }),
-  ]);
+  const definition = defineAttempts(session.userId, script.id);
+  const { recordsById } = await session.store.loadCollection(definition);
+  if (recordsById.get(attemptId)?.isFinished === false) {
+    await enqueueProgress(session, script, [
+      createPatch(definition, attemptId, { isFinished: true }),
+    ]);
+  }
 }

@@ -67,21 +67,28 @@ function createSummaryPatch(
   );
 }
 
-/** Stores where Learn stands, atomically with the result that moved it there. */
-export function saveLearnPosition(
+export interface LearnAnswer {
+  line: Line;
+  result: LineResult;
+}
+
+/** Stores where Learn stands, atomically with the answer that moved it there. */
+export function saveLearnStep(
   session: Session,
   part: Part,
-  position: LearnPosition,
-  answer?: { line: Line; result: LineResult },
+  { position, answer }: { position?: LearnPosition; answer?: LearnAnswer },
 ): Promise<void> {
   const { script, scenes, linesById } = part.content;
-  const sceneId = linesById.get(position.lastLineId ?? '')?.sceneId;
-  const patches = [
-    createSummaryPatch(session, part.summary, 'positionSavedAt', {
-      ...position,
-      sceneHeading: scenes.find(({ id }) => id === sceneId)?.heading ?? '',
-    }),
-  ];
+  const patches: Patch[] = [];
+  if (position) {
+    const sceneId = linesById.get(position.lastLineId ?? '')?.sceneId;
+    patches.push(
+      createSummaryPatch(session, part.summary, 'positionSavedAt', {
+        ...position,
+        sceneHeading: scenes.find(({ id }) => id === sceneId)?.heading ?? '',
+      }),
+    );
+  }
   if (answer) {
     const { line, result } = answer;
     const progress = computeNextProgress(session, part, line, result);

@@ -1,0 +1,80 @@
+import Mic from 'lucide-react-native/icons/mic';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { getCuedLine } from '../../services/learning/part';
+import { SCRIPT_LIMITS } from '../../types/script';
+import { LeaveGuard } from '../importing/LeaveGuard';
+import { LineCue } from '../learning/LineCue';
+import { AppText, Button, ControlPanel, IconButton, TextField } from '../ui';
+import { AnswerCard } from './AnswerCard';
+import { TestFrame, type TestModeProps } from './TestFrame';
+
+export function TypedTest(props: TestModeProps): ReactElement {
+  const { run, preferences } = props;
+  const { part, line, feedback, lastAnswer } = run;
+  const [text, setText] = useState('');
+  const hasText = text.trim() !== '';
+  const check = useAction(async () => {
+    await run.submitAnswer(text, 'typed');
+    setText('');
+  });
+
+  if (feedback) {
+    return (
+      <TestFrame
+        {...props}
+        footer={<Button label={line ? 'Next line' : 'See my results'} onPress={run.dismissFeedback} />}
+      >
+        <AnswerCard part={part} attemptId={run.attempt.id} answer={feedback} />
+        <AppText variant="caption" tone="quiet" isCentered>
+          You missed the underlined words. Struck-out words aren’t in the line.
+        </AppText>
+      </TestFrame>
+    );
+  }
+  return (
+    <TestFrame
+      {...props}
+      canEnd={!hasText}
+      footer={
+        <ControlPanel>
+          <IconButton
+            icon={Mic}
+            label="Say it instead"
+            isDisabled={hasText}
+            onPress={() => preferences.update({ input: 'spoken' })}
+          />
+          <Button variant="secondary" label="I’ve dried" isDisabled={hasText} style={styles.action} onPress={check.run} />
+          <Button label="Check" isDisabled={!hasText} style={styles.action} onPress={check.run} />
+        </ControlPanel>
+      }
+    >
+      {lastAnswer?.score === 100 && (
+        <AppText aria-live="polite" variant="captionBold" tone="accent" isCentered>
+          Last line: word perfect
+        </AppText>
+      )}
+      {line && <LineCue content={part.content} {...getCuedLine(part.content, line)} />}
+      <TextField
+        autoFocus
+        multiline
+        label="Your line"
+        placeholder="Case and punctuation don’t count"
+        maxLength={SCRIPT_LIMITS.lineTextLength}
+        value={text}
+        errorMessage={check.errorMessage}
+        onChangeText={setText}
+      />
+      <LeaveGuard
+        isActive={hasText && line !== undefined}
+        title="Discard what you typed?"
+        message="The lines that you have checked are saved, and you can continue this test later."
+      />
+    </TestFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,103 @@
+import type { CuedLine } from '../memory/fingerprint';
+import { getSpokenText } from '../memory/lineText';
+import { tokenizeWords } from '../memory/words';
+import type { Unsubscribe } from '../types/clock';
+import type { MicrophoneError } from '../types/speech';
+import { watchPlayback } from './createPlayback';
+import { getCueExcerpt } from './cueExcerpt';
+import type { LineListener } from './LineListener';
+import type { PartnerVoice } from './PartnerVoice';
+
+interface TestTurnOptions extends CuedLine {
+  language: string;
+  holdsForPauses: boolean;
+  /** The actor has just said the cue, which was their own line. */
+  isCueSaid: boolean;
+  /** This line is the cue for the next one tested. */
+  isFollowedByOwnLine: boolean;
+  voice: Pick<PartnerVoice, 'play'>;
+  listener: LineListener;
+  /** Called with an empty transcript when listening starts. */
+  onTranscript(transcript: string): void;
+  onAnswer(transcript: string): void;
+  onError(error: MicrophoneError): void;
+}
+
+/** One line of a spoken test: plays the end of its cue, then listens for the answer. */
+export class TestTurn {
+  private transcript = '';
+  private isAnswered = false;
+  private stopCue: Unsubscribe | undefined;
+
+  constructor(private readonly options: TestTurnOptions) {}
+
+  run(): void {
+    const { cue, isCueSaid, voice, listener, onError } = this.options;
+    if (!cue || isCueSaid) {
+      this.startListening();
+      return;
+    }
+    listener.stop();
+    const playback = voice.play(
+      {
+        line: cue,
+        speakerName: '',
+        isMine: false,
+        spokenText: getCueExcerpt(getSpokenText(cue.text)),
+        isExcerpt: true,
+        leadInLines: [],
+      },
+      { rate: 1, volume: 1 },
+    );
+    // The cue is on screen too, so a voice that fails does not stop the test.
+    this.stopCue = watchPlayback(playback, result =>
+      result === 'interrupted' ? onError('interrupted') : this.startListening(),
+    );
+  }
+
+  /** Answers with what has been heard so far. */
+  finish(): void {
+    this.stop();
+    this.reportAnswer(this.transcript);
+  }
+
+  /** After an answer the microphone may stay open, for an actor who runs on. */
+  stop(): void {
+    this.stopCue?.();
+    if (!this.isAnswered) {
+      this.options.listener.stop();
+    }
+  }
+
+  private startListening(): void {
+    const { line, cue, language, listener, onTranscript, onError } = this.options;
+    onTranscript('');
+    listener.startLine({
+      text: line.text,
+      language,
+      holdsForPauses: this.options.holdsForPauses,
+      isFollowedByOwnLine: this.options.isFollowedByOwnLine,
+      previousText: cue && getSpokenText(cue.text),
+      onError,
+      onTranscript: transcript => {
+        this.transcript = transcript;
+        onTranscript(transcript);
+      },
+      // A cough or a door is no answer.
+      onCue: (_, transcript) =>
+        transcript === '' ? this.startListening() : this.reportAnswer(transcript),
+      onPromptRequest: () => {
+        const promptWord = tokenizeWords(this.transcript, language).at(-1);
+        this.transcript = this.transcript.slice(0, promptWord?.start);
+        this.finish();
+      },
+    });
+  }
+
+  private reportAnswer(transcript: string): void {
+    if (!this.isAnswered) {
+      this.isAnswered = true;
+      this.options.onAnswer(transcript);
+    }
+  }
+}
