@@ -70,7 +70,8 @@ export class TestTurn {
   }
 
   private startListening(): void {
-    const { line, cue, language, listener, onTranscript, onError } = this.options;
+    const { line, cue, language, listener, onTranscript, onError } =
+      this.options;
     onTranscript('');
     listener.startLine({
       text: line.text,
@@ -85,7 +86,9 @@ export class TestTurn {
       },
       // A cough or a door is no answer.
       onCue: (_, transcript) =>
-        transcript === '' ? this.startListening() : this.reportAnswer(transcript),
+        transcript === ''
+          ? this.startListening()
+          : this.reportAnswer(transcript),
       onPromptRequest: () => {
         const promptWord = tokenizeWords(this.transcript, language).at(-1);
         this.transcript = this.transcript.slice(0, promptWord?.start);

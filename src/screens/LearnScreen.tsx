@@ -11,9 +11,16 @@ interface LearnScreenProps {
   onOpenPlan(): void;
 }
 
-export function LearnScreen({ target, ...callbacks }: LearnScreenProps): ReactElement {
+export function LearnScreen({
+  target,
+  ...callbacks
+}: LearnScreenProps): ReactElement {
   return (
-    <PartGate scriptId={target.scriptId} title="Learn" onBack={callbacks.onBack}>
+    <PartGate
+      scriptId={target.scriptId}
+      title="Learn"
+      onBack={callbacks.onBack}
+    >
       {part => (
         <LearnView
           {...callbacks}

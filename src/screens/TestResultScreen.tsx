@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { PartGate } from '../components/learning/PartGate';
-import { TestResultView, type TestResultViewProps } from '../components/testing/TestResultView';
+import {
+  TestResultView,
+  type TestResultViewProps,
+} from '../components/testing/TestResultView';
 
 export function TestResultScreen({
   scriptId,

@@ -13,7 +13,12 @@ interface TestScreenProps {
   onOpenResult(attemptId: string): void;
 }
 
-export function TestScreen({ target, onBack, onFinish, onOpenResult }: TestScreenProps): ReactElement {
+export function TestScreen({
+  target,
+  onBack,
+  onFinish,
+  onOpenResult,
+}: TestScreenProps): ReactElement {
   const [attempt, setAttempt] = useState<AttemptHeader>();
   return (
     <PartGate scriptId={target.scriptId} title="Test" onBack={onBack}>
@@ -23,7 +28,9 @@ export function TestScreen({ target, onBack, onFinish, onOpenResult }: TestScree
             title="Test"
             part={part}
             attempt={attempt}
-            onFinish={answerCount => (answerCount > 0 ? onFinish(attempt.id) : setAttempt(undefined))}
+            onFinish={answerCount =>
+              answerCount > 0 ? onFinish(attempt.id) : setAttempt(undefined)
+            }
             onBack={onBack}
           />
         ) : (

@@ -4,7 +4,10 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useLearning, type LearningOptions } from '../../hooks/learning/useLearning';
+import {
+  useLearning,
+  type LearningOptions,
+} from '../../hooks/learning/useLearning';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useWakeLock } from '../../hooks/useWakeLock';
 import { getStableScope } from '../../services/learning/scopes';
@@ -44,7 +47,11 @@ export function LearnView({
       isScrollable={false}
       onBack={onBack}
       headerRight={
-        <IconButton icon={EllipsisVertical} label="Learn options" onPress={() => setIsMenuOpen(true)} />
+        <IconButton
+          icon={EllipsisVertical}
+          label="Learn options"
+          onPress={() => setIsMenuOpen(true)}
+        />
       }
     >
       <View style={styles.controls}>
@@ -67,11 +74,20 @@ export function LearnView({
         )}
       </View>
       {line ? (
-        <PassageView key={`${line.id}/${learning.passageIndex}`} learning={learning} line={line} />
+        <PassageView
+          key={`${line.id}/${learning.passageIndex}`}
+          learning={learning}
+          line={line}
+        />
       ) : (
         <ScrollView contentContainerStyle={styles.summary}>
           {lineIds.length > 0 || options.onFinish ? (
-            <PassSummary learning={learning} onTest={testLines} onContinue={options.onFinish} onDone={onBack} />
+            <PassSummary
+              learning={learning}
+              onTest={testLines}
+              onContinue={options.onFinish}
+              onDone={onBack}
+            />
           ) : (
             <EmptyPass learning={learning} onTest={onTest} />
           )}
@@ -82,9 +98,21 @@ export function LearnView({
           title="Learn options"
           onClose={() => setIsMenuOpen(false)}
           items={[
-            { title: 'Start from the top', icon: RotateCcw, onPress: () => learning.repeatPass() },
-            testLines !== undefined && { title: 'Test these lines', icon: ListChecks, onPress: testLines },
-            onOpenPlan !== undefined && { title: 'Off-book plan', icon: CalendarDays, onPress: onOpenPlan },
+            {
+              title: 'Start from the top',
+              icon: RotateCcw,
+              onPress: () => learning.repeatPass(),
+            },
+            testLines !== undefined && {
+              title: 'Test these lines',
+              icon: ListChecks,
+              onPress: testLines,
+            },
+            onOpenPlan !== undefined && {
+              title: 'Off-book plan',
+              icon: CalendarDays,
+              onPress: onOpenPlan,
+            },
           ]}
         />
       )}
@@ -93,6 +121,10 @@ export function LearnView({
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: space.lg, paddingTop: space.md, gap: space.xs },
+  controls: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    gap: space.xs,
+  },
   summary: { flexGrow: 1, padding: space.lg },
 });

@@ -12,9 +12,14 @@ export function LineCue({
 }: CuedLine & { content: ScriptContent }): ReactElement {
   if (cue) {
     return (
-      <CueLine speakerName={formatCharacterNames(content, cue.characterIds)} text={cue.text} />
+      <CueLine
+        speakerName={formatCharacterNames(content, cue.characterIds)}
+        text={cue.text}
+      />
     );
   }
   const scene = content.scenes.find(({ id }) => id === line.sceneId);
-  return <CueLine speakerName={scene?.heading ?? ''} text="[You speak first.]" />;
+  return (
+    <CueLine speakerName={scene?.heading ?? ''} text="[You speak first.]" />
+  );
 }

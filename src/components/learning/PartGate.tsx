@@ -36,11 +36,18 @@ function PartLoader({
           title="Who do you play?"
           message="Choose a role with lines, and Cuelight will help you learn them."
         >
-          <Button label="Choose your role" onPress={() => setIsChoosingRole(true)} />
+          <Button
+            label="Choose your role"
+            onPress={() => setIsChoosingRole(true)}
+          />
         </StatusView>
       )}
       {isChoosingRole && (
-        <RolePickerSheet content={content} role={role} onClose={() => setIsChoosingRole(false)} />
+        <RolePickerSheet
+          content={content}
+          role={role}
+          onClose={() => setIsChoosingRole(false)}
+        />
       )}
     </Screen>
   );
@@ -49,6 +56,8 @@ function PartLoader({
 /** Renders its children once the script, a role with lines and the progress are at hand. */
 export function PartGate(props: PartGateProps): ReactElement {
   return (
-    <ScriptGate {...props}>{script => <PartLoader {...props} {...script} />}</ScriptGate>
+    <ScriptGate {...props}>
+      {script => <PartLoader {...props} {...script} />}
+    </ScriptGate>
   );
 }

@@ -27,7 +27,10 @@ function getNextSceneHandler({
     scope.kind === 'scene'
       ? findNextOwnScene(content, role.characterIds, scope.sceneId)
       : undefined;
-  return scene && (() => changeLines({ scope: { kind: 'scene', sceneId: scene.id } }));
+  return (
+    scene &&
+    (() => changeLines({ scope: { kind: 'scene', sceneId: scene.id } }))
+  );
 }
 
 export function PassSummary({
@@ -66,7 +69,11 @@ export function PassSummary({
         .join(' ')}
     >
       {actions.map((action, index) => (
-        <Button key={action.label} variant={index === 0 ? 'primary' : 'secondary'} {...action} />
+        <Button
+          key={action.label}
+          variant={index === 0 ? 'primary' : 'secondary'}
+          {...action}
+        />
       ))}
       {!onContinue && <Button variant="link" label="Done" onPress={onDone} />}
     </StatusView>
@@ -81,7 +88,8 @@ export function EmptyPass({
   onTest?(scope: Scope): void;
 }): ReactElement {
   const { part, position, changeLines } = learning;
-  const chooseWholeScript = (): void => changeLines({ scope: { kind: 'script' } });
+  const chooseWholeScript = (): void =>
+    changeLines({ scope: { kind: 'script' } });
   if (position.isWeakOnly) {
     const weakCount = listWeakLineIds(part).length;
     return (
@@ -91,9 +99,15 @@ export function EmptyPass({
         message="A line is weak once it scores under 70 in a test."
       >
         {weakCount > 0 ? (
-          <Button label={`Drill ${formatCount(weakCount, 'weak line')} elsewhere`} onPress={chooseWholeScript} />
+          <Button
+            label={`Drill ${formatCount(weakCount, 'weak line')} elsewhere`}
+            onPress={chooseWholeScript}
+          />
         ) : (
-          <Button label="Take a test" onPress={() => onTest?.(position.scope)} />
+          <Button
+            label="Take a test"
+            onPress={() => onTest?.(position.scope)}
+          />
         )}
       </StatusView>
     );
@@ -117,7 +131,9 @@ export function EmptyPass({
       message="Choose a part of the script in which you speak."
     >
       <Button
-        label={openNextScene ? 'Go to your next scene' : 'Learn the whole script'}
+        label={
+          openNextScene ? 'Go to your next scene' : 'Learn the whole script'
+        }
         onPress={openNextScene ?? chooseWholeScript}
       />
     </StatusView>

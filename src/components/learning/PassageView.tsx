@@ -34,7 +34,9 @@ function getHint({ position }: Learning, { view }: Recall): string {
     return 'Did you have it?';
   }
   const hidesNothing = position.method === 'words' && position.hideLevel === 0;
-  return view === 'studying' || hidesNothing ? 'Read it aloud' : 'Tap a gap to peek';
+  return view === 'studying' || hidesNothing
+    ? 'Read it aloud'
+    : 'Tap a gap to peek';
 }
 
 /** The current line or sentence under its cue, with the panel that answers it. */
@@ -53,7 +55,8 @@ export function PassageView({
   const cuedLine = getCuedLine(content, line);
   const change = findChange(cuedLine, progressByLineId.get(line.id), language);
   const speakerName = formatCharacterNames(content, line.characterIds);
-  const previousPassage = text === line.text ? undefined : passages[passageIndex - 1];
+  const previousPassage =
+    text === line.text ? undefined : passages[passageIndex - 1];
 
   return (
     <>
@@ -88,7 +91,8 @@ export function PassageView({
           )}
         </CurrentLineCard>
         <AppText variant="caption" tone="quiet" isCentered style={styles.hint}>
-          Line {lineIds.indexOf(line.id) + 1} of {lineIds.length} · {getHint(learning, recall)}
+          Line {lineIds.indexOf(line.id) + 1} of {lineIds.length} ·{' '}
+          {getHint(learning, recall)}
         </AppText>
       </FollowingScrollView>
       <RecallPanel learning={learning} recall={recall} />

@@ -20,7 +20,9 @@ export function RecallPanel({
   const { position, line, lineIds, passageIndex } = learning;
   return (
     <View style={styles.footer}>
-      {answer.errorMessage !== null && <Banner tone="danger" message={answer.errorMessage} />}
+      {answer.errorMessage !== null && (
+        <Banner tone="danger" message={answer.errorMessage} />
+      )}
       <View style={styles.steps}>
         <IconButton
           icon={ChevronLeft}
@@ -35,7 +37,11 @@ export function RecallPanel({
             onPress={toggleLine}
           />
         )}
-        <IconButton icon={ChevronRight} label="Next line" onPress={learning.skipForward} />
+        <IconButton
+          icon={ChevronRight}
+          label="Next line"
+          onPress={learning.skipForward}
+        />
       </View>
       <ControlPanel
         status={
@@ -51,11 +57,24 @@ export function RecallPanel({
         }
       >
         {view === 'studying' ? (
-          <Button label="Hide it and try again" style={styles.fill} onPress={retry} />
+          <Button
+            label="Hide it and try again"
+            style={styles.fill}
+            onPress={retry}
+          />
         ) : (
           <>
-            <Button variant="secondary" label="Again" style={styles.fill} onPress={() => answer.run('again')} />
-            <Button label="Got it" style={styles.fill} onPress={() => answer.run('gotIt')} />
+            <Button
+              variant="secondary"
+              label="Again"
+              style={styles.fill}
+              onPress={() => answer.run('again')}
+            />
+            <Button
+              label="Got it"
+              style={styles.fill}
+              onPress={() => answer.run('gotIt')}
+            />
           </>
         )}
       </ControlPanel>
@@ -64,7 +83,11 @@ export function RecallPanel({
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.xs },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingBottom: space.md,
+    gap: space.xs,
+  },
   steps: { flexDirection: 'row', justifyContent: 'space-between' },
   fill: { flex: 1 },
 });

@@ -6,8 +6,11 @@ import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useState, type ReactElement } from 'react';
 import { findNextOwnScene } from '../../rehearsal/runningOrder';
 import type { Part } from '../../services/learning/part';
-import { describeScope, filterWeakLineIds, type LineChoice } from '../../services/learning/scopes';
-import type { Scope } from '../../types/progress';
+import {
+  describeScope,
+  filterWeakLineIds,
+  type LineChoice,
+} from '../../services/learning/scopes';
 import { LineRangeSheet } from '../rehearsal/LineRangeSheet';
 import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import { Chip, ChipGroup, MenuSheet } from '../ui';
@@ -58,8 +61,16 @@ export function ScopeChips({
           title="Which lines?"
           onClose={sheetProps.onClose}
           items={[
-            { title: 'A scene', icon: Clapperboard, onPress: () => setSheet('scenes') },
-            { title: 'A range of lines', icon: Rows3, onPress: () => setSheet('range') },
+            {
+              title: 'A scene',
+              icon: Clapperboard,
+              onPress: () => setSheet('scenes'),
+            },
+            {
+              title: 'A range of lines',
+              icon: Rows3,
+              onPress: () => setSheet('range'),
+            },
             {
               title: 'Today’s lines',
               subtitle: 'New lines and reviews from your plan',

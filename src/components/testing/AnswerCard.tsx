@@ -34,15 +34,25 @@ interface AnswerCardProps {
 }
 
 /** One scored line, with each dropped, added and changed word marked. */
-export function AnswerCard({ part, attemptId, answer, heading }: AnswerCardProps): ReactElement {
+export function AnswerCard({
+  part,
+  attemptId,
+  answer,
+  heading,
+}: AnswerCardProps): ReactElement {
   const session = useSession();
   const { language } = part.content.script;
   const { lineText, answerText, input, isOverruled, score } = answer;
   const diff = useMemo(
-    () => (isOverruled ? [] : scoreLine(lineText, answerText, { language, input }).diff),
+    () =>
+      isOverruled
+        ? []
+        : scoreLine(lineText, answerText, { language, input }).diff,
     [isOverruled, lineText, answerText, language, input],
   );
-  const overrule = useAction(() => overruleAnswer(session, part, attemptId, answer));
+  const overrule = useAction(() =>
+    overruleAnswer(session, part, attemptId, answer),
+  );
   return (
     <Card testID="answer">
       <View style={styles.header}>
@@ -50,7 +60,10 @@ export function AnswerCard({ part, attemptId, answer, heading }: AnswerCardProps
           {heading ?? describeCue(answer.cueText, language)}
         </AppText>
         <View accessible role="note" aria-label={`Score ${score}`}>
-          <AppText variant="speaker" tone={score < PASS_SCORE ? 'warning' : 'accent'}>
+          <AppText
+            variant="speaker"
+            tone={score < PASS_SCORE ? 'warning' : 'accent'}
+          >
             {score}
           </AppText>
         </View>
@@ -61,7 +74,9 @@ export function AnswerCard({ part, attemptId, answer, heading }: AnswerCardProps
           <Chip icon={Check} label="I said it right" onPress={overrule.run} />
         </ChipGroup>
       )}
-      {overrule.errorMessage !== null && <Banner tone="danger" message={overrule.errorMessage} />}
+      {overrule.errorMessage !== null && (
+        <Banner tone="danger" message={overrule.errorMessage} />
+      )}
     </Card>
   );
 }

@@ -23,7 +23,9 @@ export function ScoreCard({
   const earlier = attempts.filter(
     ({ createdAt, isFinished }) => isFinished && createdAt < attempt.createdAt,
   );
-  const previous = earlier.filter(({ scope }) => isEqual(scope, attempt.scope)).at(-1);
+  const previous = earlier
+    .filter(({ scope }) => isEqual(scope, attempt.scope))
+    .at(-1);
   const charted = [...earlier, attempt].slice(-MAX_BAR_COUNT);
   return (
     <Card style={styles.card}>

@@ -3,7 +3,11 @@ import type { Attempt } from '../../types/attempt';
 import { BarChart } from '../charts/BarChart';
 
 /** The scores of `attempts`, with the last one lit. */
-export function ScoreChart({ attempts }: { attempts: readonly Attempt[] }): ReactElement {
+export function ScoreChart({
+  attempts,
+}: {
+  attempts: readonly Attempt[];
+}): ReactElement {
   const scores = attempts.map(attempt => attempt.score);
   return (
     <BarChart

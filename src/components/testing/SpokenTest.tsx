@@ -47,7 +47,9 @@ export function SpokenTest(props: TestModeProps): ReactElement {
                 icon={Hand}
                 label="Hold for my pauses"
                 isSelected={holdsForPauses}
-                onPress={() => preferences.update({ holdsForPauses: !holdsForPauses })}
+                onPress={() =>
+                  preferences.update({ holdsForPauses: !holdsForPauses })
+                }
               />
             </ChipGroup>
           ) : (
@@ -63,11 +65,23 @@ export function SpokenTest(props: TestModeProps): ReactElement {
               </>
             }
           >
-            <PanelButton icon={Keyboard} label="Type instead" onPress={switchToTyping} />
+            <PanelButton
+              icon={Keyboard}
+              label="Type instead"
+              onPress={switchToTyping}
+            />
             {test.phase === 'paused' ? (
-              <PanelMainButton icon={Play} label="Resume" onPress={test.start} />
+              <PanelMainButton
+                icon={Play}
+                label="Resume"
+                onPress={test.start}
+              />
             ) : (
-              <PanelMainButton icon={Pause} label="Pause" onPress={test.pause} />
+              <PanelMainButton
+                icon={Pause}
+                label="Pause"
+                onPress={test.pause}
+              />
             )}
             <PanelButton
               icon={Check}
@@ -81,19 +95,32 @@ export function SpokenTest(props: TestModeProps): ReactElement {
     >
       {line && (
         <>
-          <LineCue content={part.content} {...getCuedLine(part.content, line)} />
+          <LineCue
+            content={part.content}
+            {...getCuedLine(part.content, line)}
+          />
           <Card isHighlighted>
             <AppText variant="speaker" tone="accent">
-              {formatCharacterNames(part.content, line.characterIds)} · Your line
+              {formatCharacterNames(part.content, line.characterIds)} · Your
+              line
             </AppText>
-            <AppText variant="currentLine" tone={test.transcript ? 'text' : 'quiet'}>
+            <AppText
+              variant="currentLine"
+              tone={test.transcript ? 'text' : 'quiet'}
+            >
               {test.transcript || 'Say it from memory'}
             </AppText>
           </Card>
         </>
       )}
       {lastAnswer && (
-        <AnswerCard key={lastAnswer.id} part={part} attemptId={run.attempt.id} answer={lastAnswer} heading="Last line" />
+        <AnswerCard
+          key={lastAnswer.id}
+          part={part}
+          attemptId={run.attempt.id}
+          answer={lastAnswer}
+          heading="Last line"
+        />
       )}
       <MicrophoneSheet
         needsWords

@@ -5,7 +5,14 @@ import { formatCount } from '../../constants/format';
 import type { TestPreferences } from '../../hooks/learning/useAttempts';
 import type { TestRun } from '../../hooks/learning/useTestRun';
 import { space } from '../../theme/tokens';
-import { AppText, Banner, ConfirmSheet, IconButton, ProgressBar, Screen } from '../ui';
+import {
+  AppText,
+  Banner,
+  ConfirmSheet,
+  IconButton,
+  ProgressBar,
+  Screen,
+} from '../ui';
 
 export interface TestModeProps {
   title: string;
@@ -33,7 +40,10 @@ export function TestFrame({
   children,
 }: TestFrameProps): ReactElement {
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-  const lineNumber = Math.min(attempt.lineCount, answerCount + (feedback ? 0 : 1));
+  const lineNumber = Math.min(
+    attempt.lineCount,
+    answerCount + (feedback ? 0 : 1),
+  );
   return (
     <Screen
       title={title}
@@ -53,17 +63,29 @@ export function TestFrame({
     >
       <View style={styles.progress}>
         <View style={styles.labels}>
-          <AppText variant="caption" tone="quiet" numberOfLines={1} style={styles.scope}>
+          <AppText
+            variant="caption"
+            tone="quiet"
+            numberOfLines={1}
+            style={styles.scope}
+          >
             {attempt.label}
           </AppText>
           <AppText variant="caption" tone="quiet">
             Line {lineNumber} of {attempt.lineCount}
           </AppText>
         </View>
-        <ProgressBar label="Progress through the test" fraction={answerCount / attempt.lineCount} />
+        <ProgressBar
+          label="Progress through the test"
+          fraction={answerCount / attempt.lineCount}
+        />
       </View>
       {finish.errorMessage !== null && (
-        <Banner tone="danger" message={finish.errorMessage} action={{ label: 'Try again', onPress: finish.run }} />
+        <Banner
+          tone="danger"
+          message={finish.errorMessage}
+          action={{ label: 'Try again', onPress: finish.run }}
+        />
       )}
       <View style={styles.body}>{children}</View>
       {isConfirmingEnd && (

@@ -9,7 +9,14 @@ import { PASS_SCORE } from '../../memory/lineResults';
 import type { Part } from '../../services/learning/part';
 import { space } from '../../theme/tokens';
 import type { Answer } from '../../types/attempt';
-import { Banner, Button, GroupTitle, LoadingView, OfflineBanner, Screen } from '../ui';
+import {
+  Banner,
+  Button,
+  GroupTitle,
+  LoadingView,
+  OfflineBanner,
+  Screen,
+} from '../ui';
 import { AnswerCard } from './AnswerCard';
 import { ScoreCard } from './ScoreCard';
 
@@ -25,7 +32,12 @@ function createSection(title: string, answers: Answer[]): (string | Answer)[] {
   return answers.length > 0 ? [title, ...answers] : [];
 }
 
-export function TestResultView({ part, attemptId, onDrill, onBack }: TestResultViewProps): ReactElement {
+export function TestResultView({
+  part,
+  attemptId,
+  onDrill,
+  onBack,
+}: TestResultViewProps): ReactElement {
   const scriptId = part.content.script.id;
   const { attempts } = useAttempts(scriptId);
   const answers = useAnswers(scriptId, attemptId);
@@ -39,10 +51,15 @@ export function TestResultView({ part, attemptId, onDrill, onBack }: TestResultV
   }
 
   const [stumbles, slips] = partition(
-    sortBy(answers.records.filter(({ score }) => score < 100), answer => answer.answeredAt),
+    sortBy(
+      answers.records.filter(({ score }) => score < 100),
+      answer => answer.answeredAt,
+    ),
     ({ score }) => score < PASS_SCORE,
   );
-  const drillLineIds = (stumbles.length > 0 ? stumbles : slips).map(({ id }) => id);
+  const drillLineIds = (stumbles.length > 0 ? stumbles : slips).map(
+    ({ id }) => id,
+  );
   const isComplete = answers.records.length >= attempt.answerCount;
   return (
     <Screen
@@ -52,7 +69,11 @@ export function TestResultView({ part, attemptId, onDrill, onBack }: TestResultV
       footer={
         drillLineIds.length > 0 ? (
           <Button
-            label={drillLineIds.length === 1 ? 'Drill this line' : `Drill these ${drillLineIds.length} lines`}
+            label={
+              drillLineIds.length === 1
+                ? 'Drill this line'
+                : `Drill these ${drillLineIds.length} lines`
+            }
             onPress={() => onDrill(drillLineIds)}
           />
         ) : (
@@ -61,7 +82,10 @@ export function TestResultView({ part, attemptId, onDrill, onBack }: TestResultV
       }
     >
       <FlashList
-        data={[...createSection('Where you stumbled', stumbles), ...createSection('Small slips', slips)]}
+        data={[
+          ...createSection('Where you stumbled', stumbles),
+          ...createSection('Small slips', slips),
+        ]}
         keyExtractor={item => (typeof item === 'string' ? item : item.id)}
         getItemType={item => typeof item}
         maintainVisibleContentPosition={{ disabled: true }}
@@ -73,7 +97,12 @@ export function TestResultView({ part, attemptId, onDrill, onBack }: TestResultV
               <OfflineBanner message="This test was taken on another device. Go online to see its lines." />
             )}
             {isComplete && drillLineIds.length === 0 && (
-              <Banner tone="accent" icon={CircleCheck} title="Word perfect" message="Nothing dropped, added or changed." />
+              <Banner
+                tone="accent"
+                icon={CircleCheck}
+                title="Word perfect"
+                message="Nothing dropped, added or changed."
+              />
             )}
           </View>
         }

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTestPreferences } from '../../hooks/learning/useAttempts';
-import { useTestRun, type TestRunOptions } from '../../hooks/learning/useTestRun';
+import {
+  useTestRun,
+  type TestRunOptions,
+} from '../../hooks/learning/useTestRun';
 import { LoadingView, Screen } from '../ui';
 import { SpokenTest } from './SpokenTest';
 import { TypedTest } from './TypedTest';
@@ -11,7 +14,11 @@ interface TestRunViewProps extends TestRunOptions {
 }
 
 /** A whole screen: a test under way. */
-export function TestRunView({ title, onBack, ...options }: TestRunViewProps): ReactElement {
+export function TestRunView({
+  title,
+  onBack,
+  ...options
+}: TestRunViewProps): ReactElement {
   const run = useTestRun(options);
   const preferences = useTestPreferences();
   if (!preferences.isLoaded) {
@@ -22,5 +29,7 @@ export function TestRunView({ title, onBack, ...options }: TestRunViewProps): Re
     );
   }
   const Test = preferences.value.input === 'spoken' ? SpokenTest : TypedTest;
-  return <Test title={title} run={run} preferences={preferences} onBack={onBack} />;
+  return (
+    <Test title={title} run={run} preferences={preferences} onBack={onBack} />
+  );
 }

@@ -1,9 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { formatCount } from '../../constants/format';
-import { useAttempts, useTestPreferences } from '../../hooks/learning/useAttempts';
+import {
+  useAttempts,
+  useTestPreferences,
+} from '../../hooks/learning/useAttempts';
 import { useToday } from '../../hooks/learning/useToday';
 import { useDevices } from '../../hooks/useServices';
-import { createAttemptHeader, type AttemptHeader } from '../../services/learning/attempts';
+import {
+  createAttemptHeader,
+  type AttemptHeader,
+} from '../../services/learning/attempts';
 import type { Part } from '../../services/learning/part';
 import {
   describeScope,
@@ -23,7 +29,8 @@ const INPUTS = [
 ] as const;
 
 const INPUT_HINTS = {
-  spoken: 'Hands-free: you hear each cue, say your line, and the next cue follows.',
+  spoken:
+    'Hands-free: you hear each cue, say your line, and the next cue follows.',
   typed: 'Read each cue and type your line. Silent, and needs no signal.',
 };
 
@@ -46,10 +53,18 @@ export function TestSetup({
   const today = useToday();
   const preferences = useTestPreferences();
   const { attempts } = useAttempts(part.content.script.id);
-  const [choice, setChoice] = useState<LineChoice>({ scope: initialScope, isWeakOnly: false });
+  const [choice, setChoice] = useState<LineChoice>({
+    scope: initialScope,
+    isWeakOnly: false,
+  });
   const { scope, isWeakOnly } = choice;
-  const scopeLineIds = useMemo(() => listScopeLineIds(part, scope, today), [part, scope, today]);
-  const lineIds = isWeakOnly ? filterWeakLineIds(part, scopeLineIds) : scopeLineIds;
+  const scopeLineIds = useMemo(
+    () => listScopeLineIds(part, scope, today),
+    [part, scope, today],
+  );
+  const lineIds = isWeakOnly
+    ? filterWeakLineIds(part, scopeLineIds)
+    : scopeLineIds;
   const latest = attempts.at(-1);
 
   const startTest = (): void => {
@@ -66,14 +81,23 @@ export function TestSetup({
     <Screen
       title="Test"
       onBack={onBack}
-      footer={<Button label="Start the test" isDisabled={lineIds.length === 0} onPress={startTest} />}
+      footer={
+        <Button
+          label="Start the test"
+          isDisabled={lineIds.length === 0}
+          onPress={startTest}
+        />
+      }
     >
       {latest && !latest.isFinished && (
         <Banner
           tone="accent"
           title="You stopped part-way"
           message={`${latest.label}: ${latest.answerCount} of ${formatCount(latest.lineCount, 'line')} done and saved.`}
-          action={{ label: 'Continue that test', onPress: () => onStart(latest) }}
+          action={{
+            label: 'Continue that test',
+            onPress: () => onStart(latest),
+          }}
         />
       )}
       <Segments
@@ -89,12 +113,18 @@ export function TestSetup({
         onChange={fields => setChoice({ ...choice, ...fields })}
       />
       <AppText variant="title">
-        {lineIds.length > 0 ? `${formatCount(lineIds.length, 'line')} from memory` : 'No lines to test here'}
+        {lineIds.length > 0
+          ? `${formatCount(lineIds.length, 'line')} from memory`
+          : 'No lines to test here'}
       </AppText>
       <AppText tone="quiet">
-        {lineIds.length > 0 ? INPUT_HINTS[preferences.value.input] : 'Choose other lines above.'}
+        {lineIds.length > 0
+          ? INPUT_HINTS[preferences.value.input]
+          : 'Choose other lines above.'}
       </AppText>
-      {attempts.length > 0 && <TestHistory attempts={attempts} onOpenResult={onOpenResult} />}
+      {attempts.length > 0 && (
+        <TestHistory attempts={attempts} onOpenResult={onOpenResult} />
+      )}
     </Screen>
   );
 }

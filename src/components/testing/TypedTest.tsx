@@ -24,7 +24,12 @@ export function TypedTest(props: TestModeProps): ReactElement {
     return (
       <TestFrame
         {...props}
-        footer={<Button label={line ? 'Next line' : 'See my results'} onPress={run.dismissFeedback} />}
+        footer={
+          <Button
+            label={line ? 'Next line' : 'See my results'}
+            onPress={run.dismissFeedback}
+          />
+        }
       >
         <AnswerCard part={part} attemptId={run.attempt.id} answer={feedback} />
         <AppText variant="caption" tone="quiet" isCentered>
@@ -45,17 +50,35 @@ export function TypedTest(props: TestModeProps): ReactElement {
             isDisabled={hasText}
             onPress={() => preferences.update({ input: 'spoken' })}
           />
-          <Button variant="secondary" label="I’ve dried" isDisabled={hasText} style={styles.action} onPress={check.run} />
-          <Button label="Check" isDisabled={!hasText} style={styles.action} onPress={check.run} />
+          <Button
+            variant="secondary"
+            label="I’ve dried"
+            isDisabled={hasText}
+            style={styles.action}
+            onPress={check.run}
+          />
+          <Button
+            label="Check"
+            isDisabled={!hasText}
+            style={styles.action}
+            onPress={check.run}
+          />
         </ControlPanel>
       }
     >
       {lastAnswer?.score === 100 && (
-        <AppText aria-live="polite" variant="captionBold" tone="accent" isCentered>
+        <AppText
+          aria-live="polite"
+          variant="captionBold"
+          tone="accent"
+          isCentered
+        >
           Last line: word perfect
         </AppText>
       )}
-      {line && <LineCue content={part.content} {...getCuedLine(part.content, line)} />}
+      {line && (
+        <LineCue content={part.content} {...getCuedLine(part.content, line)} />
+      )}
       <TextField
         autoFocus
         multiline

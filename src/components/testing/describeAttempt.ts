@@ -3,7 +3,10 @@ import { formatCount } from '../../constants/format';
 import { toDay } from '../../memory/calendarDays';
 import type { Attempt } from '../../types/attempt';
 
-export function describeAttemptDay({ createdAt }: Attempt, today: number): string {
+export function describeAttemptDay(
+  { createdAt }: Attempt,
+  today: number,
+): string {
   const elapsedDays = today - toDay(createdAt);
   return (
     ['earlier today', 'yesterday'][elapsedDays] ??

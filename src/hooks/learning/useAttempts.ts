@@ -1,8 +1,16 @@
 import { useMemo } from 'react';
 import { z } from 'zod';
-import { defineAnswers, defineAttempts } from '../../services/learning/progressCollections';
+import {
+  defineAnswers,
+  defineAttempts,
+} from '../../services/learning/progressCollections';
 import type { CollectionState } from '../../services/sync/SyncedCollection';
-import { answerInputSchema, type Answer, type AnswerInput, type Attempt } from '../../types/attempt';
+import {
+  answerInputSchema,
+  type Answer,
+  type AnswerInput,
+  type Attempt,
+} from '../../types/attempt';
 import { useCollection } from '../useCollection';
 import { useLocalValue, type StoredValueBinding } from '../useLocalValue';
 import { useSession } from '../useServices';
@@ -29,7 +37,9 @@ export function useAttempts(scriptId: string): {
   isLoaded: boolean;
   attempts: readonly Attempt[];
 } {
-  const { isLoaded, records } = useCollection(defineAttempts(useSession().userId, scriptId));
+  const { isLoaded, records } = useCollection(
+    defineAttempts(useSession().userId, scriptId),
+  );
   const attempts = useMemo(
     () => [...records].sort((a, b) => a.createdAt - b.createdAt),
     [records],
@@ -37,6 +47,9 @@ export function useAttempts(scriptId: string): {
   return { isLoaded, attempts };
 }
 
-export function useAnswers(scriptId: string, attemptId: string): CollectionState<Answer> {
+export function useAnswers(
+  scriptId: string,
+  attemptId: string,
+): CollectionState<Answer> {
   return useCollection(defineAnswers(useSession().userId, scriptId, attemptId));
 }

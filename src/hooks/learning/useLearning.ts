@@ -48,17 +48,25 @@ export function useLearning({
   const session = useSession();
   const { showError } = useToast();
   const today = useToday();
-  const [pass, setPass] = useState(() => startPass(part, initialPosition, today));
+  const [pass, setPass] = useState(() =>
+    startPass(part, initialPosition, today),
+  );
   const { position, lineIds } = pass;
   const { language } = part.content.script;
 
   const line =
     position.lastLineId === null
       ? undefined
-      : findRemainingLine(part, lineIds.slice(lineIds.indexOf(position.lastLineId)));
+      : findRemainingLine(
+          part,
+          lineIds.slice(lineIds.indexOf(position.lastLineId)),
+        );
   const lineIndex = line ? lineIds.indexOf(line.id) : lineIds.length;
   const text = line?.text ?? '';
-  const passages = useMemo(() => listPassages(text, language), [text, language]);
+  const passages = useMemo(
+    () => listPassages(text, language),
+    [text, language],
+  );
   const passageIndex = Math.min(position.passageIndex, passages.length - 1);
   const isWholeLine = passageIndex === passages.length - 1;
 
@@ -82,7 +90,9 @@ export function useLearning({
   const commitPass = (nextPass: LearnPass): void => {
     setPass(nextPass);
     if (!onFinish) {
-      saveLearnStep(session, part, { position: nextPass.position }).catch(showError);
+      saveLearnStep(session, part, { position: nextPass.position }).catch(
+        showError,
+      );
     }
   };
 
@@ -94,9 +104,12 @@ export function useLearning({
     passageIndex,
     previewHideLevel: hideLevel => setPass(updatePosition({ hideLevel })),
     changeHiding: settings => commitPass(updatePosition(settings)),
-    changeLines: fields => commitPass(startPass(part, { ...position, ...fields }, today)),
+    changeLines: fields =>
+      commitPass(startPass(part, { ...position, ...fields }, today)),
     repeatPass: settings =>
-      commitPass(updatePosition({ ...moveToFirstOf(lineIds).position, ...settings })),
+      commitPass(
+        updatePosition({ ...moveToFirstOf(lineIds).position, ...settings }),
+      ),
     skipBack: () => commitPass(moveBack()),
     skipForward: () => commitPass(moveForward()),
     async submitResult(result) {

@@ -2,7 +2,11 @@ import groupBy from 'lodash/groupBy';
 import { useMemo } from 'react';
 import { getDailyWork, type DailyWork } from '../../memory/dailyWork';
 import { computeTotals, getMemorizedPercent } from '../../memory/lineStatus';
-import { listLineStatuses, listWeakLineIds, type Part } from '../../services/learning/part';
+import {
+  listLineStatuses,
+  listWeakLineIds,
+  type Part,
+} from '../../services/learning/part';
 import type { Scene } from '../../types/script';
 import { useToday } from './useToday';
 
@@ -37,7 +41,8 @@ export function useOffBookPlan(part: Part): PlanOverview {
           ? {
               scene,
               lineCount: lines.length,
-              weakCount: lines.filter(({ progress }) => progress?.isWeak).length,
+              weakCount: lines.filter(({ progress }) => progress?.isWeak)
+                .length,
               memorizedPercent: getMemorizedPercent(lines),
             }
           : [];

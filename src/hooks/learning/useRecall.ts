@@ -25,13 +25,19 @@ export function useRecall(learning: Learning, text: string): Recall {
     retryCount: 0,
   });
   const retry = (): void =>
-    setState({ view: 'hidden', hasPeeked: false, retryCount: state.retryCount + 1 });
+    setState({
+      view: 'hidden',
+      hasPeeked: false,
+      retryCount: state.retryCount + 1,
+    });
   const answer = useAction(async (choice: 'again' | 'gotIt') => {
     if (choice === 'gotIt') {
       const { language } = learning.part.content.script;
       const isUnaided =
         !state.hasPeeked && isFullyHidden(text, language, learning.position);
-      await learning.submitResult({ kind: isUnaided ? 'recalled' : 'assisted' });
+      await learning.submitResult({
+        kind: isUnaided ? 'recalled' : 'assisted',
+      });
       return;
     }
     await learning.submitResult({ kind: 'again' });
@@ -48,7 +54,10 @@ export function useRecall(learning: Learning, text: string): Recall {
       [],
     ),
     toggleLine: () =>
-      setState({ ...state, view: state.view === 'hidden' ? 'checking' : 'hidden' }),
+      setState({
+        ...state,
+        view: state.view === 'hidden' ? 'checking' : 'hidden',
+      }),
     retry,
     answer,
   };

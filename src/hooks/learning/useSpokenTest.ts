@@ -14,9 +14,12 @@ import { useWakeLock } from '../useWakeLock';
 import type { TestRun } from './useTestRun';
 
 const ERROR_MESSAGES: Record<MicrophoneError | 'noWords', string> = {
-  interrupted: 'Paused for a call or a change of audio. Your results so far are saved.',
-  unavailable: 'The microphone stopped. Close any other app that is using it and resume, or type instead.',
-  noWords: 'This device can’t recognize your words just now. Type your lines instead.',
+  interrupted:
+    'Paused for a call or a change of audio. Your results so far are saved.',
+  unavailable:
+    'The microphone stopped. Close any other app that is using it and resume, or type instead.',
+  noWords:
+    'This device can’t recognize your words just now. Type your lines instead.',
 };
 
 interface SpokenTest {
@@ -30,7 +33,10 @@ interface SpokenTest {
 }
 
 /** Runs a test hands-free, from the moment that it mounts. */
-export function useSpokenTest(run: TestRun, holdsForPauses: boolean): SpokenTest {
+export function useSpokenTest(
+  run: TestRun,
+  holdsForPauses: boolean,
+): SpokenTest {
   const { content } = run.part;
   const microphone = useMicrophone(content.script.language);
   const { access, listener } = microphone;
@@ -70,7 +76,8 @@ export function useSpokenTest(run: TestRun, holdsForPauses: boolean): SpokenTest
       language: content.script.language,
       holdsForPauses: isHeld,
       isCueSaid: cue?.id === run.lastAnswer?.id,
-      isFollowedByOwnLine: !!run.nextLine && getCuedLine(content, run.nextLine).cue === line,
+      isFollowedByOwnLine:
+        !!run.nextLine && getCuedLine(content, run.nextLine).cue === line,
       voice,
       listener,
       onTranscript: setTranscript,
@@ -90,7 +97,10 @@ export function useSpokenTest(run: TestRun, holdsForPauses: boolean): SpokenTest
       setTranscript(null);
     };
   }, [isRunning, run.line?.id, run.line?.text]);
-  useEffect(() => listener.setHoldsForPauses(isHeld), [listener, isHeld, isListening]);
+  useEffect(
+    () => listener.setHoldsForPauses(isHeld),
+    [listener, isHeld, isListening],
+  );
 
   const startOnMount = useEffectEvent(start);
   useEffect(() => startOnMount(), []);

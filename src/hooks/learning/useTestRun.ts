@@ -36,23 +36,29 @@ export interface TestRun {
   finish: Action<void>;
 }
 
-export function useTestRun({ part, attempt: header, onFinish }: TestRunOptions): TestRun {
+export function useTestRun({
+  part,
+  attempt: header,
+  onFinish,
+}: TestRunOptions): TestRun {
   const session = useSession();
   const today = useToday();
   const answers = useAnswers(part.content.script.id, header.id);
   const [lineIds] = useState(() => listScopeLineIds(part, header.scope, today));
-  const [dismissedLineId, setDismissedLineId] = useState<string>();
+  const [feedbackLineId, setFeedbackLineId] = useState<string>();
 
   const openLineIds = answers.isLoaded
     ? lineIds.filter(id => !answers.recordsById.has(id))
     : [];
   const line = findRemainingLine(part, openLineIds);
-  const nextLine = findRemainingLine(part, openLineIds.filter(id => id !== line?.id));
+  const nextLine = findRemainingLine(
+    part,
+    openLineIds.filter(id => id !== line?.id),
+  );
   const answerCount = answers.records.length;
   const attempt = { ...header, lineCount: answerCount + openLineIds.length };
   const lastAnswer = maxBy(answers.records, answer => answer.answeredAt);
-  const hasFeedback =
-    lastAnswer?.input === 'typed' && lastAnswer.score < 100 && lastAnswer.id !== dismissedLineId;
+  const hasFeedback = !!lastAnswer && lastAnswer.id === feedbackLineId && lastAnswer.score < 100;
 
   const finish = useAction(async () => {
     await finishAttempt(session, part, attempt.id);
@@ -74,10 +80,17 @@ export function useTestRun({ part, attempt: header, onFinish }: TestRunOptions):
     answerCount,
     lastAnswer,
     feedback: hasFeedback ? lastAnswer : undefined,
-    dismissFeedback: () => setDismissedLineId(lastAnswer?.id),
+    dismissFeedback: () => setFeedbackLineId(undefined),
     async submitAnswer(answerText, input) {
       if (line) {
-        await saveAnswer(session, part, { ...attempt, isFinished: !nextLine }, line, { answerText, input });
+ setFeedbackLineId(input === 'typed' ? line.id : undefined);
+        await saveAnswer(
+          session,
+          part,
+          { ...attempt, isFinished: !nextLine },
+          line,
+          { answerText, input },
+        );
       }
     },
     finish,

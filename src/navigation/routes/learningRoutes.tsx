@@ -12,8 +12,12 @@ export const learningRoutes = (
         <LearnScreen
           target={params}
           onBack={navigation.goBack}
-          onTest={scope => navigation.replace('Test', { scriptId: params.scriptId, scope })}
-          onOpenPlan={() => navigation.popTo('OffBookPlan', { scriptId: params.scriptId })}
+          onTest={scope =>
+            navigation.replace('Test', { scriptId: params.scriptId, scope })
+          }
+          onOpenPlan={() =>
+            navigation.popTo('OffBookPlan', { scriptId: params.scriptId })
+          }
         />
       )}
     </Stack.Screen>
@@ -22,8 +26,18 @@ export const learningRoutes = (
         <TestScreen
           target={params}
           onBack={navigation.goBack}
-          onFinish={attemptId => navigation.popTo('TestResult', { scriptId: params.scriptId, attemptId })}
-          onOpenResult={attemptId => navigation.navigate('TestResult', { scriptId: params.scriptId, attemptId })}
+          onFinish={attemptId =>
+            navigation.popTo('TestResult', {
+              scriptId: params.scriptId,
+              attemptId,
+            })
+          }
+          onOpenResult={attemptId =>
+            navigation.navigate('TestResult', {
+              scriptId: params.scriptId,
+              attemptId,
+            })
+          }
         />
       )}
     </Stack.Screen>
@@ -34,7 +48,10 @@ export const learningRoutes = (
           {...params}
           onBack={navigation.goBack}
           onDrill={lineIds =>
-            navigation.navigate('Learn', { scriptId: params.scriptId, scope: createLinesScope(lineIds) })
+            navigation.navigate('Learn', {
+              scriptId: params.scriptId,
+              scope: createLinesScope(lineIds),
+            })
           }
         />
       )}

@@ -21,7 +21,10 @@ import {
 const OVERRULED_SCORE = 100;
 
 /** What identifies a test. Nothing is stored until its first answer. */
-export type AttemptHeader = Pick<Attempt, 'id' | 'scope' | 'label' | 'createdAt'>;
+export type AttemptHeader = Pick<
+  Attempt,
+  'id' | 'scope' | 'label' | 'createdAt'
+>;
 
 export function createAttemptHeader(
   { createId, clock }: Session['devices'],
@@ -100,9 +103,13 @@ export async function saveAnswer(
       'answeredAt',
     ),
     createLineProgressPatch(session, script.id, line.id, progress),
-    await createAttemptPatch(session, script.id, attempt.id, pick(attempt, ['scope', 'label', 'createdAt', 'lineCount', 'isFinished']), {id: line.id,
-      score,
-    }),
+    await createAttemptPatch(
+      session,
+      script.id,
+      attempt.id,
+      pick(attempt, ['scope', 'label', 'createdAt', 'lineCount', 'isFinished']),
+      { id: line.id, score },
+    ),
   ]);
 }
 
@@ -147,9 +154,13 @@ export async function overruleAnswer(
       },
     ),
     createLineProgressPatch(session, script.id, answer.id, progress),
-    await createAttemptPatch(session, script.id, attemptId, {}, {      id: answer.id,
-      score,
-    }),
+    await createAttemptPatch(
+      session,
+      script.id,
+      attemptId,
+      {},
+      { id: answer.id, score },
+    ),
   ]);
 }
 

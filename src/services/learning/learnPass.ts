@@ -55,14 +55,21 @@ function getScenePosition(
     const firstLine = sceneLines
       .slice(sceneLines.findIndex(({ id }) => id === lineId))
       .find(line => isOwnLine(line, role));
-    return { ...wholeScene, lastLineId: firstLine?.id ?? null, passageIndex: 0 };
+    return {
+      ...wholeScene,
+      lastLineId: firstLine?.id ?? null,
+      passageIndex: 0,
+    };
   }
   const isUnderWay = sceneLines.some(({ id }) => id === stored.lastLineId);
   return isUnderWay && stored.scope.kind === 'scene' ? stored : wholeScene;
 }
 
 /** Keeps the stored settings, and the stored line too where `target` includes it. */
-export function getOpeningPosition(part: Part, target: LearnTarget): LearnPosition {
+export function getOpeningPosition(
+  part: Part,
+  target: LearnTarget,
+): LearnPosition {
   const stored = learnPositionSchema.parse(part.summary);
   if ('sceneId' in target) {
     return getScenePosition(part, stored, target);
@@ -103,4 +110,3 @@ export function getHarderSettings({
   }
   return method === 'firstLetters' ? { method: 'full', hideLevel } : null;
 }
-

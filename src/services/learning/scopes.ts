@@ -1,7 +1,11 @@
 import { formatCount } from '../../constants/format';
 import { selectDailyLines } from '../../memory/dailyWork';
 import { buildRunningOrder } from '../../rehearsal/runningOrder';
-import { MAX_SCOPE_LINE_COUNT, type LearnTarget, type Scope } from '../../types/progress';
+import {
+  MAX_SCOPE_LINE_COUNT,
+  type LearnTarget,
+  type Scope,
+} from '../../types/progress';
 import type { Line, ScriptContent } from '../../types/script';
 import { isOwnLine, listLineStatuses, type Part } from './part';
 
@@ -15,8 +19,13 @@ export interface LineChoice {
 }
 
 /** A scope for `lineIds` that stays the same when results change which lines are due or weak. */
-export function getStableScope({ scope, isWeakOnly }: LineChoice, lineIds: readonly string[]): Scope {
-  return isWeakOnly || scope.kind === 'today' ? createLinesScope(lineIds) : scope;
+export function getStableScope(
+  { scope, isWeakOnly }: LineChoice,
+  lineIds: readonly string[],
+): Scope {
+  return isWeakOnly || scope.kind === 'today'
+    ? createLinesScope(lineIds)
+    : scope;
 }
 
 /** A target with a line covers its scene from that line on. */
@@ -51,7 +60,11 @@ function listScopeLines(part: Part, scope: Scope, today: number): Line[] {
 }
 
 /** The actor's lines in `scope`, in script order. */
-export function listScopeLineIds(part: Part, scope: Scope, today: number): string[] {
+export function listScopeLineIds(
+  part: Part,
+  scope: Scope,
+  today: number,
+): string[] {
   return listScopeLines(part, scope, today).map(line => line.id);
 }
 

@@ -31,15 +31,30 @@ function MonthHeader({
   return (
     <>
       <View style={styles.row}>
-        <IconButton icon={ChevronLeft} label="Previous month" onPress={() => addMonth(-1)} />
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous month"
+          onPress={() => addMonth(-1)}
+        />
         <AppText variant="label" isCentered style={styles.fill}>
           {format(month.getTime(), 'MMMM yyyy')}
         </AppText>
-        <IconButton icon={ChevronRight} label="Next month" onPress={() => addMonth(1)} />
+        <IconButton
+          icon={ChevronRight}
+          label="Next month"
+          onPress={() => addMonth(1)}
+        />
       </View>
       <View aria-hidden style={styles.row}>
         {WEEKDAYS.map(weekday => (
-          <AppText key={weekday} variant="micro" tone="quiet" maxFontSizeMultiplier={1.4} isCentered style={styles.fill}>
+          <AppText
+            key={weekday}
+            variant="micro"
+            tone="quiet"
+            maxFontSizeMultiplier={1.4}
+            isCentered
+            style={styles.fill}
+          >
             {weekday}
           </AppText>
         ))}
@@ -68,9 +83,15 @@ function DayCell({
       aria-label={date && format(parseISO(date.dateString), 'EEEE d MMMM')}
       disabled={state === 'disabled'}
       onPress={() => onPress?.(date)}
-      style={[styles.day, isSelected && { backgroundColor: palette.accentFill }]}
+      style={[
+        styles.day,
+        isSelected && { backgroundColor: palette.accentFill },
+      ]}
     >
-      <AppText tone={isSelected ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.4}>
+      <AppText
+        tone={isSelected ? 'onAccent' : 'text'}
+        maxFontSizeMultiplier={1.4}
+      >
         {date?.day}
       </AppText>
     </Touchable>
@@ -83,7 +104,11 @@ interface DayCalendarProps {
   onSelect(day: number): void;
 }
 
-export function DayCalendar({ minDay, selectedDay, onSelect }: DayCalendarProps): ReactElement {
+export function DayCalendar({
+  minDay,
+  selectedDay,
+  onSelect,
+}: DayCalendarProps): ReactElement {
   return (
     <Calendar
       hideExtraDays
@@ -93,7 +118,11 @@ export function DayCalendar({ minDay, selectedDay, onSelect }: DayCalendarProps)
       dayComponent={DayCell}
       minDate={toDateString(minDay)}
       initialDate={toDateString(Math.max(minDay, selectedDay ?? minDay))}
-      markedDates={selectedDay === undefined ? {} : { [toDateString(selectedDay)]: { selected: true } }}
+      markedDates={
+        selectedDay === undefined
+          ? {}
+          : { [toDateString(selectedDay)]: { selected: true } }
+      }
       onDayPress={({ dateString }) => onSelect(toDay(parseISO(dateString)))}
     />
   );
@@ -102,5 +131,9 @@ export function DayCalendar({ minDay, selectedDay, onSelect }: DayCalendarProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  day: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.pill },
+  day: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.pill,
+  },
 });

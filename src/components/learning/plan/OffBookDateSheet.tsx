@@ -14,7 +14,13 @@ const DayCalendar = lazy(async () => ({
   default: (await import('./DayCalendar')).DayCalendar,
 }));
 
-export function OffBookDateSheet({ part, onClose }: { part: Part; onClose(): void }): ReactElement {
+export function OffBookDateSheet({
+  part,
+  onClose,
+}: {
+  part: Part;
+  onClose(): void;
+}): ReactElement {
   const session = useSession();
   const today = useToday();
   const { plan } = part.summary;
@@ -32,8 +38,16 @@ export function OffBookDateSheet({ part, onClose }: { part: Part; onClose(): voi
       onClose={onClose}
       footer={
         <>
-          {save.errorMessage !== null && <Banner tone="danger" message={save.errorMessage} />}
-          {plan && <Button variant="secondary" label="Work without a date" onPress={() => save.run(null)} />}
+          {save.errorMessage !== null && (
+            <Banner tone="danger" message={save.errorMessage} />
+          )}
+          {plan && (
+            <Button
+              variant="secondary"
+              label="Work without a date"
+              onPress={() => save.run(null)}
+            />
+          )}
         </>
       }
     >
@@ -48,7 +62,11 @@ export function OffBookDateSheet({ part, onClose }: { part: Part; onClose(): voi
       </ChipGroup>
       <View style={styles.calendar}>
         <Suspense fallback={<LoadingView label="Opening the calendar" />}>
-          <DayCalendar minDay={today} selectedDay={plan?.offBookDay} onSelect={save.run} />
+          <DayCalendar
+            minDay={today}
+            selectedDay={plan?.offBookDay}
+            onSelect={save.run}
+          />
         </Suspense>
       </View>
     </Sheet>

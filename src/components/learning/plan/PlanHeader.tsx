@@ -12,8 +12,21 @@ import type { PaceStatus } from '../../../memory/dailyWork';
 import { createLinesScope } from '../../../services/learning/scopes';
 import { space } from '../../../theme/tokens';
 import type { OffBookPlan, Scope } from '../../../types/progress';
-import { AppText, Card, CueLamp, GroupTitle, ProgressBar, Row, RowGroup } from '../../ui';
-import { PLAN_STATUS_LABELS, describeDaysLeft, describeWork, isPlanLate } from '../describeWork';
+import {
+  AppText,
+  Card,
+  CueLamp,
+  GroupTitle,
+  ProgressBar,
+  Row,
+  RowGroup,
+} from '../../ui';
+import {
+  PLAN_STATUS_LABELS,
+  describeDaysLeft,
+  describeWork,
+  isPlanLate,
+} from '../describeWork';
 
 const STATUS_ADVICE: Record<PaceStatus, string> = {
   noDate: 'Set a date, and your lines are spread over the days until then.',
@@ -45,7 +58,10 @@ export function PlanHeader({
             {memorizedPercent}% <AppText tone="quiet">memorized</AppText>
           </AppText>
           {work.status !== 'noDate' && (
-            <CueLamp state={isPlanLate(work.status) ? 'standby' : 'go'} label={PLAN_STATUS_LABELS[work.status]} />
+            <CueLamp
+              state={isPlanLate(work.status) ? 'standby' : 'go'}
+              label={PLAN_STATUS_LABELS[work.status]}
+            />
           )}
         </View>
         <ProgressBar label="Memorized" fraction={memorizedPercent / 100} />
@@ -59,7 +75,9 @@ export function PlanHeader({
           hasChevron
           icon={CalendarDays}
           title="Off-book date"
-          subtitle={plan ? format(toDate(plan.offBookDay), 'EEEE d MMMM') : 'Not set'}
+          subtitle={
+            plan ? format(toDate(plan.offBookDay), 'EEEE d MMMM') : 'Not set'
+          }
           onPress={onChooseDate}
         />
         <Row

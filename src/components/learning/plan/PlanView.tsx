@@ -16,7 +16,11 @@ export interface PlanViewProps {
   onBack(): void;
 }
 
-export function PlanView({ part, onLearn, onBack }: PlanViewProps): ReactElement {
+export function PlanView({
+  part,
+  onLearn,
+  onBack,
+}: PlanViewProps): ReactElement {
   const overview = useOffBookPlan(part);
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const { plan } = part.summary;
@@ -29,7 +33,10 @@ export function PlanView({ part, onLearn, onBack }: PlanViewProps): ReactElement
       footer={
         plan ? (
           overview.work.minutes > 0 && (
-            <Button label="Start today’s lines" onPress={() => onLearn({ kind: 'today' })} />
+            <Button
+              label="Start today’s lines"
+              onPress={() => onLearn({ kind: 'today' })}
+            />
           )
         ) : (
           <Button label="Set an off-book date" onPress={chooseDate} />
@@ -42,15 +49,31 @@ export function PlanView({ part, onLearn, onBack }: PlanViewProps): ReactElement
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <PlanHeader overview={overview} plan={plan} onChooseDate={chooseDate} onLearn={onLearn} />
+          <PlanHeader
+            overview={overview}
+            plan={plan}
+            onChooseDate={chooseDate}
+            onLearn={onLearn}
+          />
         }
         renderItem={({ item, index }) => (
-          <GroupItem isFirst={index === 0} isLast={index === overview.scenes.length - 1}>
-            <SceneProgressRow progress={item} onPress={() => onLearn({ kind: 'scene', sceneId: item.scene.id })} />
+          <GroupItem
+            isFirst={index === 0}
+            isLast={index === overview.scenes.length - 1}
+          >
+            <SceneProgressRow
+              progress={item}
+              onPress={() => onLearn({ kind: 'scene', sceneId: item.scene.id })}
+            />
           </GroupItem>
         )}
       />
-      {isChoosingDate && <OffBookDateSheet part={part} onClose={() => setIsChoosingDate(false)} />}
+      {isChoosingDate && (
+        <OffBookDateSheet
+          part={part}
+          onClose={() => setIsChoosingDate(false)}
+        />
+      )}
     </Screen>
   );
 }

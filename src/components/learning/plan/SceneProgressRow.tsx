@@ -12,7 +12,9 @@ export function SceneProgressRow({
   progress: SceneProgress;
   onPress(): void;
 }): ReactElement {
-  const details = formatCount(lineCount, 'line') + (weakCount > 0 ? ` · ${weakCount} weak` : '');
+  const details =
+    formatCount(lineCount, 'line') +
+    (weakCount > 0 ? ` · ${weakCount} weak` : '');
   return (
     <Touchable
       aria-label={`${scene.heading}, ${details}, ${memorizedPercent}% memorized`}
@@ -34,7 +36,11 @@ export function SceneProgressRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.xs },
+  row: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.xs,
+  },
   heading: { flexDirection: 'row', gap: space.md },
   title: { flex: 1 },
 });
