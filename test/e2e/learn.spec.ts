@@ -1,5 +1,12 @@
 import { buildScript } from '../support/scripts';
-import { expect, expectAccessible, getButton, getText, test, waitForSync } from './support/app';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getText,
+  test,
+  waitForSync,
+} from './support/app';
 import { openNewScript } from './support/learning';
 import { getCurrentLine } from './support/rehearse';
 
@@ -12,7 +19,10 @@ const SPEECH_SCRIPT = buildScript('The Keeper', {
   ],
 });
 
-test('counts a line as memorized only when fully hidden and not peeked at, offline', async ({ page, context }) => {
+test('counts a line as memorized only when fully hidden and not peeked at, offline', async ({
+  page,
+  context,
+}) => {
   await openNewScript(page);
   await context.setOffline(true);
   await getButton(page, 'Learn').click();
@@ -34,7 +44,9 @@ test('counts a line as memorized only when fully hidden and not peeked at, offli
   await waitForSync(page);
 });
 
-test('resumes at the same sentence and method after a restart', async ({ page }) => {
+test('resumes at the same sentence and method after a restart', async ({
+  page,
+}) => {
   await openNewScript(page, SPEECH_SCRIPT);
   await getButton(page, 'Learn').click();
   await page.getByRole('radio', { name: 'First letters' }).click();
@@ -49,14 +61,18 @@ test('resumes at the same sentence and method after a restart', async ({ page })
 
   await expect(getText(page, 'Part 2 of 3')).toBeVisible();
   await expect(getText(page, 'Why did you stay?')).toBeVisible();
-  await expect(page.getByRole('radio', { name: 'First letters' })).toBeChecked();
+  await expect(
+    page.getByRole('radio', { name: 'First letters' }),
+  ).toBeChecked();
 });
 
 test('Library follows the off-book plan from day to day', async ({ page }) => {
   await openNewScript(page);
   await getButton(page, 'Go back').click();
   await getButton(page, 'Set a date, open the plan').click();
-  await expect(getButton(page, 'On the quay, 2 lines, 0% memorized')).toBeVisible();
+  await expect(
+    getButton(page, 'On the quay, 2 lines, 0% memorized'),
+  ).toBeVisible();
   await expectAccessible(page);
   await getButton(page, 'Set an off-book date').click();
   await expect(getButton(page, 'Next month')).toBeVisible();
@@ -66,11 +82,15 @@ test('Library follows the off-book plan from day to day', async ({ page }) => {
 
   const card = page.getByTestId('up-next');
   await expect(card).toContainText('On track');
-  await expect(card).toContainText('1 new line · about 1 min · off book in 7 days');
+  await expect(card).toContainText(
+    '1 new line · about 1 min · off book in 7 days',
+  );
 
   await waitForSync(page);
   await page.clock.setSystemTime(Date.now() + 5 * DAY_MS);
   await page.reload();
   await expect(card).toContainText('Behind');
-  await expect(card).toContainText('3 new lines · about 2 min · off book in 2 days');
+  await expect(card).toContainText(
+    '3 new lines · about 2 min · off book in 2 days',
+  );
 });

@@ -9,10 +9,18 @@ import {
 } from './support/app';
 import { openNewScript, startTypedTest, typeAnswer } from './support/learning';
 import { getCurrentLine } from './support/rehearse';
-import { getSpokenTexts, installSpeechProbe, sayText, settlePlayback } from './support/speech';
+import {
+  getSpokenTexts,
+  installSpeechProbe,
+  sayText,
+  settlePlayback,
+} from './support/speech';
 
 const FIRST_LINE = 'I thought you had them in your coat.';
 const SECOND_LINE = 'You always wanted a quiet holiday.';
+// Outlasts the time in which the cue engine takes unscripted words for the cue's echo.
+const WRONG_LINE =
+  'Well I never did like the sea very much and nor did my poor old mother';
 
 async function takeSpokenTest(page, spokenTexts) {
   await installSpeechProbe(page, { playback: 'manual' });
@@ -28,8 +36,10 @@ async function takeSpokenTest(page, spokenTexts) {
   await getText(page, /lines held/).waitFor();
 }
 
-test('acceptance 3: a line said wrong scores under 70 and becomes a weak line', async ({ page }) => {
-  await takeSpokenTest(page, [FIRST_LINE, 'You never liked the sea']);
+test('acceptance 3: a line said wrong scores under 70 and becomes a weak line', async ({
+  page,
+}) => {
+  await takeSpokenTest(page, [FIRST_LINE, WRONG_LINE]);
 
   expect(await getSpokenTexts(page)).toEqual([
     'Did you bring the tickets?',
@@ -37,7 +47,9 @@ test('acceptance 3: a line said wrong scores under 70 and becomes a weak line', 
   ]);
   await expect(getText(page, 'Where you stumbled')).toBeVisible();
   await expect(page.getByTestId('answer')).toContainText('holiday');
-  await expect(page.getByRole('note', { name: /^Score [1-6]?\d$/ })).toBeVisible();
+  await expect(
+    page.getByRole('note', { name: /^Score [1-6]?\d$/ }),
+  ).toBeVisible();
   await expectAccessible(page);
 
   await getButton(page, 'Go back').click();
@@ -51,7 +63,7 @@ test('acceptance 3: a line said wrong scores under 70 and becomes a weak line', 
 });
 
 test('"I said it right" overrules the recognizer', async ({ page }) => {
-  await takeSpokenTest(page, ['Ice cream for breakfast', SECOND_LINE]);
+  await takeSpokenTest(page, [WRONG_LINE, SECOND_LINE]);
   await getButton(page, 'I said it right').click();
 
   await expect(page.getByTestId('test-score')).toHaveText('100');
@@ -61,7 +73,10 @@ test('"I said it right" overrules the recognizer', async ({ page }) => {
   await waitForSync(page);
 });
 
-test('a typed test survives a restart, finishes offline and leads to a drill', async ({ page, context }) => {
+test('a typed test survives a restart, finishes offline and leads to a drill', async ({
+  page,
+  context,
+}) => {
   await openNewScript(page);
   await startTypedTest(page);
   await expectAccessible(page);
@@ -75,7 +90,9 @@ test('a typed test survives a restart, finishes offline and leads to a drill', a
   await typeAnswer(page, 'you always wanted a long holiday');
 
   await expect(getText(page, '1 of 2 lines held')).toBeVisible();
-  await expect(page.getByRole('note', { name: '“quiet”, not “long”' })).toBeVisible();
+  await expect(
+    page.getByRole('note', { name: '“quiet”, not “long”' }),
+  ).toBeVisible();
   await getButton(page, 'Drill this line').click();
   await getButton(page, 'Show line').click();
   await expect(getCurrentLine(page)).toHaveAccessibleName(FIRST_LINE);

@@ -58,7 +58,8 @@ export function useTestRun({
   const answerCount = answers.records.length;
   const attempt = { ...header, lineCount: answerCount + openLineIds.length };
   const lastAnswer = maxBy(answers.records, answer => answer.answeredAt);
-  const hasFeedback = !!lastAnswer && lastAnswer.id === feedbackLineId && lastAnswer.score < 100;
+  const hasFeedback =
+    !!lastAnswer && lastAnswer.id === feedbackLineId && lastAnswer.score < 100;
 
   const finish = useAction(async () => {
     await finishAttempt(session, part, attempt.id);
@@ -83,7 +84,7 @@ export function useTestRun({
     dismissFeedback: () => setFeedbackLineId(undefined),
     async submitAnswer(answerText, input) {
       if (line) {
- setFeedbackLineId(input === 'typed' ? line.id : undefined);
+        setFeedbackLineId(input === 'typed' ? line.id : undefined);
         await saveAnswer(
           session,
           part,

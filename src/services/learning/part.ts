@@ -1,7 +1,8 @@
 import findLast from 'lodash/findLast';
 import type { CuedLine } from '../../memory/fingerprint';
 import { getLineStatus, type LineStatus } from '../../memory/lineStatus';
-import { getSpokenText, isSpokenBy } from '../../memory/lineText';
+import { isSpokenBy } from '../../memory/lineText';
+import { hasSpokenWords } from '../../rehearsal/runningOrder';
 import type { LineProgress, ProgressSummary } from '../../types/progress';
 import type { Line, Role, ScriptContent } from '../../types/script';
 
@@ -11,10 +12,6 @@ export interface Part {
   role: Role;
   summary: ProgressSummary;
   progressByLineId: ReadonlyMap<string, LineProgress>;
-}
-
-function hasSpokenWords(line: Line): boolean {
-  return line.kind === 'dialogue' && getSpokenText(line.text) !== '';
 }
 
 export function isOwnLine(line: Line | undefined, role: Role): line is Line {

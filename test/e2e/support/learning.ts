@@ -1,9 +1,19 @@
 import type { Page } from '@playwright/test';
 import { SHORT_SCRIPT } from '../../support/scripts';
-import { addScript, getButton, getText, openScript, startAsNewUser } from './app';
+import {
+  addScript,
+  getButton,
+  getText,
+  openScript,
+  startAsNewUser,
+} from './app';
 
 /** Signs up, adds `script` and opens it. Returns the login and the script's id. */
-export async function openNewScript(page: Page, script = SHORT_SCRIPT, roleName = 'Ben') {
+export async function openNewScript(
+  page: Page,
+  script = SHORT_SCRIPT,
+  roleName = 'Ben',
+) {
   const login = await startAsNewUser(page);
   const scriptId = await addScript(page, script, [roleName]);
   await openScript(page, script.title);
