@@ -1,11 +1,10 @@
-import type {
-  RecognitionBackend,
-  SessionEndReason,
-} from '../../../src/device/speech/createRecognizer';
 import {
-  requestMicrophonePermission,
-  startMetering,
-} from './browserMicrophone';
+  createMetering,
+  type RecognitionBackend,
+  type SessionEndReason,
+} from '../../../src/device/speech/createRecognizer';
+import { createRecordingDevices } from '../createRecordingDevices';
+import { browserAudioMode } from './browserAudioMode';
 
 /** The part of the Web Speech API that TypeScript's DOM library omits. */
 interface WebSpeechRecognition {
@@ -23,9 +22,22 @@ const { webkitSpeechRecognition: Recognition } = window as {
   webkitSpeechRecognition?: new () => WebSpeechRecognition;
 };
 
+const startMetering = createMetering(
+  createRecordingDevices().microphoneMeter,
+  browserAudioMode,
+);
+
+async function requestPermission(): Promise<boolean> {
+  const stream = await navigator.mediaDevices
+    .getUserMedia({ audio: true })
+    .catch(() => null);
+  stream?.getTracks().forEach(track => track.stop());
+  return stream !== null;
+}
+
 export const browserRecognition: RecognitionBackend = {
   findEngine: async () => (Recognition ? 'online' : 'levels'),
-  requestPermission: requestMicrophonePermission,
+  requestPermission,
   startMetering,
   startSession({ language }, listener) {
     if (!Recognition) {

@@ -25,16 +25,14 @@ export function RunLines({
     preferences.value;
   const cueStep = run.steps[run.stepIndex - 1];
   const text = step.isExcerpt ? `… ${step.spokenText}` : step.line.text;
-  const wordCount = useMemo(
-    () => tokenizeWords(text, language).length,
-    [text, language],
-  );
+  const words = useMemo(() => tokenizeWords(text, language), [text, language]);
+  const spokenLength = words[run.spokenWordCount - 1]?.end ?? 0;
   const isWaitingForLine = run.phase === 'running' && run.isLive;
 
   return (
     <FollowingScrollView
       key={run.turnId}
-      progress={run.spokenWordCount / wordCount}
+      progress={spokenLength / text.length}
       onPress={isWaitingForLine ? () => run.runner.skipForward() : undefined}
       header={
         <>

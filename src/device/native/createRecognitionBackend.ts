@@ -6,17 +6,18 @@ import {
 import memoize from 'lodash/memoize';
 import { Platform } from 'react-native';
 import type { Unsubscribe } from '../../types/clock';
-import type {
-  RecognitionBackend,
-  SessionEndReason,
-  SessionListener,
+import {
+  createMetering,
+  type RecognitionBackend,
+  type SessionEndReason,
+  type SessionListener,
 } from '../speech/createRecognizer';
 import type { AudioMode, RecognitionOptions } from '../speechDevices';
+import { microphoneMeter } from './microphoneMeter';
 import {
   findRecognitionSupport,
   requestRecognitionPermission,
 } from './recognitionSupport';
-import { startMetering } from './startMetering';
 
 const ANDROID_13_API_LEVEL = 33;
 /** Apple's limit for contextualStrings. */
@@ -111,7 +112,7 @@ export function createRecognitionBackend(
       return (await getSupport(language)).engine;
     },
     requestPermission: requestRecognitionPermission,
-    startMetering: listener => startMetering(audioMode, listener),
+    startMetering: createMetering(microphoneMeter, audioMode),
     startSession(options, listener) {
       let status: 'pending' | 'running' | 'ended' = 'pending';
       let unsubscribe: Unsubscribe | undefined;

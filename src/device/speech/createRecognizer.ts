@@ -1,6 +1,12 @@
 import type { Clock, Unsubscribe } from '../../types/clock';
 import type { RecognitionListener } from '../../types/speech';
-import type { RecognitionOptions, Recognizer } from '../speechDevices';
+import { watchInputLevel } from '../recording/watchInputLevel';
+import type { MicrophoneMeter } from '../recordingDevices';
+import type {
+  AudioMode,
+  RecognitionOptions,
+  Recognizer,
+} from '../speechDevices';
 
 /** A session that ends sooner than this without a result counts as a failure. */
 const MIN_SESSION_MS = 500;
@@ -25,6 +31,17 @@ export interface RecognitionBackend extends Omit<Recognizer, 'listen'> {
   startMetering(
     listener: Pick<RecognitionListener, 'onLevel' | 'onError'>,
   ): Unsubscribe;
+}
+
+export function createMetering(
+  meter: MicrophoneMeter,
+  audioMode: AudioMode,
+): RecognitionBackend['startMetering'] {
+  return listener =>
+    watchInputLevel(meter, audioMode, {
+      onLevel: ({ rmsDb }) => listener.onLevel(rmsDb),
+      onError: () => listener.onError('unavailable'),
+    });
 }
 
 /** Joins the sessions of a recognizer that stops by itself into one transcript. */
