@@ -48,7 +48,7 @@ export function ImportPhotosScreen({
           }
         />
       )}
-      {!hasPhotos && (
+      {!hasPhotos && !error && (
         <AppText variant="caption" tone="quiet" isCentered>
           {pageRecognizerNotice}
         </AppText>

@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
+import { buildScript } from '../support/scripts';
 import {
+  addScript,
   expect,
   expectAccessible,
   getButton,
   getText,
+  openScript,
   startAsNewUser,
   test,
 } from './support/app';
@@ -124,4 +127,28 @@ test('an unreadable file shows the cause and the paste fallback', async ({
   await expectAccessible(page);
   await getButton(page, 'Paste the text instead').click();
   await expect(page.getByLabel('Script text')).toBeVisible();
+});
+
+test('a corrected new draft is compared with the script, and asks for no role', async ({
+  page,
+}) => {
+  const oldRows = SCENE_TEXT.replace('your hand', 'your pocket').split('\n');
+  await addScript(page, buildScript('The Key', { 'Scene 1': oldRows }), [
+    'Mara',
+  ]);
+  await openScript(page, 'The Key');
+  await getButton(page, 'Script options').click();
+  await getButton(page, /^Import a new draft/).click();
+  await getButton(page, /^Paste text/).click();
+  await page
+    .getByLabel('Script text')
+    .fill(SCENE_TEXT.replaceAll('Theo', 'Ted'));
+  await getButton(page, 'Continue').click();
+  await renameCharacter(page, 'Ted', 'Theo');
+  await expect(page.getByRole('checkbox')).toHaveCount(0);
+
+  await getButton(page, 'Compare with my script').click();
+  await getButton(page, 'Use the new draft').click();
+
+  await expect(getButton(page, /It is in your hand/)).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import Scissors from 'lucide-react-native/icons/scissors';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { usePreviewEditor } from '../../hooks/importing/usePreviewEditor';
 import { useAction } from '../../hooks/useAction';
 import type { ReadResult } from '../../services/importing/readSource';
@@ -10,6 +11,8 @@ import { Banner, Button, IconButton, Screen } from '../ui';
 import { LeaveGuard } from './LeaveGuard';
 import { PreviewTabs } from './PreviewTabs';
 import { SelectionSheet } from './SelectionSheet';
+
+const MIN_WIDTH_FOR_FULL_TITLE = 360;
 
 interface ScriptPreviewProps {
   result: ReadResult;
@@ -28,6 +31,7 @@ export function ScriptPreview({
   onBack,
 }: ScriptPreviewProps): ReactElement {
   const editor = usePreviewEditor(result.script);
+  const { width } = useWindowDimensions();
   const { dismissToast } = useToast();
   const [isEditingSelection, setIsEditingSelection] = useState(false);
   const confirmation = useAction(async () => {
@@ -37,7 +41,9 @@ export function ScriptPreview({
 
   return (
     <Screen
-      title="Check the import"
+      title={
+        width < MIN_WIDTH_FOR_FULL_TITLE ? 'Check import' : 'Check the import'
+      }
       isScrollable={false}
       onBack={onBack}
       headerRight={
