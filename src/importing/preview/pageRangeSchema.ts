@@ -13,7 +13,12 @@ export function createPageRangeSchema(
       .string()
       .trim()
       .transform(text => (text === '' ? defaultPage : Number(text)))
-      .pipe(z.int(message).min(1, message).max(bounds.last, message));
+      .pipe(
+        z
+          .int(message)
+          .min(1, message)
+          .max(bounds.last, { message, abort: true }),
+      );
   return z
     .object({
       first: createPageSchema(bounds.first),

@@ -86,9 +86,9 @@ describe('createPageRangeSchema', () => {
   });
 
   test.each(['0', '6', '2.5', 'two'])('refuses the page %j', first => {
-    expect(schema.safeParse({ first, last: '' }).error?.issues[0].message).toBe(
-      'Enter a page from 1 to 5.',
-    );
+    expect(schema.safeParse({ first, last: '' }).error?.issues).toMatchObject([
+      { message: 'Enter a page from 1 to 5.' },
+    ]);
   });
 
   test('refuses a reversed range', () => {
