@@ -1,8 +1,8 @@
 import { json, Router } from 'express';
 import { z } from 'zod';
+import { synthesizeWav } from '../../functions/src/voices/flite';
 import { lineTextSchema } from '../../src/types/script';
 import { FLITE_PATH, FLITE_VOICES } from '../fliteEndpoint';
-import { synthesizeWav } from './synthesizeWav';
 
 const requestSchema = z.object({
   text: lineTextSchema,

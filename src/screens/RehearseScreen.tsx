@@ -1,16 +1,19 @@
 import type { ReactElement } from 'react';
-import { RehearsalView } from '../components/rehearsal/RehearsalView';
+import {
+  RehearsalView,
+  type RehearsalViewProps,
+} from '../components/rehearsal/RehearsalView';
 import { ScriptGate } from '../components/script/ScriptGate';
 import type { PracticeTarget } from '../types/script';
 
-interface RehearseScreenProps extends PracticeTarget {
-  onBack(): void;
-}
+type RehearseScreenProps = PracticeTarget &
+  Pick<RehearsalViewProps, 'onRecordCues' | 'onBack'>;
 
 export function RehearseScreen({
   scriptId,
   sceneId,
   lineId,
+  onRecordCues,
   onBack,
 }: RehearseScreenProps): ReactElement {
   return (
@@ -22,6 +25,7 @@ export function RehearseScreen({
           title="Rehearse"
           initialSelection={{ sceneId }}
           startLineId={lineId}
+          onRecordCues={onRecordCues}
           onBack={onBack}
         />
       )}

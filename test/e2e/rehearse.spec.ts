@@ -18,6 +18,7 @@ import {
   isListening,
   sayText,
   settlePlayback,
+  waitUntilListening,
 } from './support/speech';
 
 const FIRST_CUE = 'Did you bring the tickets?';
@@ -132,4 +133,19 @@ test('loops a chosen range', async ({ page }) => {
   await expect
     .poll(() => getSpokenTexts(page))
     .toEqual([SECOND_CUE, SECOND_CUE]);
+});
+
+test('pauses when the app goes to the background', async ({ page }) => {
+  await installSpeechProbe(page);
+  await openRehearse(page);
+  await getButton(page, 'Start').click();
+  await waitUntilListening(page);
+
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
+  await expect(getButton(page, 'Resume')).toBeVisible();
+  expect(await isListening(page)).toBe(false);
 });

@@ -1,3 +1,4 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
@@ -5,41 +6,36 @@ import {
   useRehearsal,
   type RehearsalOptions,
 } from '../../hooks/rehearsal/useRehearsal';
-import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import { Button, IconButton, LoadingView, Screen, StatusView } from '../ui';
-import { LineRangeSheet } from './LineRangeSheet';
-import { MicrophoneSheet } from './MicrophoneSheet';
-import { OptionsSheet } from './options/OptionsSheet';
+import { VoiceNotice } from '../voices/VoiceNotice';
 import { RunChips } from './RunChips';
 import { RunLines } from './RunLines';
 import { RunNotices } from './RunNotices';
 import { RunPanel } from './RunPanel';
 import { RunProgress } from './RunProgress';
+import { RunSheets, type RunSheetsProps, type SheetName } from './RunSheets';
 import { RunSummary } from './RunSummary';
 
-type SheetName = 'options' | 'scenes' | 'range';
-
-interface RehearsalViewProps extends RehearsalOptions {
+export interface RehearsalViewProps extends RehearsalOptions {
   title: string;
+  onRecordCues?: RunSheetsProps['onRecordCues'];
   onBack(): void;
 }
 
 /** A whole screen. With `onFinish`, the caller owns the selection and what follows it. */
 export function RehearsalView({
   title,
+  onRecordCues,
   onBack,
   ...options
 }: RehearsalViewProps): ReactElement {
   const rehearsal = useRehearsal(options);
-  const { content, role, run, selection, preferences, changeSelection } =
-    rehearsal;
-  const { step } = run;
+  const { content, run, voices, preferences } = rehearsal;
+  const { step, steps, stepIndex } = run;
   const [sheet, setSheet] = useState<SheetName | null>(null);
-  const sheetProps = { content, role, onClose: () => setSheet(null) };
-  const sceneId =
-    'sceneId' in selection ? selection.sceneId : step?.line.sceneId;
   const canChangeSelection = !options.onFinish;
   const openSheet = (name: SheetName): void => {
+    run.microphone.access.cancelRequest();
     run.runner.pause();
     setSheet(name);
   };
@@ -58,27 +54,39 @@ export function RehearsalView({
       isScrollable={!step}
       onBack={onBack}
       headerRight={
-        <IconButton
-          icon={SlidersHorizontal}
-          label="Rehearsal options"
-          onPress={() => openSheet('options')}
-        />
+        <>
+          <IconButton
+            icon={AudioLines}
+            label="Voices"
+            onPress={() => openSheet('voices')}
+          />
+          <IconButton
+            icon={SlidersHorizontal}
+            label="Rehearsal options"
+            onPress={() => openSheet('options')}
+          />
+        </>
       }
       footer={
-        step && (
-          <>
-            <RunNotices rehearsal={rehearsal} />
-            <RunChips rehearsal={rehearsal} step={step} />
-            <RunPanel rehearsal={rehearsal} />
-          </>
-        )
+        <>
+          <VoiceNotice voices={voices} onOpenOffer={() => run.runner.pause()} />
+          {step && (
+            <>
+              <RunNotices rehearsal={rehearsal} />
+              <RunChips rehearsal={rehearsal} step={step} />
+              <RunPanel rehearsal={rehearsal} />
+            </>
+          )}
+        </>
       }
     >
       {step && (
         <>
           <RunProgress
-            rehearsal={rehearsal}
-            step={step}
+            content={content}
+            steps={steps}
+            stepIndex={stepIndex}
+            voices={voices}
             onChooseScene={
               canChangeSelection && content.scenes.length > 1
                 ? () => openSheet('scenes')
@@ -88,10 +96,10 @@ export function RehearsalView({
           <RunLines rehearsal={rehearsal} step={step} />
         </>
       )}
-      {!step && run.steps.length > 0 && (
+      {!step && steps.length > 0 && (
         <RunSummary rehearsal={rehearsal} onDone={onBack} />
       )}
-      {run.steps.length === 0 && (
+      {steps.length === 0 && (
         <StatusView
           icon={MessageSquareOff}
           title="Nobody speaks here"
@@ -103,34 +111,12 @@ export function RehearsalView({
           />
         </StatusView>
       )}
-
-      {sheet === 'options' && (
-        <OptionsSheet
-          rehearsal={rehearsal}
-          onChooseRange={
-            canChangeSelection && sceneId ? () => setSheet('range') : undefined
-          }
-          onClose={sheetProps.onClose}
-        />
-      )}
-      {sheet === 'scenes' && (
-        <ScenePickerSheet
-          {...sheetProps}
-          sceneId={sceneId}
-          onSelect={id => changeSelection({ sceneId: id })}
-        />
-      )}
-      {sheet === 'range' && sceneId !== undefined && (
-        <LineRangeSheet
-          {...sheetProps}
-          sceneId={sceneId}
-          onSelect={changeSelection}
-        />
-      )}
-      <MicrophoneSheet
-        microphone={run.microphone}
-        fallbackLabel="Tap to advance instead"
-        onFallback={() => preferences.update({ advanceMode: 'tap' })}
+      <RunSheets
+        rehearsal={rehearsal}
+        sheet={sheet}
+        canChangeSelection={canChangeSelection}
+        onChangeSheet={setSheet}
+        onRecordCues={onRecordCues}
       />
     </Screen>
   );

@@ -1,25 +1,33 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Rehearsal } from '../../hooks/rehearsal/useRehearsal';
+import type { CastVoices } from '../../hooks/voices/useCastVoices';
 import type { Step } from '../../rehearsal/runningOrder';
 import { usePalette } from '../../theme/appearance';
 import { MIN_TOUCH_SIZE, space } from '../../theme/tokens';
+import type { ScriptContent } from '../../types/script';
 import { AppText, ProgressBar, Touchable } from '../ui';
+import { VoiceTimeLeft } from '../voices/VoiceTimeLeft';
 
 interface RunProgressProps {
-  rehearsal: Rehearsal;
-  step: Step;
+  content: ScriptContent;
+  steps: readonly Step[];
+  stepIndex: number;
+  voices: CastVoices;
   onChooseScene?(): void;
 }
 
 export function RunProgress({
-  rehearsal: { content, run },
-  step,
+  content,
+  steps,
+  stepIndex,
+  voices,
   onChooseScene,
 }: RunProgressProps): ReactElement {
   const palette = usePalette();
-  const scene = content.scenes.find(({ id }) => id === step.line.sceneId);
+  const scene = content.scenes.find(
+    ({ id }) => id === steps[stepIndex]?.line.sceneId,
+  );
   const heading = (
     <AppText variant="caption" tone="quiet" numberOfLines={1}>
       {scene?.heading}
@@ -44,14 +52,17 @@ export function RunProgress({
         )}
         <View>
           <AppText variant="caption" tone="quiet">
-            Line {run.stepIndex + 1} of {run.steps.length}
+            Line {stepIndex + 1} of {steps.length}
           </AppText>
         </View>
       </View>
       <ProgressBar
         label="Progress through the run"
-        fraction={run.stepIndex / run.steps.length}
+        fraction={stepIndex / steps.length}
       />
+      <View style={styles.voiceTime}>
+        <VoiceTimeLeft voices={voices} />
+      </View>
     </View>
   );
 }
@@ -65,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.md,
   },
+  voiceTime: { alignItems: 'flex-end', paddingVertical: space.xs },
   picker: {
     flexShrink: 1,
     flexDirection: 'row',

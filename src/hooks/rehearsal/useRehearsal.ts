@@ -10,7 +10,7 @@ import {
 import type { Holds, RehearsePreferences } from '../../types/rehearsal';
 import type { Role, ScriptContent } from '../../types/script';
 import { useLocalValue, type StoredValueBinding } from '../useLocalValue';
-import { useNeutralVoice } from './useNeutralVoice';
+import { useCastVoices, type CastVoices } from '../voices/useCastVoices';
 import { useRunner, type Run } from './useRunner';
 import { useTimingRecorder } from './useTimingRecorder';
 
@@ -36,6 +36,7 @@ export interface Rehearsal {
   content: ScriptContent;
   role: Role;
   run: Run;
+  voices: CastVoices;
   selection: Selection;
   modes: RunModes;
   preferences: StoredValueBinding<RehearsePreferences>;
@@ -71,10 +72,11 @@ export function useRehearsal({
       buildRunningOrder(content, role.characterIds, selection, { isCueToCue }),
     [content, role.characterIds, selection, isCueToCue],
   );
-  const neutralVoice = useNeutralVoice(content);
+  const voices = useCastVoices({ content, steps });
   const voice = useMemo(
-    () => ({ ...neutralVoice, isLive: () => isFriendReading }),
-    [neutralVoice, isFriendReading],
+    () =>
+      isFriendReading ? { ...voices.voice, isLive: () => true } : voices.voice,
+    [voices.voice, isFriendReading],
   );
   const run = useRunner({
     content,
@@ -97,6 +99,7 @@ export function useRehearsal({
     content,
     role,
     run,
+    voices,
     selection,
     modes,
     preferences,

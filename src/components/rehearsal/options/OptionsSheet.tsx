@@ -52,7 +52,7 @@ export function OptionsSheet({
       <ToggleRow
         icon={Users}
         title="A friend reads live"
-        subtitle="Cuelight stays quiet and follows you both"
+        subtitle="Every other part. Cuelight follows you both"
         value={modes.isFriendReading}
         onChange={isFriendReading => updateModes({ isFriendReading })}
       />
