@@ -7,6 +7,7 @@ import { isSubscription, type ProductId } from '../../types/billing';
 import { Banner, Button, LoadingView, OfflineBanner, Sheet } from '../ui';
 import { OfferPicker } from './OfferPicker';
 import { listOffers } from './offers';
+import { ProBenefits } from './ProBenefits';
 import { SubscriptionTerms } from './SubscriptionTerms';
 
 interface CheckoutSheetProps {
@@ -78,6 +79,7 @@ export function CheckoutSheet({
           action={{ label: 'Try again', onPress: products.refetch }}
         />
       )}
+      {offersPro && <ProBenefits />}
       {offersPro && <SubscriptionTerms billing={billing} />}
     </Sheet>
   );

@@ -23,12 +23,9 @@ export function PaywallSheet({
   const { title, message } = getPaywallText(reason, plan);
   const productIds = listOfferedProductIds(reason, plan.isPro);
   const explanation = (
-    <>
-      <AppText testID={`paywall-${reason}`} tone="quiet">
-        {message}
-      </AppText>
-      {!plan.isPro && <ProBenefits />}
-    </>
+    <AppText testID={`paywall-${reason}`} tone="quiet">
+      {message}
+    </AppText>
   );
 
   if (billing && productIds.length > 0) {
@@ -50,6 +47,7 @@ export function PaywallSheet({
       onClose={onClose}
     >
       {explanation}
+      {!plan.isPro && <ProBenefits />}
       {productIds.length > 0 && (
         <Banner message={BILLING_UNAVAILABLE_MESSAGE} />
       )}

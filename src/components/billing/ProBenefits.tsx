@@ -9,9 +9,12 @@ import { PRO_BENEFITS } from './paywallText';
 export function ProBenefits(): ReactElement {
   const palette = usePalette();
   return (
-    <View role="list" aria-label="What Pro adds" style={styles.list}>
+    <View style={styles.list}>
+      <AppText role="heading" variant="overline" tone="quiet">
+        With Pro
+      </AppText>
       {PRO_BENEFITS.map(benefit => (
-        <View key={benefit} role="listitem" style={styles.benefit}>
+        <View key={benefit} style={styles.benefit}>
           <View>
             <Check size={18} color={palette.accent} />
           </View>

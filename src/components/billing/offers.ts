@@ -19,8 +19,8 @@ export function listOfferedProductIds(
   isPro: boolean,
 ): ProductId[] {
   return [
-    ...(isPro ? [] : SUBSCRIPTION_IDS),
     ...(reason === 'voice-time' ? VOICE_MINUTE_IDS : []),
+    ...(isPro ? [] : SUBSCRIPTION_IDS),
   ];
 }
 

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import lowerFirst from 'lodash/lowerFirst';
 import { formatDuration } from '../../constants/format';
 import {
@@ -12,7 +13,7 @@ const { free, pro } = PLAN_LIMITS;
 export const BILLING_UNAVAILABLE_MESSAGE =
   "Buying Pro or minutes isn't available in this version of Cuelight.";
 
-export interface PaywallText {
+interface PaywallText {
   title: string;
   message: string;
 }
@@ -25,7 +26,7 @@ export const PRO_BENEFITS = [
   'Start video calls, and tape with troupe voices',
 ];
 
-const FREE_TEXTS: Record<PaywallReason, PaywallText> = {
+const FREE_TEXTS: Record<Exclude<PaywallReason, 'voice-time'>, PaywallText> = {
   'analyses-used': {
     title: `You've used your ${free.analysisCount} free analyses`,
     message: `Your questions and notes stay with you. Pro gives you ${pro.analysisCount} new analyses every month.`,
@@ -33,11 +34,6 @@ const FREE_TEXTS: Record<PaywallReason, PaywallText> = {
   'not-first-script': {
     title: 'Analyse any script with Pro',
     message: `The ${free.analysisCount} free analyses go with the first script you added, and this is a different one.`,
-  },
-  'voice-time': {
-    title: 'Get more synthetic voice time',
-    message:
-      'Add minutes or go Pro. Cues you have already heard, the neutral voice and recordings stay free.',
   },
   advice: {
     title: 'Advice comes with Pro',
@@ -75,20 +71,30 @@ export function getPaywallText(
   plan: PlanStatus,
 ): PaywallText {
   const resetNote = describeReset(plan);
-  if (resetNote === null) {
+  const resetSentence =
+    resetNote && `Your monthly allowance ${lowerFirst(resetNote)}`;
+  if (reason === 'voice-time') {
+    const { remainingSeconds } = plan.voice;
+    return {
+      title:
+        remainingSeconds > 0
+          ? 'Get more synthetic voice time'
+          : 'Your synthetic voice time is used up',
+      message: compact([
+        remainingSeconds > 0 &&
+          `You have ${formatDuration(remainingSeconds)} left.`,
+        resetSentence,
+        'Cues you have already heard, the neutral voice and recordings stay free.',
+      ]).join(' '),
+    };
+  }
+  if (!plan.isPro) {
     return FREE_TEXTS[reason];
   }
-  const resetSentence = `Your monthly allowance ${lowerFirst(resetNote)}`;
-  if (reason === 'analyses-used' && plan.analyses.remaining === 0) {
+  if (reason === 'analyses-used') {
     return {
       title: `You've used this month's ${pro.analysisCount} analyses`,
       message: `${resetSentence} You can still reopen and answer every analysis you have run.`,
-    };
-  }
-  if (reason === 'voice-time') {
-    return {
-      title: FREE_TEXTS[reason].title,
-      message: `You have ${formatDuration(plan.voice.remainingSeconds)} left. ${resetSentence} The neutral voice and recordings stay free.`,
     };
   }
   return { title: 'You have Pro', message: 'This is part of your plan.' };

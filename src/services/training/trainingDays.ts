@@ -29,7 +29,7 @@ export function getLocalDay(time: number): LocalDay {
 }
 
 /** Counts calendar days since 1970, whatever their length in hours. */
-export function getDayIndex({ date }: LocalDay): number {
+function getDayIndex({ date }: LocalDay): number {
   return Date.parse(date) / millisecondsInDay;
 }
 
