@@ -1,5 +1,32 @@
-import type { TroupeDevices } from '../../src/device/troupeDevices';
+import { createStore } from 'zustand/vanilla';
+import type { CameraPermission, TroupeDevices } from '../../src/device/troupeDevices';
+import { findLinkedCode } from '../../src/types/inviteCode';
+import { BrowserQrScanner, stopStream } from './troupes/BrowserQrScanner';
 
+const cameraPermission: CameraPermission = {
+  isGranted: async () => (await navigator.permissions.query({ name: 'camera' })).state === 'granted',
+  async request() {
+    try {
+      stopStream(await navigator.mediaDevices.getUserMedia({ video: true }));
+      return true;
+    } catch {
+      return false;
+    }
+  },
+};
+
+/** The preview opens an invite link from its URL fragment: /#cuelight://join/CODE */
 export function createTroupeDevices(): TroupeDevices {
-  return {};
+  const pendingInviteCode = createStore<string | null>(() => null);
+  const consumeFragment = (): void => {
+    const { hash, pathname, search } = window.location;
+    const code = findLinkedCode(hash);
+    if (code !== undefined) {
+      window.history.replaceState(null, '', pathname + search);
+      pendingInviteCode.setState(code);
+    }
+  };
+  consumeFragment();
+  window.addEventListener('hashchange', consumeFragment);
+  return { cameraPermission, QrScanner: BrowserQrScanner, pendingInviteCode };
 }

@@ -1,5 +1,27 @@
+import { Camera } from 'expo-camera';
+import { Linking } from 'react-native';
+import { createStore } from 'zustand/vanilla';
+import { findLinkedCode } from '../../types/inviteCode';
 import type { TroupeDevices } from '../troupeDevices';
+import { QrScanner } from './QrScanner';
 
 export function createTroupeDevices(): TroupeDevices {
-  return {};
+  const pendingInviteCode = createStore<string | null>(() => null);
+  const handleUrl = (url: string | null | undefined): void => {
+    const code = findLinkedCode(url ?? '');
+    if (code !== undefined) {
+      pendingInviteCode.setState(code);
+    }
+  };
+  void Linking.getInitialURL().then(handleUrl);
+  Linking.addEventListener('url', ({ url }) => handleUrl(url));
+
+  return {
+    cameraPermission: {
+      isGranted: async () => (await Camera.getCameraPermissionsAsync()).granted,
+      request: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+    },
+    QrScanner,
+    pendingInviteCode,
+  };
 }

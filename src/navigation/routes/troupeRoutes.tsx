@@ -1,1 +1,74 @@
-export const troupeRoutes = <></>;
+import { CastBoardScreen } from '../../screens/CastBoardScreen';
+import { FeedbackScreen } from '../../screens/FeedbackScreen';
+import { JoinTroupeScreen } from '../../screens/JoinTroupeScreen';
+import { ScanInviteScreen } from '../../screens/ScanInviteScreen';
+import { TroupeMembersScreen } from '../../screens/TroupeMembersScreen';
+import { TroupeScreen } from '../../screens/TroupeScreen';
+import { TroupesScreen } from '../../screens/TroupesScreen';
+import { Stack } from '../Stack';
+
+export const troupeRoutes = (
+  <>
+    <Stack.Screen name="Troupes">
+      {({ navigation }) => (
+        <TroupesScreen
+          onBack={navigation.goBack}
+          onOpenTroupe={troupeId => navigation.navigate('Troupe', { troupeId })}
+          onTypeCode={() => navigation.navigate('JoinTroupe')}
+          onScanCode={() => navigation.navigate('ScanInvite')}
+        />
+      )}
+    </Stack.Screen>
+    <Stack.Screen name="Troupe">
+      {({ navigation, route: { params } }) => (
+        <TroupeScreen
+          {...params}
+          onBack={navigation.goBack}
+          onOpenCall={troupeId => navigation.navigate('Call', { troupeId })}
+          onOpenFeedback={() => navigation.navigate('Feedback', params)}
+          onOpenMembers={() => navigation.navigate('TroupeMembers', params)}
+          onOpenScript={scriptId => navigation.push('Script', { scriptId })}
+          onOpenCastBoard={scriptId => navigation.navigate('CastBoard', { scriptId })}
+          onImport={() => navigation.navigate('Import')}
+        />
+      )}
+    </Stack.Screen>
+    <Stack.Screen name="TroupeMembers">
+      {({ navigation, route }) => <TroupeMembersScreen {...route.params} onBack={navigation.goBack} />}
+    </Stack.Screen>
+    <Stack.Screen name="JoinTroupe">
+      {({ navigation, route }) => (
+        <JoinTroupeScreen
+          linkedCode={route.params?.code}
+          onBack={navigation.goBack}
+          onScanCode={() => navigation.replace('ScanInvite')}
+          onOpenTroupe={troupeId => navigation.replace('Troupe', { troupeId })}
+        />
+      )}
+    </Stack.Screen>
+    <Stack.Screen name="ScanInvite">
+      {({ navigation }) => (
+        <ScanInviteScreen
+          onBack={navigation.goBack}
+          onTypeCode={() => navigation.replace('JoinTroupe')}
+          onOpenTroupe={troupeId => navigation.replace('Troupe', { troupeId })}
+        />
+      )}
+    </Stack.Screen>
+    <Stack.Screen name="CastBoard">
+      {({ navigation, route: { params } }) => (
+        <CastBoardScreen {...params} onBack={navigation.goBack} onRecord={() => navigation.navigate('RecordCues', params)} />
+      )}
+    </Stack.Screen>
+    <Stack.Screen name="Feedback">
+      {({ navigation, route }) => (
+        <FeedbackScreen
+          troupeId={route.params?.troupeId}
+          onBack={navigation.goBack}
+          onOpenTroupes={() => navigation.navigate('Troupes')}
+          onOpenLine={(scriptId, lineId) => navigation.push('Script', { scriptId, lineId })}
+        />
+      )}
+    </Stack.Screen>
+  </>
+);
