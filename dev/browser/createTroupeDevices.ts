@@ -1,10 +1,14 @@
 import { createStore } from 'zustand/vanilla';
-import type { CameraPermission, TroupeDevices } from '../../src/device/troupeDevices';
+import type {
+  CameraPermission,
+  TroupeDevices,
+} from '../../src/device/troupeDevices';
 import { findLinkedCode } from '../../src/types/inviteCode';
 import { BrowserQrScanner, stopStream } from './troupes/BrowserQrScanner';
 
 const cameraPermission: CameraPermission = {
-  isGranted: async () => (await navigator.permissions.query({ name: 'camera' })).state === 'granted',
+  isGranted: async () =>
+    (await navigator.permissions.query({ name: 'camera' })).state === 'granted',
   async request() {
     try {
       stopStream(await navigator.mediaDevices.getUserMedia({ video: true }));

@@ -5,7 +5,9 @@ import { useDevices } from './useServices';
 /** Prompts on mount, and checks again when the user returns from the system settings. */
 export function useCameraPermission(): 'pending' | 'granted' | 'denied' {
   const { cameraPermission } = useDevices();
-  const [status, setStatus] = useState<'pending' | 'granted' | 'denied'>('pending');
+  const [status, setStatus] = useState<'pending' | 'granted' | 'denied'>(
+    'pending',
+  );
 
   useEffect(() => {
     const applyResult = (result: Promise<boolean>): void =>

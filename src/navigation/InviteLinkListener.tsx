@@ -1,4 +1,7 @@
-import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
+import {
+  NavigationContainerRefContext,
+  StackActions,
+} from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useDevices } from '../hooks/useServices';

@@ -1,10 +1,20 @@
 import type { ReactElement } from 'react';
 import { ScriptGate } from '../components/script/ScriptGate';
-import { CastBoard, type CastBoardCallbacks } from '../components/troupes/CastBoard';
+import {
+  CastBoard,
+  type CastBoardCallbacks,
+} from '../components/troupes/CastBoard';
 
-export function CastBoardScreen({ scriptId, ...callbacks }: { scriptId: string } & CastBoardCallbacks): ReactElement {
+export function CastBoardScreen({
+  scriptId,
+  ...callbacks
+}: { scriptId: string } & CastBoardCallbacks): ReactElement {
   return (
-    <ScriptGate scriptId={scriptId} title="Cast board" onBack={callbacks.onBack}>
+    <ScriptGate
+      scriptId={scriptId}
+      title="Cast board"
+      onBack={callbacks.onBack}
+    >
       {script => <CastBoard {...script} {...callbacks} />}
     </ScriptGate>
   );

@@ -6,13 +6,23 @@ import { StyleSheet, View } from 'react-native';
 import { ThreadCard } from '../components/comments/ThreadCard';
 import { ThreadLine } from '../components/comments/ThreadLine';
 import { ThreadSheet } from '../components/comments/ThreadSheet';
-import { Button, IconButton, LoadingView, OfflineBanner, Screen, StatusView } from '../components/ui';
+import {
+  Button,
+  IconButton,
+  LoadingView,
+  OfflineBanner,
+  Screen,
+  StatusView,
+} from '../components/ui';
 import { useCommentThreads } from '../hooks/troupes/useCommentThreads';
 import { useTroupes } from '../hooks/troupes/useTroupes';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useSession } from '../hooks/useServices';
 import { useToast } from '../hooks/useToast';
-import { markThreadsRead, type CommentThread } from '../services/troupes/commentThreads';
+import {
+  markThreadsRead,
+  type CommentThread,
+} from '../services/troupes/commentThreads';
 import { space } from '../theme/tokens';
 
 interface FeedbackScreenProps {
@@ -22,22 +32,38 @@ interface FeedbackScreenProps {
   onOpenLine(scriptId: string, lineId: string): void;
 }
 
-export function FeedbackScreen({ troupeId, onBack, onOpenTroupes, onOpenLine }: FeedbackScreenProps): ReactElement {
+export function FeedbackScreen({
+  troupeId,
+  onBack,
+  onOpenTroupes,
+  onOpenLine,
+}: FeedbackScreenProps): ReactElement {
   const session = useSession();
   const isOnline = useIsOnline();
   const { showError } = useToast();
   const { troupes } = useTroupes();
   const { isLoaded, threads } = useCommentThreads({ troupeId });
   const [openThread, setOpenThread] = useState<CommentThread | null>(null);
-  const markRead = (readThreads: readonly CommentThread[]): void => void markThreadsRead(session, readThreads).catch(showError);
-  const hasUnread = threads.some(({ unreadComments }) => unreadComments.length > 0);
+  const markRead = (readThreads: readonly CommentThread[]): void =>
+    void markThreadsRead(session, readThreads).catch(showError);
+  const hasUnread = threads.some(
+    ({ unreadComments }) => unreadComments.length > 0,
+  );
 
   return (
     <Screen
       title="Feedback"
       isScrollable={false}
       onBack={onBack}
-      headerRight={hasUnread && <IconButton icon={CheckCheck} label="Mark all as read" onPress={() => markRead(threads)} />}
+      headerRight={
+        hasUnread && (
+          <IconButton
+            icon={CheckCheck}
+            label="Mark all as read"
+            onPress={() => markRead(threads)}
+          />
+        )
+      }
     >
       {!isOnline && (
         <View style={styles.banner}>
@@ -51,7 +77,9 @@ export function FeedbackScreen({ troupeId, onBack, onOpenTroupes, onOpenLine }: 
           title="No feedback yet"
           message="Comments on your troupe's scripts gather here. To leave one, tap a line in a shared script, then Comment."
         >
-          {troupes.length === 0 && <Button label="Create or join a troupe" onPress={onOpenTroupes} />}
+          {troupes.length === 0 && (
+            <Button label="Create or join a troupe" onPress={onOpenTroupes} />
+          )}
         </StatusView>
       )}
       {isLoaded && threads.length > 0 && (

@@ -1,7 +1,13 @@
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, OfflineBanner, Screen, TextField } from '../components/ui';
+import {
+  AppText,
+  Button,
+  OfflineBanner,
+  Screen,
+  TextField,
+} from '../components/ui';
 import { useJoinTroupe } from '../hooks/troupes/useJoinTroupe';
 import { fontFamily, typeScale } from '../theme/tokens';
 import { INVITE_CODE_LENGTH, formatInviteCode } from '../types/inviteCode';
@@ -14,21 +20,33 @@ interface JoinTroupeScreenProps {
   onOpenTroupe(troupeId: string): void;
 }
 
-export function JoinTroupeScreen({ linkedCode, onBack, onScanCode, onOpenTroupe }: JoinTroupeScreenProps): ReactElement {
+export function JoinTroupeScreen({
+  linkedCode,
+  onBack,
+  onScanCode,
+  onOpenTroupe,
+}: JoinTroupeScreenProps): ReactElement {
   const [text, setText] = useState(formatInviteCode(linkedCode ?? ''));
   const joining = useJoinTroupe(onOpenTroupe);
   return (
     <Screen
       title="Join a troupe"
       onBack={onBack}
-      footer={<Button label="Join" isBusy={joining.isPending} onPress={() => joining.run(text)} />}
+      footer={
+        <Button
+          label="Join"
+          isBusy={joining.isPending}
+          onPress={() => joining.run(text)}
+        />
+      }
     >
       <OfflineBanner message="Go online to join a troupe." />
       <AppText role="heading" variant="title">
         {linkedCode ? "You're invited" : 'Type your invite code'}
       </AppText>
       <AppText tone="quiet">
-        The troupe's scripts appear in your Library. Its members see your name and who you play, never your notes or progress.
+        The troupe's scripts appear in your Library. Its members see your name
+        and who you play, never your notes or progress.
       </AppText>
       <TextField
         label="Invite code"
@@ -44,7 +62,14 @@ export function JoinTroupeScreen({ linkedCode, onBack, onScanCode, onOpenTroupe 
         onSubmitEditing={() => joining.run(text)}
         style={styles.code}
       />
-      {!linkedCode && <Button variant="link" icon={ScanQrCode} label="Scan a QR code instead" onPress={onScanCode} />}
+      {!linkedCode && (
+        <Button
+          variant="link"
+          icon={ScanQrCode}
+          label="Scan a QR code instead"
+          onPress={onScanCode}
+        />
+      )}
     </Screen>
   );
 }

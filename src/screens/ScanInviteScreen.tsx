@@ -1,7 +1,13 @@
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import type { ReactElement } from 'react';
 import { InviteViewfinder } from '../components/troupes/InviteViewfinder';
-import { Button, LoadingView, OfflineBanner, Screen, StatusView } from '../components/ui';
+import {
+  Button,
+  LoadingView,
+  OfflineBanner,
+  Screen,
+  StatusView,
+} from '../components/ui';
 import { useCameraPermission } from '../hooks/useCameraPermission';
 import { useDevices } from '../hooks/useServices';
 import { useToast } from '../hooks/useToast';
@@ -12,15 +18,33 @@ interface ScanInviteScreenProps {
   onOpenTroupe(troupeId: string): void;
 }
 
-export function ScanInviteScreen({ onBack, onTypeCode, onOpenTroupe }: ScanInviteScreenProps): ReactElement {
+export function ScanInviteScreen({
+  onBack,
+  onTypeCode,
+  onOpenTroupe,
+}: ScanInviteScreenProps): ReactElement {
   const devices = useDevices();
   const { showError } = useToast();
   const permission = useCameraPermission();
   return (
-    <Screen title="Scan an invite" onBack={onBack} footer={<Button variant="secondary" label="Type the code instead" onPress={onTypeCode} />}>
+    <Screen
+      title="Scan an invite"
+      onBack={onBack}
+      footer={
+        <Button
+          variant="secondary"
+          label="Type the code instead"
+          onPress={onTypeCode}
+        />
+      }
+    >
       <OfflineBanner message="Go online to join a troupe." />
-      {permission === 'pending' && <LoadingView label="Asking for the camera" />}
-      {permission === 'granted' && <InviteViewfinder onOpenTroupe={onOpenTroupe} />}
+      {permission === 'pending' && (
+        <LoadingView label="Asking for the camera" />
+      )}
+      {permission === 'granted' && (
+        <InviteViewfinder onOpenTroupe={onOpenTroupe} />
+      )}
       {permission === 'denied' && (
         <StatusView
           icon={CameraOff}
@@ -28,7 +52,10 @@ export function ScanInviteScreen({ onBack, onTypeCode, onOpenTroupe }: ScanInvit
           title="Cuelight can't use the camera"
           message="It needs the camera to read the QR code, and records nothing. Allow it in Settings, or type the code."
         >
-          <Button label="Open Settings" onPress={() => void devices.openSystemSettings().catch(showError)} />
+          <Button
+            label="Open Settings"
+            onPress={() => void devices.openSystemSettings().catch(showError)}
+          />
         </StatusView>
       )}
     </Screen>

@@ -3,7 +3,13 @@ import { MemberList } from '../components/troupes/MemberList';
 import { TroupeGate } from '../components/troupes/TroupeGate';
 import { OfflineBanner, Screen } from '../components/ui';
 
-export function TroupeMembersScreen({ troupeId, onBack }: { troupeId: string; onBack(): void }): ReactElement {
+export function TroupeMembersScreen({
+  troupeId,
+  onBack,
+}: {
+  troupeId: string;
+  onBack(): void;
+}): ReactElement {
   return (
     <TroupeGate troupeId={troupeId} onBack={onBack}>
       {troupe => (

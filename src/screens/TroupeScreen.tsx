@@ -4,10 +4,19 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { StartCallRow } from '../components/calls/StartCallRow';
 import { InviteCard } from '../components/troupes/InviteCard';
-import { SharedScripts, type SharedScriptsCallbacks } from '../components/troupes/SharedScripts';
+import {
+  SharedScripts,
+  type SharedScriptsCallbacks,
+} from '../components/troupes/SharedScripts';
 import { TroupeGate } from '../components/troupes/TroupeGate';
 import { TroupeMenu } from '../components/troupes/TroupeMenu';
-import { IconButton, OfflineBanner, Row, RowGroup, Screen } from '../components/ui';
+import {
+  IconButton,
+  OfflineBanner,
+  Row,
+  RowGroup,
+  Screen,
+} from '../components/ui';
 import { formatCount } from '../constants/format';
 import { useUnreadCommentCount } from '../hooks/troupes/useCommentThreads';
 import { TROUPE_LIMITS } from '../types/troupe';
@@ -20,7 +29,14 @@ interface TroupeScreenProps extends SharedScriptsCallbacks {
   onOpenMembers(): void;
 }
 
-export function TroupeScreen({ troupeId, onBack, onOpenCall, onOpenFeedback, onOpenMembers, ...scriptCallbacks }: TroupeScreenProps): ReactElement {
+export function TroupeScreen({
+  troupeId,
+  onBack,
+  onOpenCall,
+  onOpenFeedback,
+  onOpenMembers,
+  ...scriptCallbacks
+}: TroupeScreenProps): ReactElement {
   const unreadCount = useUnreadCommentCount(troupeId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
@@ -29,7 +45,13 @@ export function TroupeScreen({ troupeId, onBack, onOpenCall, onOpenFeedback, onO
         <Screen
           title={troupe.name}
           onBack={onBack}
-          headerRight={<IconButton icon={EllipsisVertical} label="Troupe options" onPress={() => setIsMenuOpen(true)} />}
+          headerRight={
+            <IconButton
+              icon={EllipsisVertical}
+              label="Troupe options"
+              onPress={() => setIsMenuOpen(true)}
+            />
+          }
         >
           <OfflineBanner message="Your edits and comments are sent when you're back online." />
           <InviteCard troupe={troupe} />
@@ -38,7 +60,11 @@ export function TroupeScreen({ troupeId, onBack, onOpenCall, onOpenFeedback, onO
             <Row
               icon={Inbox}
               title="Feedback"
-              subtitle={unreadCount > 0 ? formatCount(unreadCount, 'new comment') : 'No new comments'}
+              subtitle={
+                unreadCount > 0
+                  ? formatCount(unreadCount, 'new comment')
+                  : 'No new comments'
+              }
               hasChevron
               onPress={onOpenFeedback}
             />
@@ -53,7 +79,13 @@ export function TroupeScreen({ troupeId, onBack, onOpenCall, onOpenFeedback, onO
               onPress={onOpenMembers}
             />
           </RowGroup>
-          {isMenuOpen && <TroupeMenu troupe={troupe} onLeft={onBack} onClose={() => setIsMenuOpen(false)} />}
+          {isMenuOpen && (
+            <TroupeMenu
+              troupe={troupe}
+              onLeft={onBack}
+              onClose={() => setIsMenuOpen(false)}
+            />
+          )}
         </Screen>
       )}
     </TroupeGate>

@@ -5,7 +5,16 @@ import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 import { CreateTroupeSheet } from '../components/troupes/CreateTroupeSheet';
 import { TroupeRow } from '../components/troupes/TroupeRow';
-import { Button, IconButton, LoadingView, OfflineBanner, Row, RowGroup, Screen, StatusView } from '../components/ui';
+import {
+  Button,
+  IconButton,
+  LoadingView,
+  OfflineBanner,
+  Row,
+  RowGroup,
+  Screen,
+  StatusView,
+} from '../components/ui';
 import { useTroupes } from '../hooks/troupes/useTroupes';
 import { useIsOnline } from '../hooks/useIsOnline';
 
@@ -16,7 +25,12 @@ interface TroupesScreenProps {
   onScanCode(): void;
 }
 
-export function TroupesScreen({ onBack, onOpenTroupe, onTypeCode, onScanCode }: TroupesScreenProps): ReactElement {
+export function TroupesScreen({
+  onBack,
+  onOpenTroupe,
+  onTypeCode,
+  onScanCode,
+}: TroupesScreenProps): ReactElement {
   const { isLoaded, hasSynced, troupes } = useTroupes();
   const isOnline = useIsOnline();
   const [isCreating, setIsCreating] = useState(false);
@@ -25,17 +39,29 @@ export function TroupesScreen({ onBack, onOpenTroupe, onTypeCode, onScanCode }: 
     <Screen
       title="Troupes"
       onBack={onBack}
-      headerRight={<IconButton icon={Plus} label="New troupe" onPress={() => setIsCreating(true)} />}
+      headerRight={
+        <IconButton
+          icon={Plus}
+          label="New troupe"
+          onPress={() => setIsCreating(true)}
+        />
+      }
     >
       <OfflineBanner message="Go online to create or join a troupe." />
       {troupes.length > 0 && (
         <RowGroup>
           {troupes.map(troupe => (
-            <TroupeRow key={troupe.id} troupe={troupe} onPress={() => onOpenTroupe(troupe.id)} />
+            <TroupeRow
+              key={troupe.id}
+              troupe={troupe}
+              onPress={() => onOpenTroupe(troupe.id)}
+            />
           ))}
         </RowGroup>
       )}
-      {troupes.length === 0 && isLoading && <LoadingView label="Getting your troupes" />}
+      {troupes.length === 0 && isLoading && (
+        <LoadingView label="Getting your troupes" />
+      )}
       {troupes.length === 0 && !isLoading && (
         <StatusView
           icon={Users}
@@ -46,10 +72,25 @@ export function TroupesScreen({ onBack, onOpenTroupe, onTypeCode, onScanCode }: 
         </StatusView>
       )}
       <RowGroup title="Have an invite?">
-        <Row icon={ScanQrCode} title="Scan a QR code" hasChevron onPress={onScanCode} />
-        <Row icon={Keyboard} title="Type a code" hasChevron onPress={onTypeCode} />
+        <Row
+          icon={ScanQrCode}
+          title="Scan a QR code"
+          hasChevron
+          onPress={onScanCode}
+        />
+        <Row
+          icon={Keyboard}
+          title="Type a code"
+          hasChevron
+          onPress={onTypeCode}
+        />
       </RowGroup>
-      {isCreating && <CreateTroupeSheet onCreated={({ id }) => onOpenTroupe(id)} onClose={() => setIsCreating(false)} />}
+      {isCreating && (
+        <CreateTroupeSheet
+          onCreated={({ id }) => onOpenTroupe(id)}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
     </Screen>
   );
 }

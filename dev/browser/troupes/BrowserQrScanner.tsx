@@ -3,7 +3,12 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import type { QrScannerProps } from '../../../src/device/troupeDevices';
 
 const SCAN_INTERVAL_MS = 200;
-const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' } as const;
+const VIDEO_STYLE = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+} as const;
 
 function decodeFrame(video: HTMLVideoElement): string | undefined {
   const { videoWidth: width, videoHeight: height } = video;
@@ -12,14 +17,18 @@ function decodeFrame(video: HTMLVideoElement): string | undefined {
     return undefined;
   }
   context.drawImage(video, 0, 0);
-  return jsQR(context.getImageData(0, 0, width, height).data, width, height)?.data;
+  return jsQR(context.getImageData(0, 0, width, height).data, width, height)
+    ?.data;
 }
 
 export function stopStream(stream: MediaStream): void {
   stream.getTracks().forEach(track => track.stop());
 }
 
-export function BrowserQrScanner({ onScan, onError }: QrScannerProps): ReactElement {
+export function BrowserQrScanner({
+  onScan,
+  onError,
+}: QrScannerProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   const reportError = useEffectEvent(onError);
   const scanFrame = useEffectEvent(() => {
@@ -30,7 +39,9 @@ export function BrowserQrScanner({ onScan, onError }: QrScannerProps): ReactElem
   });
 
   useEffect(() => {
-    const request = navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
+    const request = navigator.mediaDevices.getUserMedia({
+      video: { facingMode: 'environment' },
+    });
     request.then(
       stream => {
         if (videoRef.current) {
@@ -46,5 +57,14 @@ export function BrowserQrScanner({ onScan, onError }: QrScannerProps): ReactElem
     };
   }, []);
 
-  return <video ref={videoRef} aria-hidden autoPlay muted playsInline style={VIDEO_STYLE} />;
+  return (
+    <video
+      ref={videoRef}
+      aria-hidden
+      autoPlay
+      muted
+      playsInline
+      style={VIDEO_STYLE}
+    />
+  );
 }

@@ -14,7 +14,11 @@ interface ThreadCardProps {
 }
 
 /** Shows a thread's unread comments, or its latest once all are read. */
-export function ThreadCard({ thread, onOpenLine, onOpenThread }: ThreadCardProps): ReactElement {
+export function ThreadCard({
+  thread,
+  onOpenLine,
+  onOpenThread,
+}: ThreadCardProps): ReactElement {
   const { line, location } = useThreadLine(thread);
   const { comments, unreadComments } = thread;
   const isUnread = unreadComments.length > 0;
@@ -22,7 +26,12 @@ export function ThreadCard({ thread, onOpenLine, onOpenThread }: ThreadCardProps
   return (
     <Card isHighlighted={isUnread} style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="overline" tone="quiet" numberOfLines={1} style={styles.location}>
+        <AppText
+          variant="overline"
+          tone="quiet"
+          numberOfLines={1}
+          style={styles.location}
+        >
           {location}
         </AppText>
         {isUnread && (
@@ -36,8 +45,17 @@ export function ThreadCard({ thread, onOpenLine, onOpenThread }: ThreadCardProps
         <CommentView key={comment.id} comment={comment} />
       ))}
       <ChipGroup>
-        {line && <Chip label="Go to line" isAccented={isUnread} onPress={onOpenLine} />}
-        <Chip label={comments.length > shownComments.length ? `All ${comments.length} comments` : 'Reply'} onPress={onOpenThread} />
+        {line && (
+          <Chip label="Go to line" isAccented={isUnread} onPress={onOpenLine} />
+        )}
+        <Chip
+          label={
+            comments.length > shownComments.length
+              ? `All ${comments.length} comments`
+              : 'Reply'
+          }
+          onPress={onOpenThread}
+        />
       </ChipGroup>
     </Card>
   );

@@ -8,7 +8,11 @@ import { SpeechText } from '../script/SpeechText';
 import { AppText } from '../ui';
 
 /** Quotes the line that a thread is about. */
-export function ThreadLine({ target }: { target: CommentTarget }): ReactElement {
+export function ThreadLine({
+  target,
+}: {
+  target: CommentTarget;
+}): ReactElement {
   const palette = usePalette();
   const { line, speakerName, isDownloaded } = useThreadLine(target);
   return (
@@ -19,10 +23,17 @@ export function ThreadLine({ target }: { target: CommentTarget }): ReactElement 
         </AppText>
       )}
       {line ? (
-        <SpeechText variant="body" tone="quiet" numberOfLines={3} text={line.text} />
+        <SpeechText
+          variant="body"
+          tone="quiet"
+          numberOfLines={3}
+          text={line.text}
+        />
       ) : (
         <AppText variant="caption" tone="warning">
-          {isDownloaded ? 'This line has been cut' : "This line isn't on the phone yet"}
+          {isDownloaded
+            ? 'This line has been cut'
+            : "This line isn't on the phone yet"}
         </AppText>
       )}
     </View>

@@ -7,7 +7,17 @@ import type { CastPart } from '../../services/troupes/castBoard';
 import { space } from '../../theme/tokens';
 import { RolePickerSheet } from '../script/RolePickerSheet';
 import type { OpenScript } from '../script/ScriptGate';
-import { Avatar, Button, GroupItem, GroupTitle, IconButton, OfflineBanner, Row, RowGroup, Screen } from '../ui';
+import {
+  Avatar,
+  Button,
+  GroupItem,
+  GroupTitle,
+  IconButton,
+  OfflineBanner,
+  Row,
+  RowGroup,
+  Screen,
+} from '../ui';
 import { CastPartRow } from './CastPartRow';
 import { PartScenesSheet } from './PartScenesSheet';
 
@@ -16,22 +26,42 @@ export interface CastBoardCallbacks {
   onRecord(target: { characterId: string; sceneId?: string }): void;
 }
 
-export function CastBoard({ content, role, onBack, onRecord }: OpenScript & CastBoardCallbacks): ReactElement {
-  const { parts, members, uncastMembers, recordedLineIds } = useCastBoard(content);
+export function CastBoard({
+  content,
+  role,
+  onBack,
+  onRecord,
+}: OpenScript & CastBoardCallbacks): ReactElement {
+  const { parts, members, uncastMembers, recordedLineIds } =
+    useCastBoard(content);
   const [isChoosingRole, setIsChoosingRole] = useState(false);
   const [openPart, setOpenPart] = useState<CastPart | null>(null);
-  const ownCharacterId = role.characterIds.find(id => content.charactersById.has(id));
+  const ownCharacterId = role.characterIds.find(id =>
+    content.charactersById.has(id),
+  );
   return (
     <Screen
       title="Cast board"
       isScrollable={false}
       onBack={onBack}
-      headerRight={<IconButton icon={UserPen} label="Change my role" onPress={() => setIsChoosingRole(true)} />}
+      headerRight={
+        <IconButton
+          icon={UserPen}
+          label="Change my role"
+          onPress={() => setIsChoosingRole(true)}
+        />
+      }
       footer={
         ownCharacterId === undefined ? (
-          <Button label="Choose my role" onPress={() => setIsChoosingRole(true)} />
+          <Button
+            label="Choose my role"
+            onPress={() => setIsChoosingRole(true)}
+          />
         ) : (
-          <Button label="Record my part" onPress={() => onRecord({ characterId: ownCharacterId })} />
+          <Button
+            label="Record my part"
+            onPress={() => onRecord({ characterId: ownCharacterId })}
+          />
         )
       }
     >
@@ -48,26 +78,46 @@ export function CastBoard({ content, role, onBack, onRecord }: OpenScript & Cast
         ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           uncastMembers.length > 0 ? (
-            <RowGroup title="No role yet" footnote="Everyone chooses their own role.">
+            <RowGroup
+              title="No role yet"
+              footnote="Everyone chooses their own role."
+            >
               {uncastMembers.map(({ userId, displayName }) => (
-                <Row key={userId} leading={<Avatar name={displayName} />} title={displayName} />
+                <Row
+                  key={userId}
+                  leading={<Avatar name={displayName} />}
+                  title={displayName}
+                />
               ))}
             </RowGroup>
           ) : null
         }
         renderItem={({ item: part, index }) => (
           <GroupItem isFirst={index === 0} isLast={index === parts.length - 1}>
-            <CastPartRow part={part} members={members} recordedLineIds={recordedLineIds} onPress={() => setOpenPart(part)} />
+            <CastPartRow
+              part={part}
+              members={members}
+              recordedLineIds={recordedLineIds}
+              onPress={() => setOpenPart(part)}
+            />
           </GroupItem>
         )}
       />
-      {isChoosingRole && <RolePickerSheet content={content} role={role} onClose={() => setIsChoosingRole(false)} />}
+      {isChoosingRole && (
+        <RolePickerSheet
+          content={content}
+          role={role}
+          onClose={() => setIsChoosingRole(false)}
+        />
+      )}
       {openPart && (
         <PartScenesSheet
           part={openPart}
           scenes={content.scenes}
           recordedLineIds={recordedLineIds}
-          onRecord={sceneId => onRecord({ characterId: openPart.character.id, sceneId })}
+          onRecord={sceneId =>
+            onRecord({ characterId: openPart.character.id, sceneId })
+          }
           onClose={() => setOpenPart(null)}
         />
       )}

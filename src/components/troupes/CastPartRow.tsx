@@ -8,8 +8,13 @@ import { space } from '../../theme/tokens';
 import type { Line } from '../../types/script';
 import { AppText, ProgressBar, Touchable } from '../ui';
 
-export function getRecordingProgress(lines: readonly Line[], recordedLineIds: ReadonlySet<string>): { fraction: number; label: string } {
-  const recordedCount = lines.filter(({ id }) => recordedLineIds.has(id)).length;
+export function getRecordingProgress(
+  lines: readonly Line[],
+  recordedLineIds: ReadonlySet<string>,
+): { fraction: number; label: string } {
+  const recordedCount = lines.filter(({ id }) =>
+    recordedLineIds.has(id),
+  ).length;
   return {
     fraction: recordedCount / lines.length,
     label: `${recordedCount} of ${formatCount(lines.length, 'cue')} recorded`,
@@ -23,7 +28,12 @@ interface CastPartRowProps {
   onPress(): void;
 }
 
-export function CastPartRow({ part, members, recordedLineIds, onPress }: CastPartRowProps): ReactElement {
+export function CastPartRow({
+  part,
+  members,
+  recordedLineIds,
+  onPress,
+}: CastPartRowProps): ReactElement {
   const { userId } = useSession();
   const { character, playerIds, doubledCharacters, lines } = part;
   const players =
@@ -31,15 +41,29 @@ export function CastPartRow({ part, members, recordedLineIds, onPress }: CastPar
       .filter(member => playerIds.includes(member.userId))
       .map(member => (member.userId === userId ? 'You' : member.displayName))
       .join(', ') || 'Not cast yet';
-  const doubling = doubledCharacters.length > 0 && `Doubled with ${doubledCharacters.map(({ name }) => name).join(', ')}`;
+  const doubling =
+    doubledCharacters.length > 0 &&
+    `Doubled with ${doubledCharacters.map(({ name }) => name).join(', ')}`;
   const progress = getRecordingProgress(lines, recordedLineIds);
   return (
-    <Touchable aria-label={[character.name, players, doubling, progress.label].filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+    <Touchable
+      aria-label={[character.name, players, doubling, progress.label]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
       <View>
-        <AppText variant="speaker" tone={playerIds.includes(userId) ? 'accent' : 'quiet'}>
+        <AppText
+          variant="speaker"
+          tone={playerIds.includes(userId) ? 'accent' : 'quiet'}
+        >
           {character.name}
         </AppText>
-        <AppText variant="heading" tone={playerIds.length > 0 ? 'text' : 'warning'}>
+        <AppText
+          variant="heading"
+          tone={playerIds.length > 0 ? 'text' : 'warning'}
+        >
           {players}
         </AppText>
         {doubling && (
@@ -57,5 +81,9 @@ export function CastPartRow({ part, members, recordedLineIds, onPress }: CastPar
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
+  row: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    gap: space.sm,
+  },
 });

@@ -10,7 +10,11 @@ import { useDevices, useSession } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { fontFamily, space } from '../../theme/tokens';
 import { createInviteLink, formatInviteCode } from '../../types/inviteCode';
-import { TROUPE_LIMITS, regenerateInviteCodeCallable, type Troupe } from '../../types/troupe';
+import {
+  TROUPE_LIMITS,
+  regenerateInviteCodeCallable,
+  type Troupe,
+} from '../../types/troupe';
 import { AppText, Banner, Button, Card, Sheet, Touchable } from '../ui';
 import { InviteQrCode } from './InviteQrCode';
 
@@ -32,16 +36,26 @@ function createInviteMessage({ name, inviteCode }: Troupe): string {
 function ExpiredInvite({ troupe }: { troupe: Troupe }): ReactElement {
   const { userId, backend } = useSession();
   const ownerName = useMemberName(troupe.ownerId);
-  const regeneration = useAction(() => backend.call(regenerateInviteCodeCallable, { troupeId: troupe.id }));
+  const regeneration = useAction(() =>
+    backend.call(regenerateInviteCodeCallable, { troupeId: troupe.id }),
+  );
   return (
     <Card>
       <AppText variant="label">The invite code has expired</AppText>
       {troupe.ownerId === userId ? (
-        <Button label="Get a new code" isBusy={regeneration.isPending} onPress={regeneration.run} />
+        <Button
+          label="Get a new code"
+          isBusy={regeneration.isPending}
+          onPress={regeneration.run}
+        />
       ) : (
-        <AppText tone="quiet">To invite someone, ask {ownerName} for a new one.</AppText>
+        <AppText tone="quiet">
+          To invite someone, ask {ownerName} for a new one.
+        </AppText>
       )}
-      {regeneration.errorMessage !== null && <Banner tone="danger" message={regeneration.errorMessage} />}
+      {regeneration.errorMessage !== null && (
+        <Banner tone="danger" message={regeneration.errorMessage} />
+      )}
     </Card>
   );
 }
@@ -50,7 +64,9 @@ export function InviteCard({ troupe }: { troupe: Troupe }): ReactElement {
   const { shareSheet } = useDevices();
   const { showError } = useToast();
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const now = useCurrentTime(time => (time < troupe.codeExpiresAt ? troupe.codeExpiresAt : null));
+  const now = useCurrentTime(time =>
+    time < troupe.codeExpiresAt ? troupe.codeExpiresAt : null,
+  );
 
   if (troupe.memberIds.length >= TROUPE_LIMITS.memberCount) {
     return (
@@ -68,7 +84,10 @@ export function InviteCard({ troupe }: { troupe: Troupe }): ReactElement {
   const code = formatInviteCode(troupe.inviteCode);
   return (
     <Card style={styles.card}>
-      <Touchable aria-label="Enlarge the QR code" onPress={() => setIsEnlarged(true)}>
+      <Touchable
+        aria-label="Enlarge the QR code"
+        onPress={() => setIsEnlarged(true)}
+      >
         <InviteQrCode code={troupe.inviteCode} size={QR_CODE_SIZE} />
       </Touchable>
       <View style={styles.details}>
@@ -78,10 +97,20 @@ export function InviteCard({ troupe }: { troupe: Troupe }): ReactElement {
         <AppText variant="caption" tone="quiet" isCentered>
           {formatValidity(troupe.codeExpiresAt - now)}
         </AppText>
-        <Button label="Share invite" onPress={() => void shareSheet.shareText(createInviteMessage(troupe)).catch(showError)} />
+        <Button
+          label="Share invite"
+          onPress={() =>
+            void shareSheet
+              .shareText(createInviteMessage(troupe))
+              .catch(showError)
+          }
+        />
       </View>
       {isEnlarged && (
-        <Sheet title={`Scan to join ${troupe.name}`} onClose={() => setIsEnlarged(false)}>
+        <Sheet
+          title={`Scan to join ${troupe.name}`}
+          onClose={() => setIsEnlarged(false)}
+        >
           <InviteQrCode code={troupe.inviteCode} size={ENLARGED_QR_CODE_SIZE} />
           <AppText variant="display" isCentered style={styles.code}>
             {code}
@@ -93,7 +122,13 @@ export function InviteCard({ troupe }: { troupe: Troupe }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: space.lg },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+  },
   details: { flexGrow: 1, flexBasis: QR_CODE_SIZE, gap: space.sm },
   code: { fontFamily: fontFamily.scriptBold, letterSpacing: 2 },
 });

@@ -8,11 +8,25 @@ const QrCode = lazy(() => import('react-native-qrcode-svg'));
 const QUIET_ZONE_RATIO = 0.1;
 
 /** Always black on white, which is what scanners read best. */
-export function InviteQrCode({ code, size }: { code: string; size: number }): ReactElement {
+export function InviteQrCode({
+  code,
+  size,
+}: {
+  code: string;
+  size: number;
+}): ReactElement {
   return (
-    <View role="img" aria-label="Invite QR code" style={[styles.frame, { width: size, height: size }]}>
+    <View
+      role="img"
+      aria-label="Invite QR code"
+      style={[styles.frame, { width: size, height: size }]}
+    >
       <Suspense>
-        <QrCode value={createInviteLink(code)} size={size} quietZone={size * QUIET_ZONE_RATIO} />
+        <QrCode
+          value={createInviteLink(code)}
+          size={size}
+          quietZone={size * QUIET_ZONE_RATIO}
+        />
       </Suspense>
     </View>
   );

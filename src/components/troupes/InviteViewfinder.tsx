@@ -8,13 +8,19 @@ import { corner } from '../../theme/tokens';
 import { findLinkedCode } from '../../types/inviteCode';
 import { AppText, Banner } from '../ui';
 
-export function InviteViewfinder({ onOpenTroupe }: { onOpenTroupe(troupeId: string): void }): ReactElement {
+export function InviteViewfinder({
+  onOpenTroupe,
+}: {
+  onOpenTroupe(troupeId: string): void;
+}): ReactElement {
   const { QrScanner } = useDevices();
   const palette = usePalette();
   const isFocused = useIsScreenFocused();
   const joining = useJoinTroupe(onOpenTroupe);
   const [scannedLink, setScannedLink] = useState('');
-  const [hint, setHint] = useState("Point the camera at the QR code on a member's Troupe screen.");
+  const [hint, setHint] = useState(
+    "Point the camera at the QR code on a member's Troupe screen.",
+  );
 
   // The scanner repeats a code that stays in view, and each attempt counts towards the rate limit.
   const handleScan = (text: string): void => {
@@ -30,7 +36,14 @@ export function InviteViewfinder({ onOpenTroupe }: { onOpenTroupe(troupeId: stri
     <>
       <View style={[styles.preview, { backgroundColor: palette.field }]}>
         {isFocused && (
-          <QrScanner onScan={handleScan} onError={() => setHint("The camera didn't start. Close any app that is using it, or type the code.")} />
+          <QrScanner
+            onScan={handleScan}
+            onError={() =>
+              setHint(
+                "The camera didn't start. Close any app that is using it, or type the code.",
+              )
+            }
+          />
         )}
         <View style={[styles.target, { borderColor: palette.accentFill }]} />
       </View>
@@ -39,7 +52,14 @@ export function InviteViewfinder({ onOpenTroupe }: { onOpenTroupe(troupeId: stri
           {joining.isPending ? 'Joining the troupe…' : hint}
         </AppText>
       ) : (
-        <Banner tone="danger" message={joining.errorMessage} action={{ label: 'Try again', onPress: () => joining.run(scannedLink) }} />
+        <Banner
+          tone="danger"
+          message={joining.errorMessage}
+          action={{
+            label: 'Try again',
+            onPress: () => joining.run(scannedLink),
+          }}
+        />
       )}
     </>
   );
@@ -54,5 +74,10 @@ const styles = StyleSheet.create({
     borderRadius: corner.panel,
     overflow: 'hidden',
   },
-  target: { width: 220, height: 220, borderWidth: 3, borderRadius: corner.panel },
+  target: {
+    width: 220,
+    height: 220,
+    borderWidth: 3,
+    borderRadius: corner.panel,
+  },
 });

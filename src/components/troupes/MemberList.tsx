@@ -1,7 +1,10 @@
 import { format } from 'date-fns/format';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
-import { useTroupeMembers, type TroupeMember } from '../../hooks/troupes/useTroupeMembers';
+import {
+  useTroupeMembers,
+  type TroupeMember,
+} from '../../hooks/troupes/useTroupeMembers';
 import { useCollection } from '../../hooks/useCollection';
 import { useSession } from '../../hooks/useServices';
 import { defineMemberships } from '../../services/troupes/troupeCollections';
@@ -18,28 +21,47 @@ export function MemberList({ troupe }: { troupe: Troupe }): ReactElement {
   const describeMember = (memberId: string): string => {
     const role = memberId === troupe.ownerId ? 'Owner' : 'Member';
     const joinedAt = memberships.recordsById.get(memberId)?.joinedAt;
-    return joinedAt === undefined ? role : `${role} · joined ${format(joinedAt, 'd MMM yyyy')}`;
+    return joinedAt === undefined
+      ? role
+      : `${role} · joined ${format(joinedAt, 'd MMM yyyy')}`;
   };
 
   return (
     <>
-      <RowGroup title={`${members.length} of ${TROUPE_LIMITS.memberCount} in ${troupe.name}`}>
+      <RowGroup
+        title={`${members.length} of ${TROUPE_LIMITS.memberCount} in ${troupe.name}`}
+      >
         {members.map(member => (
           <Row
             key={member.userId}
             leading={<Avatar name={member.displayName} />}
-            title={member.userId === userId ? `${member.displayName} (you)` : member.displayName}
+            title={
+              member.userId === userId
+                ? `${member.displayName} (you)`
+                : member.displayName
+            }
             subtitle={describeMember(member.userId)}
             trailing={
               troupe.ownerId === userId &&
               member.userId !== userId && (
-                <IconButton icon={Ellipsis} label={`Options for ${member.displayName}`} tone="quiet" onPress={() => setMenuMember(member)} />
+                <IconButton
+                  icon={Ellipsis}
+                  label={`Options for ${member.displayName}`}
+                  tone="quiet"
+                  onPress={() => setMenuMember(member)}
+                />
               )
             }
           />
         ))}
       </RowGroup>
-      {menuMember && <MemberMenu troupeId={troupe.id} member={menuMember} onClose={() => setMenuMember(null)} />}
+      {menuMember && (
+        <MemberMenu
+          troupeId={troupe.id}
+          member={menuMember}
+          onClose={() => setMenuMember(null)}
+        />
+      )}
     </>
   );
 }

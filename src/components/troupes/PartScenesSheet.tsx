@@ -16,7 +16,13 @@ interface PartScenesSheetProps {
 }
 
 /** Shows, scene by scene, how much of one part is recorded. */
-export function PartScenesSheet({ part, scenes, recordedLineIds, onRecord, onClose }: PartScenesSheetProps): ReactElement {
+export function PartScenesSheet({
+  part,
+  scenes,
+  recordedLineIds,
+  onRecord,
+  onClose,
+}: PartScenesSheetProps): ReactElement {
   const linesBySceneId = groupBy(part.lines, 'sceneId');
   const renderScene = ({ id, heading }: Scene): ReactElement | null => {
     const lines = linesBySceneId[id];
@@ -39,7 +45,11 @@ export function PartScenesSheet({ part, scenes, recordedLineIds, onRecord, onClo
     );
   };
   return (
-    <Sheet title={`${part.character.name}’s cues`} isPadded={false} onClose={onClose}>
+    <Sheet
+      title={`${part.character.name}’s cues`}
+      isPadded={false}
+      onClose={onClose}
+    >
       <RowGroup>{scenes.map(renderScene)}</RowGroup>
     </Sheet>
   );

@@ -17,20 +17,41 @@ export interface SharedScriptsCallbacks {
   onImport(): void;
 }
 
-function SharedScriptRow({ script, onOpenScript, onOpenCastBoard }: { script: Script } & Omit<SharedScriptsCallbacks, 'onImport'>): ReactElement {
+function SharedScriptRow({
+  script,
+  onOpenScript,
+  onOpenCastBoard,
+}: { script: Script } & Omit<
+  SharedScriptsCallbacks,
+  'onImport'
+>): ReactElement {
   const voiceCount = useRecordedVoices(script).length;
   return (
     <Row
       icon={FileText}
       title={script.title}
-      subtitle={voiceCount > 0 ? `Cues recorded by ${formatCount(voiceCount, 'person', 'people')}` : 'No cues recorded yet'}
+      subtitle={
+        voiceCount > 0
+          ? `Cues recorded by ${formatCount(voiceCount, 'person', 'people')}`
+          : 'No cues recorded yet'
+      }
       onPress={() => onOpenScript(script.id)}
-      trailing={<Chip label="Cast" accessibilityLabel={`Cast of ${script.title}`} onPress={() => onOpenCastBoard(script.id)} />}
+      trailing={
+        <Chip
+          label="Cast"
+          accessibilityLabel={`Cast of ${script.title}`}
+          onPress={() => onOpenCastBoard(script.id)}
+        />
+      }
     />
   );
 }
 
-export function SharedScripts({ troupe, onImport, ...rowCallbacks }: { troupe: Troupe } & SharedScriptsCallbacks): ReactElement {
+export function SharedScripts({
+  troupe,
+  onImport,
+  ...rowCallbacks
+}: { troupe: Troupe } & SharedScriptsCallbacks): ReactElement {
   const sharedScripts = useTroupeScripts(troupe.id);
   const privateScripts = useTroupeScripts(null);
   const shareScript = useShareScript();
@@ -42,10 +63,18 @@ export function SharedScripts({ troupe, onImport, ...rowCallbacks }: { troupe: T
         {sharedScripts.map(script => (
           <SharedScriptRow key={script.id} script={script} {...rowCallbacks} />
         ))}
-        <Row icon={Plus} title="Share a script" onPress={() => setIsPicking(true)} />
+        <Row
+          icon={Plus}
+          title="Share a script"
+          onPress={() => setIsPicking(true)}
+        />
       </RowGroup>
       {isPicking && (
-        <Sheet title={`Share with ${troupe.name}`} isPadded={false} onClose={() => setIsPicking(false)}>
+        <Sheet
+          title={`Share with ${troupe.name}`}
+          isPadded={false}
+          onClose={() => setIsPicking(false)}
+        >
           <RowGroup>
             {privateScripts.map(script => (
               <Row

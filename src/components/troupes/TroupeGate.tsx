@@ -11,7 +11,11 @@ interface TroupeGateProps {
 }
 
 /** Renders its children for as long as the user is in the troupe. */
-export function TroupeGate({ troupeId, onBack, children }: TroupeGateProps): ReactElement {
+export function TroupeGate({
+  troupeId,
+  onBack,
+  children,
+}: TroupeGateProps): ReactElement {
   const { hasSynced, troupesById } = useTroupes();
   const troupe = troupesById.get(troupeId);
   if (troupe) {

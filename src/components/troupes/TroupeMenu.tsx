@@ -23,13 +23,22 @@ interface TroupeMenuProps {
   onClose(): void;
 }
 
-export function TroupeMenu({ troupe, onLeft, onClose }: TroupeMenuProps): ReactElement {
+export function TroupeMenu({
+  troupe,
+  onLeft,
+  onClose,
+}: TroupeMenuProps): ReactElement {
   const { userId, backend } = useSession();
-  const [step, setStep] = useState<'menu' | 'rename' | 'regenerate' | 'leave' | 'disband'>('menu');
+  const [step, setStep] = useState<
+    'menu' | 'rename' | 'regenerate' | 'leave' | 'disband'
+  >('menu');
   const troupeId = troupe.id;
   const isOwner = troupe.ownerId === userId;
-  const successor = useTroupeMembers(troupeId).find(member => member.userId !== userId);
-  const handoverNote = isOwner && successor ? `${successor.displayName} becomes the owner. ` : '';
+  const successor = useTroupeMembers(troupeId).find(
+    member => member.userId !== userId,
+  );
+  const handoverNote =
+    isOwner && successor ? `${successor.displayName} becomes the owner. ` : '';
 
   switch (step) {
     case 'rename':
@@ -39,7 +48,9 @@ export function TroupeMenu({ troupe, onLeft, onClose }: TroupeMenuProps): ReactE
           label="Troupe name"
           initialValue={troupe.name}
           schema={troupeNameSchema}
-          onSubmit={name => backend.call(renameTroupeCallable, { troupeId, name })}
+          onSubmit={name =>
+            backend.call(renameTroupeCallable, { troupeId, name })
+          }
           onClose={onClose}
         />
       );
@@ -50,7 +61,9 @@ export function TroupeMenu({ troupe, onLeft, onClose }: TroupeMenuProps): ReactE
           message={`The old code, link and QR code stop working. The new one lasts ${INVITE_CODE_VALID_DAYS} days, and everyone who has joined stays.`}
           confirmLabel="Get a new code"
           isDestructive={false}
-          onConfirm={() => backend.call(regenerateInviteCodeCallable, { troupeId })}
+          onConfirm={() =>
+            backend.call(regenerateInviteCodeCallable, { troupeId })
+          }
           onClose={onClose}
         />
       );
@@ -60,7 +73,9 @@ export function TroupeMenu({ troupe, onLeft, onClose }: TroupeMenuProps): ReactE
           title={`Leave ${troupe.name}?`}
           message={`${handoverNote}Scripts that you shared leave with you, and the others leave your Library. You keep your notes.`}
           confirmLabel="Leave"
-          onConfirm={() => backend.call(leaveTroupeCallable, { troupeId }).then(onLeft)}
+          onConfirm={() =>
+            backend.call(leaveTroupeCallable, { troupeId }).then(onLeft)
+          }
           onClose={onClose}
         />
       );
@@ -70,7 +85,9 @@ export function TroupeMenu({ troupe, onLeft, onClose }: TroupeMenuProps): ReactE
           title={`Disband ${troupe.name}?`}
           message="Each script goes back to the person who shared it, and all comments are deleted. This can't be undone."
           confirmLabel="Disband"
-          onConfirm={() => backend.call(disbandTroupeCallable, { troupeId }).then(onLeft)}
+          onConfirm={() =>
+            backend.call(disbandTroupeCallable, { troupeId }).then(onLeft)
+          }
           onClose={onClose}
         />
       );
@@ -78,10 +95,36 @@ export function TroupeMenu({ troupe, onLeft, onClose }: TroupeMenuProps): ReactE
       return (
         <Sheet title={troupe.name} isPadded={false} onClose={onClose}>
           <RowGroup>
-            {isOwner && <Row icon={Pencil} title="Rename" onPress={() => setStep('rename')} />}
-            {isOwner && <Row icon={RefreshCw} title="New invite code" onPress={() => setStep('regenerate')} />}
-            {successor && <Row icon={LogOut} title="Leave the troupe" isDestructive onPress={() => setStep('leave')} />}
-            {isOwner && <Row icon={Trash} title="Disband the troupe" isDestructive onPress={() => setStep('disband')} />}
+            {isOwner && (
+              <Row
+                icon={Pencil}
+                title="Rename"
+                onPress={() => setStep('rename')}
+              />
+            )}
+            {isOwner && (
+              <Row
+                icon={RefreshCw}
+                title="New invite code"
+                onPress={() => setStep('regenerate')}
+              />
+            )}
+            {successor && (
+              <Row
+                icon={LogOut}
+                title="Leave the troupe"
+                isDestructive
+                onPress={() => setStep('leave')}
+              />
+            )}
+            {isOwner && (
+              <Row
+                icon={Trash}
+                title="Disband the troupe"
+                isDestructive
+                onPress={() => setStep('disband')}
+              />
+            )}
           </RowGroup>
         </Sheet>
       );

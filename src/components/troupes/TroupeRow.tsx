@@ -5,7 +5,13 @@ import { useTroupeScripts } from '../../hooks/troupes/useTroupeScripts';
 import type { Troupe } from '../../types/troupe';
 import { Avatar, Row } from '../ui';
 
-export function TroupeRow({ troupe, onPress }: { troupe: Troupe; onPress(): void }): ReactElement {
+export function TroupeRow({
+  troupe,
+  onPress,
+}: {
+  troupe: Troupe;
+  onPress(): void;
+}): ReactElement {
   const scripts = useTroupeScripts(troupe.id);
   const unreadCount = useUnreadCommentCount(troupe.id);
   const details = [
@@ -14,6 +20,12 @@ export function TroupeRow({ troupe, onPress }: { troupe: Troupe; onPress(): void
     unreadCount > 0 && formatCount(unreadCount, 'new comment'),
   ];
   return (
-    <Row leading={<Avatar name={troupe.name} />} title={troupe.name} subtitle={details.filter(Boolean).join(' · ')} hasChevron onPress={onPress} />
+    <Row
+      leading={<Avatar name={troupe.name} />}
+      title={troupe.name}
+      subtitle={details.filter(Boolean).join(' · ')}
+      hasChevron
+      onPress={onPress}
+    />
   );
 }

@@ -19,7 +19,8 @@ export function createTroupeDevices(): TroupeDevices {
   return {
     cameraPermission: {
       isGranted: async () => (await Camera.getCameraPermissionsAsync()).granted,
-      request: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+      request: async () =>
+        (await Camera.requestCameraPermissionsAsync()).granted,
     },
     QrScanner,
     pendingInviteCode,

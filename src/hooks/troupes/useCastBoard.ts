@@ -3,7 +3,11 @@ import { isRecordingOutdated } from '../../services/recording/recordings';
 import { listCastParts, type CastPart } from '../../services/troupes/castBoard';
 import { defineCastings } from '../../services/troupes/troupeCollections';
 import type { Script, ScriptContent } from '../../types/script';
-import { useOwnRecordings, useSharedRecordings, type RecordingsByLineId } from '../recording/useRecordings';
+import {
+  useOwnRecordings,
+  useSharedRecordings,
+  type RecordingsByLineId,
+} from '../recording/useRecordings';
 import { useCollection } from '../useCollection';
 import { useTroupeMembers, type TroupeMember } from './useTroupeMembers';
 
@@ -20,7 +24,10 @@ export function useRecordedVoices(script: Script): RecordingsByLineId[] {
   const { recordingsByLineId } = useOwnRecordings(script.id);
   const { recordingsByAuthorId } = useSharedRecordings(script);
   return useMemo(
-    () => [recordingsByLineId, ...recordingsByAuthorId.values()].filter(({ size }) => size > 0),
+    () =>
+      [recordingsByLineId, ...recordingsByAuthorId.values()].filter(
+        ({ size }) => size > 0,
+      ),
     [recordingsByLineId, recordingsByAuthorId],
   );
 }
@@ -28,11 +35,19 @@ export function useRecordedVoices(script: Script): RecordingsByLineId[] {
 export function useCastBoard(content: ScriptContent): CastBoard {
   const { script, linesById } = content;
   const members = useTroupeMembers(script.troupeId);
-  const castings = useCollection(defineCastings(script.id), script.isUploaded).records;
+  const castings = useCollection(
+    defineCastings(script.id),
+    script.isUploaded,
+  ).records;
   const voices = useRecordedVoices(script);
 
   const parts = useMemo(
-    () => listCastParts(content, castings, members.map(({ userId }) => userId)),
+    () =>
+      listCastParts(
+        content,
+        castings,
+        members.map(({ userId }) => userId),
+      ),
     [content, castings, members],
   );
   const recordedLineIds = useMemo(() => {
@@ -44,6 +59,8 @@ export function useCastBoard(content: ScriptContent): CastBoard {
       });
     return new Set(currentRecordings.map(({ lineId }) => lineId));
   }, [voices, linesById]);
-  const uncastMembers = members.filter(({ userId }) => !parts.some(({ playerIds }) => playerIds.includes(userId)));
+  const uncastMembers = members.filter(
+    ({ userId }) => !parts.some(({ playerIds }) => playerIds.includes(userId)),
+  );
   return { parts, members, uncastMembers, recordedLineIds };
 }

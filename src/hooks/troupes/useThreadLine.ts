@@ -26,7 +26,10 @@ export function useThreadLine({ scriptId, lineId }: CommentTarget): ThreadLine {
   return {
     isDownloaded: lines.hasSynced,
     line,
-    speakerName: formatCharacterNames({ charactersById }, line?.characterIds ?? []),
+    speakerName: formatCharacterNames(
+      { charactersById },
+      line?.characterIds ?? [],
+    ),
     location: [script?.title, scene?.heading].filter(Boolean).join(' · '),
   };
 }

@@ -28,13 +28,17 @@ export const troupeRoutes = (
           onOpenFeedback={() => navigation.navigate('Feedback', params)}
           onOpenMembers={() => navigation.navigate('TroupeMembers', params)}
           onOpenScript={scriptId => navigation.push('Script', { scriptId })}
-          onOpenCastBoard={scriptId => navigation.navigate('CastBoard', { scriptId })}
+          onOpenCastBoard={scriptId =>
+            navigation.navigate('CastBoard', { scriptId })
+          }
           onImport={() => navigation.navigate('Import')}
         />
       )}
     </Stack.Screen>
     <Stack.Screen name="TroupeMembers">
-      {({ navigation, route }) => <TroupeMembersScreen {...route.params} onBack={navigation.goBack} />}
+      {({ navigation, route }) => (
+        <TroupeMembersScreen {...route.params} onBack={navigation.goBack} />
+      )}
     </Stack.Screen>
     <Stack.Screen name="JoinTroupe">
       {({ navigation, route }) => (
@@ -57,7 +61,11 @@ export const troupeRoutes = (
     </Stack.Screen>
     <Stack.Screen name="CastBoard">
       {({ navigation, route: { params } }) => (
-        <CastBoardScreen {...params} onBack={navigation.goBack} onRecord={() => navigation.navigate('RecordCues', params)} />
+        <CastBoardScreen
+          {...params}
+          onBack={navigation.goBack}
+          onRecord={() => navigation.navigate('RecordCues', params)}
+        />
       )}
     </Stack.Screen>
     <Stack.Screen name="Feedback">
@@ -66,7 +74,9 @@ export const troupeRoutes = (
           troupeId={route.params?.troupeId}
           onBack={navigation.goBack}
           onOpenTroupes={() => navigation.navigate('Troupes')}
-          onOpenLine={(scriptId, lineId) => navigation.push('Script', { scriptId, lineId })}
+          onOpenLine={(scriptId, lineId) =>
+            navigation.push('Script', { scriptId, lineId })
+          }
         />
       )}
     </Stack.Screen>

@@ -16,20 +16,30 @@ export function listCastParts(
   castings: readonly Pick<Casting, 'userId' | 'characterIds'>[],
   memberIds: readonly string[],
 ): CastPart[] {
-  const linesByCharacterId = new Map(characters.map(({ id }): [string, Line[]] => [id, []]));
+  const linesByCharacterId = new Map(
+    characters.map(({ id }): [string, Line[]] => [id, []]),
+  );
   for (const line of lines.filter(({ kind }) => kind === 'dialogue')) {
     line.characterIds.forEach(id => linesByCharacterId.get(id)?.push(line));
   }
-  const currentCastings = castings.filter(({ userId }) => memberIds.includes(userId));
+  const currentCastings = castings.filter(({ userId }) =>
+    memberIds.includes(userId),
+  );
 
   return characters
     .map(character => {
-      const players = currentCastings.filter(({ characterIds }) => characterIds.includes(character.id));
-      const playedIds = new Set(players.flatMap(({ characterIds }) => characterIds));
+      const players = currentCastings.filter(({ characterIds }) =>
+        characterIds.includes(character.id),
+      );
+      const playedIds = new Set(
+        players.flatMap(({ characterIds }) => characterIds),
+      );
       return {
         character,
         playerIds: players.map(({ userId }) => userId),
-        doubledCharacters: characters.filter(({ id }) => id !== character.id && playedIds.has(id)),
+        doubledCharacters: characters.filter(
+          ({ id }) => id !== character.id && playedIds.has(id),
+        ),
         lines: linesByCharacterId.get(character.id) ?? [],
       };
     })

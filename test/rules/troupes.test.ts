@@ -1,0 +1,252 @@
+import { collection, getDocs, query, where } from 'firebase/firestore';
+import { isAllowed, setUpRules } from '../support/rules';
+
+const USER_IDS = ['owner', 'member', 'removed', 'stranger'];
+const { canRead, canWrite, canDelete, getDatabase, seedDocuments } =
+  setUpRules(USER_IDS);
+
+const COMMENT_PATH = 'scripts/play/comments/existing';
+const NEW_COMMENT_PATH = 'scripts/play/comments/new';
+const comment = {
+  scriptId: 'play',
+  lineId: 'l1',
+  troupeId: 'players',
+  authorId: 'member',
+  body: 'Slower here.',
+  createdAt: 1,
+};
+
+/** Returns the users that `attempt` succeeds for. Null is signed out. */
+async function listAllowedUsers(attempt) {
+  const userIds = [...USER_IDS, null];
+  const results = await Promise.all(userIds.map(userId => attempt(userId)));
+  return userIds.filter((_, index) => results[index]);
+}
+
+function canQuery(userId, path, ...filters) {
+  return isAllowed(
+    getDocs(query(collection(getDatabase(userId), path), ...filters)),
+  );
+}
+
+beforeEach(() =>
+  seedDocuments({
+    'troupes/players': {
+      ownerId: 'owner',
+      memberIds: ['owner', 'member'],
+      inviteCode: 'K7MQ4XHD',
+    },
+    'troupes/players/memberships/member': { role: 'member' },
+    'scripts/play': {
+      ownerId: 'owner',
+      troupeId: 'players',
+      memberIds: ['member'],
+      isUploaded: true,
+    },
+    'scripts/play/castings/member': { userId: 'member', characterIds: ['c1'] },
+    // The audience is stale, as it is just after a removal.
+    [COMMENT_PATH]: {
+      ...comment,
+      status: 'live',
+      audienceIds: ['owner', 'member', 'removed'],
+    },
+  }),
+);
+
+describe('troupes', () => {
+  test.each([
+    'troupes/players',
+    'troupes/players/memberships/member',
+    'scripts/play/castings/member',
+    COMMENT_PATH,
+  ])('only members read %s', async path => {
+    expect(await listAllowedUsers(userId => canRead(userId, path))).toEqual([
+      'owner',
+      'member',
+    ]);
+  });
+
+  test.each([
+    ['troupes/players', { memberIds: USER_IDS }],
+    ['troupes/new', { ownerId: 'owner', memberIds: ['owner'] }],
+    ['troupes/players/memberships/member', { role: 'owner' }],
+  ])('nobody writes %s', async (path, fields) => {
+    expect(
+      await listAllowedUsers(userId => canWrite(userId, path, fields)),
+    ).toEqual([]);
+  });
+
+  test.each([
+    'troupes/players',
+    'troupes/players/memberships/member',
+    COMMENT_PATH,
+  ])('nobody deletes %s', async path => {
+    expect(await listAllowedUsers(userId => canDelete(userId, path))).toEqual(
+      [],
+    );
+  });
+
+  test("only a user lists that user's troupes", async () => {
+    expect(
+      await listAllowedUsers(userId =>
+        canQuery(
+          userId,
+          'troupes',
+          where('memberIds', 'array-contains', 'member'),
+        ),
+      ),
+    ).toEqual(['member']);
+  });
+
+  test('nobody looks a troupe up by its code', async () => {
+    expect(
+      await listAllowedUsers(userId =>
+        canQuery(userId, 'troupes', where('inviteCode', '==', 'K7MQ4XHD')),
+      ),
+    ).toEqual([]);
+  });
+});
+
+describe('castings', () => {
+  test('only members publish a casting', async () => {
+    expect(
+      await listAllowedUsers(userId =>
+        canWrite(userId, `scripts/play/castings/${userId}`, {
+          userId,
+          characterIds: ['c2'],
+        }),
+      ),
+    ).toEqual(['owner', 'member']);
+  });
+
+  test.each([
+    [
+      "another member's document",
+      'member',
+      { userId: 'member', characterIds: [] },
+    ],
+    [
+      "another member's userId",
+      'owner',
+      { userId: 'member', characterIds: [] },
+    ],
+    [
+      'characterIds that are no list',
+      'owner',
+      { userId: 'owner', characterIds: 'c1' },
+    ],
+  ])('denies %s', async (_name, documentId, fields) => {
+    expect(
+      await canWrite('owner', `scripts/play/castings/${documentId}`, fields),
+    ).toBe(false);
+  });
+});
+
+describe('comments', () => {
+  test('only members create one', async () => {
+    expect(
+      await listAllowedUsers(userId =>
+        canWrite(userId, `${NEW_COMMENT_PATH}-${userId}`, {
+          ...comment,
+          authorId: userId,
+          body: 'é'.repeat(1000),
+        }),
+      ),
+    ).toEqual(['owner', 'member']);
+  });
+
+  test.each([
+    ['another author', { authorId: 'owner' }],
+    ['an audience', { audienceIds: ['owner'] }],
+    ['a status', { status: 'live' }],
+    ['a publication time', { publishedAt: 1 }],
+    ['another troupe', { troupeId: 'others' }],
+    ['another script', { scriptId: 'other' }],
+    ['an empty body', { body: '' }],
+    ['1,001 characters', { body: 'a'.repeat(1001) }],
+  ])('denies a new comment with %s', async (_name, fields) => {
+    expect(
+      await canWrite('member', NEW_COMMENT_PATH, { ...comment, ...fields }),
+    ).toBe(false);
+  });
+
+  test('only the author repeats its creation', async () => {
+    expect(
+      await listAllowedUsers(userId => canWrite(userId, COMMENT_PATH, comment)),
+    ).toEqual(['member']);
+  });
+
+  test('only the author marks it deleted', async () => {
+    expect(
+      await listAllowedUsers(userId =>
+        canWrite(userId, COMMENT_PATH, { isDeleted: true, body: '' }),
+      ),
+    ).toEqual(['member']);
+  });
+
+  test.each([
+    { body: 'Rewritten' },
+    { status: 'removed' },
+    { audienceIds: USER_IDS },
+    { isDeleted: true },
+  ])('the author cannot change %j', async fields => {
+    expect(await canWrite('member', COMMENT_PATH, fields)).toBe(false);
+  });
+
+  test('a member outside the audience cannot read it', async () => {
+    await seedDocuments({
+      [COMMENT_PATH]: { ...comment, audienceIds: ['member'] },
+    });
+    expect(await canRead('owner', COMMENT_PATH)).toBe(false);
+  });
+
+  test('only the author reads it before it is published', async () => {
+    await seedDocuments({ [COMMENT_PATH]: comment });
+    expect(
+      await listAllowedUsers(userId => canRead(userId, COMMENT_PATH)),
+    ).toEqual(['member']);
+  });
+
+  test('only members query by their own audience', async () => {
+    expect(
+      await listAllowedUsers(userId =>
+        canQuery(
+          userId,
+          'scripts/play/comments',
+          where('audienceIds', 'array-contains', userId),
+        ),
+      ),
+    ).toEqual(['owner', 'member']);
+  });
+
+  test('nobody queries without an audience', async () => {
+    expect(
+      await listAllowedUsers(userId =>
+        canQuery(userId, 'scripts/play/comments'),
+      ),
+    ).toEqual([]);
+  });
+});
+
+describe.each([
+  ['users/member/readMarkers/play_l1', { readUntil: 5 }],
+  ['users/member/dismissedNotices/edit-0', {}],
+])('%s', (path, fields) => {
+  test('is written only by its user', async () => {
+    expect(
+      await listAllowedUsers(userId => canWrite(userId, path, fields)),
+    ).toEqual(['member']);
+  });
+
+  test('is read only by its user', async () => {
+    expect(await listAllowedUsers(userId => canRead(userId, path))).toEqual([
+      'member',
+    ]);
+  });
+
+  test('takes no other field', async () => {
+    expect(await canWrite('member', path, { ...fields, note: 'x' })).toBe(
+      false,
+    );
+  });
+});
