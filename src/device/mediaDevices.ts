@@ -98,5 +98,6 @@ export interface MediaDevices {
   /** Null where the deployment has no MediaStore, and media stays on the phone. */
   openMediaStore: ((signUrl: SignMediaUrl) => MediaStore) | null;
   shareSheet: ShareSheet;
+  /** A screen that plays its sound must hold the `playback` audio usage. */
   VideoPlayer: ComponentType<VideoPlayerProps>;
 }

@@ -5,8 +5,18 @@ import type { CueRecording } from '../../hooks/recording/useCueRecorder';
 import { useDevices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { RunResult } from '../../services/recording/CueRecorder';
-import { needsRecording } from '../../services/recording/recordingStatus';
+import {
+  needsRecording,
+  type RecordingStatus,
+} from '../../services/recording/recordingStatus';
 import { AppText, Banner } from '../ui';
+
+const IDLE_HINTS: Record<RecordingStatus, string> = {
+  missing: 'Tap the mic once, then read line after line.',
+  recorded: 'Play it back, or tap the mic for a retake.',
+  outdated: 'Tap the mic to record the new words.',
+  unavailable: 'Tap the mic to record it on this phone.',
+};
 
 interface RecorderNoticeProps {
   cueRecording: CueRecording;
@@ -26,7 +36,7 @@ function describeFailure({ reason, savedCount }: RunResult): string | null {
 export function RecorderNotice({
   cueRecording: { outcome, errorMessage, items, item, phase, selectLine },
   onDone,
-}: RecorderNoticeProps): ReactElement | null {
+}: RecorderNoticeProps): ReactElement {
   const { openSystemSettings } = useDevices();
   const { showError } = useToast();
 
@@ -68,11 +78,11 @@ export function RecorderNotice({
       />
     );
   }
-  return phase !== 'idle' || needsRecording(item) ? (
+  return (
     <AppText variant="caption" tone="quiet" isCentered>
       {phase === 'idle'
-        ? 'Tap Record once, then read line after line.'
+        ? IDLE_HINTS[item.status]
         : 'Read the line. Pause, and it saves itself.'}
     </AppText>
-  ) : null;
+  );
 }

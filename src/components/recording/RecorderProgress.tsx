@@ -6,7 +6,7 @@ import { needsRecording } from '../../services/recording/recordingStatus';
 import { space } from '../../theme/tokens';
 import type { ScriptContent } from '../../types/script';
 import { AppText, Chip, ProgressBar } from '../ui';
-import { describeProgress } from './statusLabels';
+import { describeProgress, shortenReaderName } from './statusLabels';
 
 interface RecorderProgressProps {
   content: ScriptContent;
@@ -34,7 +34,7 @@ export function RecorderProgress({
         <View style={styles.reader}>
           <Chip
             icon={UserRound}
-            label={`Read by ${readerName ?? 'you'}`}
+            label={`Read by ${shortenReaderName(readerName ?? 'you')}`}
             isDisabled={phase !== 'idle'}
             onPress={onChooseReader}
           />
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   texts: { flex: 1 },
-  reader: { maxWidth: '55%' },
+  reader: { maxWidth: '66%' },
 });

@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
@@ -18,14 +19,7 @@ import { MEDIA_SHARING_UNAVAILABLE_MESSAGE } from '../../types/media';
 import type { Script } from '../../types/script';
 import { ConfirmSheet, Row, RowGroup, ToggleRow } from '../ui';
 
-function describeSharing(
-  script: Script,
-  isShared: boolean,
-  waitingCount: number,
-): string {
-  if (script.troupeId === null) {
-    return 'Share this script with a troupe first, from Script options.';
-  }
+function describeSharing(isShared: boolean, waitingCount: number): string {
   if (!isShared) {
     return 'Only you can hear your recordings.';
   }
@@ -52,23 +46,30 @@ export function RecordingSettings({
 
   return (
     <>
-      <RowGroup
-        title="Sharing"
-        footnote={
-          canShareMedia(session)
-            ? describeSharing(script, isShared, waitingCount)
-            : MEDIA_SHARING_UNAVAILABLE_MESSAGE
-        }
-      >
-        <ToggleRow
-          icon={Users}
-          title="Share with my troupe"
-          value={isShared}
-          isDisabled={!canShareMedia(session) || script.troupeId === null}
-          onChange={value =>
-            void setRecordingsShared(session, script.id, value).catch(showError)
-          }
-        />
+      <RowGroup title="Sharing">
+        {canShareMedia(session) && script.troupeId !== null ? (
+          <ToggleRow
+            icon={Users}
+            title="Share with my troupe"
+            subtitle={describeSharing(isShared, waitingCount)}
+            value={isShared}
+            onChange={value =>
+              void setRecordingsShared(session, script.id, value).catch(
+                showError,
+              )
+            }
+          />
+        ) : (
+          <Row
+            icon={Lock}
+            title="Only you can hear these"
+            subtitle={
+              canShareMedia(session)
+                ? 'To let others rehearse against them, first share this script with a troupe.'
+                : MEDIA_SHARING_UNAVAILABLE_MESSAGE
+            }
+          />
+        )}
       </RowGroup>
       {recordings.length > 0 && (
         <RowGroup>

@@ -1,5 +1,16 @@
+import truncate from 'lodash/truncate';
 import { formatDuration } from '../../constants/format';
 import type { RecordableLine } from '../../services/recording/recordingStatus';
+
+const MAX_READER_LABEL_LENGTH = 14;
+
+export function shortenReaderName(name: string): string {
+  return truncate(name, {
+    length: MAX_READER_LABEL_LENGTH,
+    separator: ' ',
+    omission: '…',
+  });
+}
 
 export function describeStatus({ status, recording }: RecordableLine): string {
   if (!recording) {
@@ -12,7 +23,9 @@ export function describeStatus({ status, recording }: RecordableLine): string {
     return 'Recorded on another phone';
   }
   const reader =
-    recording.readerName === null ? '' : ` by ${recording.readerName}`;
+    recording.readerName === null
+      ? ''
+      : ` by ${shortenReaderName(recording.readerName)}`;
   return `Recorded${reader} · ${formatDuration(Math.max(1, recording.durationMs / 1000))}`;
 }
 

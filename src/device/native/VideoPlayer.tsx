@@ -37,7 +37,8 @@ export function VideoPlayer({
       controls={hasControls}
       resizeMode={resizeMode}
       style={style}
-      ignoreSilentSwitch="ignore"
+      // Otherwise a player on a covered screen keeps resetting iOS to playback-only, which disables recording.
+      disableAudioSessionManagement
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
       onLoad={({ duration, naturalSize: { width, height } }) =>
         onLoad?.({ durationMs: 1000 * duration, width, height })

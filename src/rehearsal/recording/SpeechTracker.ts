@@ -14,7 +14,7 @@ interface Span {
 const DIGITAL_SILENCE_DB = -95;
 
 /** A sound this short and this far from the rest is a tap on the screen. */
-const MAX_CLICK_MS = 100;
+const MAX_CLICK_MS = 70;
 const MIN_CLICK_GAP_MS = 500;
 
 /** Faster than anyone speaks, so a shorter sound is not the line. */

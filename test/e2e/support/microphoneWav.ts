@@ -1,6 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { synthesizeWav } from '../../../dev/server/synthesizeWav';
+import { synthesizeWav } from '../../../functions/src/voices/flite';
 
 const WAV_HEADER_LENGTH = 44;
 const BYTES_PER_SECOND = 32000;
