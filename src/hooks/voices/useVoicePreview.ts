@@ -1,18 +1,14 @@
 import minBy from 'lodash/minBy';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { deferPlayback, watchPlayback } from '../../rehearsal/createPlayback';
+import { watchPlayback } from '../../rehearsal/createPlayback';
+import { getCueExcerpt } from '../../rehearsal/cueExcerpt';
 import type { Step } from '../../rehearsal/runningOrder';
+import { playClipOnce } from '../../services/voices/playClipOnce';
 import type { Unsubscribe } from '../../types/clock';
 import { getUserMessage } from '../../types/errors';
-import type { Playback } from '../../types/speech';
 import type { VoiceChoice } from '../../types/voices';
-import { getCueExcerpt } from '../../rehearsal/cueExcerpt';
-import type { VoiceSource } from '../../rehearsal/voices/Casting';
-import type { VoiceLoader } from '../../services/voices/VoiceLoader';
 import { useNeutralVoice } from '../rehearsal/useNeutralVoice';
 import type { CastVoices } from './useCastVoices';
-
-const PREVIEW_OPTIONS = { rate: 1, volume: 1 };
 
 /** Long enough to judge a voice, and about three seconds of voice time. */
 const IDEAL_PREVIEW_LENGTH = 40;
@@ -30,22 +26,6 @@ export interface VoicePreview {
   errorMessage: string | null;
   play(request: PreviewRequest): void;
   stop(): void;
-}
-
-function playSource(loader: VoiceLoader, source: VoiceSource): Playback {
-  const controller = new AbortController();
-  const loading = loader.generateAndLoadClip(source, controller.signal);
-  const playback = deferPlayback(loading, clip => {
-    if (!clip) {
-      throw new Error(`The ${source.kind} preview clip is unavailable`);
-    }
-    return clip.play(PREVIEW_OPTIONS);
-  });
-  void playback.result.then(async () => {
-    controller.abort();
-    (await loading)?.release();
-  });
-  return playback;
 }
 
 /** Plays one short line in a voice. Unlike a cue, a preview never falls back to another voice. */
@@ -72,8 +52,8 @@ export function useVoicePreview({
           : fullStep;
       const source = casting.selectSource(step, choice);
       const playback = source
-        ? playSource(loader, source)
-        : neutralVoice.play(step, PREVIEW_OPTIONS);
+        ? playClipOnce(signal => loader.generateAndLoadClip(source, signal))
+        : neutralVoice.play(step, { rate: 1, volume: 1 });
       return watchPlayback(playback, result => {
         setRequest(undefined);
         if (result === 'failed') {

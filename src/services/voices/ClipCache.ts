@@ -2,11 +2,8 @@ import type { Clip } from '../../device/speechDevices';
 import type { VoiceSource } from '../../rehearsal/voices/Casting';
 import type { Unsubscribe } from '../../types/clock';
 
-/** Resolves to null if the clip is unavailable. `signal` aborts once nothing needs it. */
-export type ClipLoader = (
-  source: VoiceSource,
-  signal: AbortSignal,
-) => Promise<Clip | null>;
+/** `signal` aborts once nothing needs the clip. */
+type ClipLoader = (source: VoiceSource, signal: AbortSignal) => Promise<Clip>;
 
 interface CacheEntry {
   clip: Promise<Clip | null>;
@@ -21,7 +18,7 @@ export class ClipCache {
 
   constructor(private readonly loadClip: ClipLoader) {}
 
-  /** The caller must call `release` exactly once. */
+  /** `clip` resolves to null if it is unavailable. The caller must call `release` exactly once. */
   retain(source: VoiceSource): {
     clip: Promise<Clip | null>;
     release: Unsubscribe;
@@ -57,7 +54,7 @@ export class ClipCache {
 
   private createEntry(source: VoiceSource): CacheEntry {
     const controller = new AbortController();
-    const clip = this.loadClip(source, controller.signal);
+    const clip = this.loadClip(source, controller.signal).catch(() => null);
     return { clip, controller, referenceCount: 0 };
   }
 }

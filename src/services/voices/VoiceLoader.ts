@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { createStore } from 'zustand/vanilla';
-import type { Clip, ClipSource } from '../../device/speechDevices';
+import type { Clip } from '../../device/speechDevices';
 import type {
   SyntheticSource,
   VoiceSource,
@@ -37,32 +37,25 @@ export class VoiceLoader {
     return request;
   }
 
-  /** Never spends voice time. Resolves to null if the clip is unavailable. */
-  loadClip(source: VoiceSource): Promise<Clip | null> {
-    return this.locateClip(source)
-      .then(clipSource => this.session.devices.clipPlayer.load(clipSource))
-      .catch(() => null);
+  /** Never spends voice time. Rejects if the clip is unavailable. */
+  async loadClip(source: VoiceSource): Promise<Clip> {
+    const { session } = this;
+    return session.devices.clipPlayer.load(
+      source.kind === 'recorded'
+        ? await resolveRecordingClip(session, source.recording)
+        : { uri: (await getStoredFile(session, source.mediaKey)).uri },
+    );
   }
 
   /** Like `loadClip`, but first generates a synthetic cue that is not on the phone. */
   async generateAndLoadClip(
     source: VoiceSource,
     signal: AbortSignal,
-  ): Promise<Clip | null> {
-    try {
-      if (source.kind === 'synthetic' && !(await this.isStored(source))) {
-        await this.generateCue(source, signal);
-      }
-    } catch {
-      return null;
+  ): Promise<Clip> {
+    if (source.kind === 'synthetic' && !(await this.isStored(source))) {
+      await this.generateCue(source, signal);
     }
-    return signal.aborted ? null : this.loadClip(source);
-  }
-
-  private locateClip(source: VoiceSource): Promise<ClipSource> {
-    return source.kind === 'recorded'
-      ? resolveRecordingClip(this.session, source.recording)
-      : getStoredFile(this.session, source.mediaKey);
+    return this.loadClip(source);
   }
 
   private async downloadCue({ cue }: SyntheticSource): Promise<void> {
