@@ -27,7 +27,7 @@ export type PlanFields = Pick<
   'plan' | 'proRenewsAt' | 'firstScriptId'
 >;
 
-export interface Period {
+interface Period {
   start: number;
   /** Exclusive. */
   end: number;

@@ -10,7 +10,7 @@ const ACTIVE_RECHECK_INTERVAL_MS = 7 * millisecondsInDay;
 /** Both stores stop retrying a failed renewal within 60 days. */
 const BILLING_RETRY_WINDOW_MS = 60 * millisecondsInDay;
 
-export interface ProTerm {
+interface ProTerm {
   startedAt: number;
   expiresAt: number;
   /** The transaction that pays up to `expiresAt`. */

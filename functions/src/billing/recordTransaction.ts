@@ -19,8 +19,7 @@ import {
 import { readQuotaLedger, type QuotaLedger } from './quotaLedger';
 import type { StoreTransaction } from './ReceiptVerifier';
 
-export type RecordOutcome =
-  'granted' | 'ended' | 'other-account' | 'already-used';
+type RecordOutcome = 'granted' | 'ended' | 'other-account' | 'already-used';
 
 /** Derives the plan from all of the account's purchases, so the order of reports does not matter. */
 async function updatePlan(

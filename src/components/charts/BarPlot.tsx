@@ -44,10 +44,11 @@ export function BarPlot({
       barWidth={barWidth}
       barBorderRadius={4}
       spacing={spacing}
-      initialSpacing={spacing / 2}
+      initialSpacing={0}
       endSpacing={0}
       yAxisExtraHeight={0}
-      yAxisLabelWidth={0}
+      // The hidden axis is the left margin that centres each bar in its column.
+      yAxisLabelWidth={spacing / 2}
       yAxisThickness={0}
       xAxisThickness={0}
       hideAxesAndRules

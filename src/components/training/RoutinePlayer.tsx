@@ -24,7 +24,11 @@ export function RoutinePlayer({
   const step = routine.steps[stepIndex];
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* The key returns each step to the top. */}
+      <ScrollView
+        key={phase === 'ready' ? 'outline' : stepIndex}
+        contentContainerStyle={styles.content}
+      >
         {phase === 'ready' && <RoutineOutline routine={routine} />}
         {phase !== 'ready' && step && (
           <View style={styles.step}>

@@ -10,7 +10,7 @@ import { useAction } from '../useAction';
 import { useSession } from '../useServices';
 import { useToast } from '../useToast';
 
-export interface CheckoutNotice {
+interface CheckoutNotice {
   tone: 'accent' | 'warning' | 'danger';
   message: string;
 }
@@ -44,7 +44,7 @@ const NOTICES: Record<
   },
 };
 
-export interface Checkout {
+interface Checkout {
   buy(productId: ProductId): void;
   restore(): void;
   isBuying: boolean;
