@@ -1,13 +1,50 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Info from 'lucide-react-native/icons/info';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
+import { BackupStatusRow } from '../components/settings/BackupStatusRow';
 import { DisplaySettings } from '../components/settings/DisplaySettings';
 import { SignOutRow } from '../components/settings/SignOutRow';
-import { RowGroup, Screen } from '../components/ui';
+import { Row, RowGroup, Screen } from '../components/ui';
 
-export function SettingsScreen({ onBack }: { onBack(): void }): ReactElement {
+interface SettingsScreenProps {
+  onBack(): void;
+  onOpenPrivacy(): void;
+  onOpenBlockedPeople(): void;
+  onOpenAbout(): void;
+}
+
+export function SettingsScreen({
+  onBack,
+  onOpenPrivacy,
+  onOpenBlockedPeople,
+  onOpenAbout,
+}: SettingsScreenProps): ReactElement {
   return (
     <Screen title="Settings" onBack={onBack}>
       <DisplaySettings />
-      <RowGroup>
+      <RowGroup title="Your data">
+        <BackupStatusRow />
+        <Row
+          icon={Ban}
+          title="Blocked people"
+          hasChevron
+          onPress={onOpenBlockedPeople}
+        />
+        <Row
+          icon={ShieldCheck}
+          title="Privacy"
+          hasChevron
+          onPress={onOpenPrivacy}
+        />
+      </RowGroup>
+      <RowGroup title="Cuelight">
+        <Row
+          icon={Info}
+          title="About and licences"
+          hasChevron
+          onPress={onOpenAbout}
+        />
         <SignOutRow />
       </RowGroup>
     </Screen>

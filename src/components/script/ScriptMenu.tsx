@@ -4,6 +4,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import Drama from 'lucide-react-native/icons/drama';
 import FileDiff from 'lucide-react-native/icons/file-diff';
 import Film from 'lucide-react-native/icons/film';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
@@ -44,7 +45,8 @@ const PAGES = [
 ] as const;
 
 /** The screens that belong to a whole script. */
-export type ScriptPage = (typeof PAGES)[number]['page'] | 'newDraft';
+export type ScriptPage =
+  (typeof PAGES)[number]['page'] | 'castBoard' | 'newDraft';
 
 interface ScriptMenuProps extends OpenScript {
   scene: Scene | undefined;
@@ -174,6 +176,13 @@ export function ScriptMenu({
               title="Share with a troupe"
               onPress={() => setStep('share')}
             />
+            {script.troupeId !== null && (
+              <Row
+                icon={LayoutGrid}
+                title="Cast board"
+                onPress={() => openPage('castBoard')}
+              />
+            )}
             <Row
               icon={Share}
               title="Export"

@@ -15,6 +15,7 @@ const SCRIPT_PAGE_ROUTES = {
   guidedSession: 'GuidedSession',
   recordCues: 'RecordCues',
   takes: 'Takes',
+  castBoard: 'CastBoard',
 } as const;
 const SECTION_ROUTES = {
   train: 'Train',
