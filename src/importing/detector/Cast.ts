@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import { countValues } from '../statistics';
-import type { Label } from './labelCandidates';
+import type { MarkedLine } from './markLines';
 import { formatName, getNameKey } from './names';
 import { CONJUNCTION_PATTERN } from './vocabulary';
 
@@ -10,12 +10,17 @@ export class Cast {
   readonly spellings: readonly string[];
   private readonly namesByKey = new Map<string, string>();
 
-  constructor(labels: readonly Label[]) {
+  constructor(lines: readonly MarkedLine[]) {
+    const labels = lines.flatMap(line => line.label ?? []);
+    const isVerbatim = lines.some(line => line.isVerbatim);
     this.spellings = [...countValues(labels.map(label => label.name))]
       .sort(([, a], [, b]) => b - a)
       .map(([spelling]) => spelling);
     for (const spelling of [...this.spellings].reverse()) {
-      this.namesByKey.set(getNameKey(spelling), formatName(spelling));
+      this.namesByKey.set(
+        getNameKey(spelling),
+        isVerbatim ? spelling : formatName(spelling),
+      );
     }
   }
 

@@ -2,6 +2,8 @@ import type { ImportTask } from '../ImportTask';
 import { getOwnText, type MarkedLine } from './markLines';
 import { endsSentence, startsInLowerCase } from './textPatterns';
 
+const MAX_PHRASES_PER_LINE = 100;
+
 /** The part of an italic passage that is on one line. */
 interface ItalicPiece {
   lineIndex: number;
@@ -22,7 +24,7 @@ async function findPassages(
     let end = 0;
     for (const phrase of line.role || line.heading
       ? []
-      : (line.italicPhrases ?? [])) {
+      : (line.italicPhrases?.slice(0, MAX_PHRASES_PER_LINE) ?? [])) {
       const start = text.indexOf(phrase, end);
       if (start < 0) {
         continue;

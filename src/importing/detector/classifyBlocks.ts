@@ -3,7 +3,7 @@ import { isMarkedDirection, scoreBlocks } from './blockScores';
 import type { DirectionModel } from './DirectionModel';
 import type { LayoutProfile } from './layoutProfile';
 import type { Block } from './segmentBlocks';
-import { endsSentence, isBracketed } from './textPatterns';
+import { endsSentence, isBracketed, isUpperCase } from './textPatterns';
 
 /** A `parenthetical` is a direction that belongs inside the speech around it. */
 type BlockKind = 'heading' | 'speech' | 'parenthetical' | 'action';
@@ -40,11 +40,18 @@ function scoreContext(
   if (context === 'action' && profile.isScreenplay) {
     return 20;
   }
-  if (gapBefore > 0) {
-    return isScreenplay ? 7 : 0.5;
-  }
   const isSameIndent =
     Math.abs(indent - previous.firstLine.indent) <= indentTolerance;
+  if (gapBefore > 0) {
+    // Musicals print lyrics in capitals, with gaps between the stanzas.
+    const isStanza =
+      context === 'speech' &&
+      isSameIndent &&
+      isUpperCase(block.text) &&
+      isUpperCase(previous.text.slice(-12));
+    return isScreenplay ? 7 : isStanza ? -8 : 0.5;
+  }
+
   if (context === 'action' && isSameIndent) {
     return isScreenplay ? 10 : hasGaps ? 3 : 0;
   }

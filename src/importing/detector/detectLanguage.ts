@@ -13,7 +13,7 @@ const TAGS_BY_CODE = new Map(
     .split(/\s+/)
     .map(pair => pair.split(':') as [string, string]),
 );
-const COMMON_CODES = ['eng', 'spa', 'fra', 'deu', 'rus'];
+const COMMON_CODES = ['eng', 'spa', 'fra', 'deu', 'ita', 'por', 'rus'];
 
 export function detectLanguage(lines: readonly LayoutLine[]): string {
   const step = Math.ceil(lines.length / SAMPLE_LINE_COUNT);

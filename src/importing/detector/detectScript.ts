@@ -10,14 +10,13 @@ import { detectLanguage } from './detectLanguage';
 import { DirectionModel } from './DirectionModel';
 import { measureLayout } from './layoutProfile';
 import { markLines, type MarkedLine } from './markLines';
-import { formatTitleCase } from './names';
 import { findLicenceBounds, findPlayBounds } from './playBounds';
 import { removeArtifacts } from './removeArtifacts';
 import { segmentBlocks } from './segmentBlocks';
 import { SpeechFormatter } from './SpeechFormatter';
 import { splitDualDialogue } from './splitDualDialogue';
 import { splitEmbeddedLabels } from './splitEmbeddedLabels';
-import { createSupplementaryScenes, findTitle } from './supplementaryText';
+import { createSupplementaryScenes, extractTitle } from './supplementaryText';
 
 interface DetectedScript {
   title: string | undefined;
@@ -32,7 +31,7 @@ async function detectScenes(
   task: ImportTask,
 ): Promise<ParsedScene[]> {
   const profile = measureLayout(lines, document);
-  const cast = new Cast(lines.flatMap(line => line.label ?? []));
+  const cast = new Cast(lines);
   const segments = await segmentBlocks(lines, profile, task);
   const model = new DirectionModel(cast.spellings, language);
   if (!profile.hasActionColumn) {
@@ -76,13 +75,15 @@ export async function detectScript(
     task,
   );
   const headerLines = document.lines.slice(0, licence.start);
-  const frontLines = [...headerLines, ...lines.slice(0, start)];
+  const { title, frontLines } = extractTitle(
+    document,
+    headerLines,
+    lines.slice(0, start),
+  );
   const backLines = [...lines.slice(end), ...document.lines.slice(licence.end)];
   const language = detectLanguage(playLines);
   return {
-    title: document.title
-      ? formatTitleCase(document.title)
-      : findTitle(headerLines, lines.slice(0, start)),
+    title,
     language,
     scenes: [
       ...(await createSupplementaryScenes(

@@ -8,7 +8,12 @@ import {
   learnConvention,
   type LabelConvention,
 } from './labelConvention';
-import { countNames, matchCandidates, type LabelMatch } from './labelMatches';
+import {
+  canBeVocative,
+  countNames,
+  matchCandidates,
+  type LabelMatch,
+} from './labelMatches';
 import { getNameKey } from './names';
 import { CONJUNCTION_PATTERN, JOINT_SPEAKER_PATTERN } from './vocabulary';
 import { WordUsage } from './WordUsage';
@@ -48,7 +53,7 @@ function isPlausibleMixedCaseName(
   const { text, gapBefore, indent } = lines[lineIndex]!;
   const wordCount = name.split(' ').length;
   if (
-    label.directionStyle === 'comma' ||
+    canBeVocative(label) ||
     name.includes(',') ||
     wordCount > MAX_RARE_NAME_WORD_COUNT
   ) {
@@ -74,10 +79,18 @@ function isAcceptable(
   evidence: Evidence,
 ): boolean {
   const { convention, lines, nameCounts, usesCommaDirections } = evidence;
-  if (label.directionStyle === 'comma' && !(usesCommaDirections && isRegular)) {
+  if (
+    label.directionStyle === 'comma' &&
+    !(isRegular && (usesCommaDirections || !canBeVocative(label)))
+  ) {
     return false;
   }
-  if (isEstablished(label, evidence)) {
+  if (
+    isEstablished(label, evidence) ||
+    (label.directionStyle === 'comma' &&
+      convention.model.separator !== 'none' &&
+      nameCounts.has(label.key))
+  ) {
     return (
       label.separator !== 'none' ||
       lines[label.lineIndex]!.indent > 1 ||
@@ -122,7 +135,8 @@ function appendLabel(
     previous.lineIndex === lineIndex - 1
   ) {
     const hasSameGap =
-      lines[lineIndex]!.gapBefore >= lines[previous.lineIndex]!.gapBefore;
+      lines[lineIndex]!.gapBefore >=
+      Math.max(1, lines[previous.lineIndex]!.gapBefore);
     const isSpeech =
       placement !== 'run-in' &&
       previous.isEstablished &&

@@ -83,9 +83,10 @@ export function parseHeading({
   text,
   role,
   gapBefore,
+  isVerbatim,
 }: LayoutLine): Heading | undefined {
   if (role === 'act' || role === 'scene') {
-    return { [role]: formatHeading(text) };
+    return { [role]: isVerbatim ? text : formatHeading(text) };
   }
   if (role && role !== 'section') {
     return undefined;

@@ -29,6 +29,8 @@ export interface Label {
   speech: string;
   /** Whether the label is marked as resuming a speech, as with (CONT'D). */
   isContinued: boolean;
+  /** Whether bold or italic type sets the name apart. */
+  isStyled?: boolean;
 }
 
 type LabelTail = Pick<
@@ -46,6 +48,8 @@ const NON_NAME_PATTERN =
   /[!?;:…«»“”„<>=*|()[\]{}¿¡—，。！？、]|--|\.\.|^[\s\d.,'"#&/+-]*$|^[-–"'.,]/;
 const DECORATION_PATTERN =
   /^@|^\d{1,3}[.)]\s+(?=\S.{0,30}:)|^[-–—] (.{1,60}) [-–—]$|^[【[]([^\]】a-zа-я]{1,20})[\]】](?= ?\s?\S)| ?\^$/g;
+/** Japanese scripts quote each speech: 花子「…」. */
+const CORNER_BRACKET_PATTERN = /^([^「:：]{1,20})「(.*?)」?$/;
 const CONTINUED_PATTERN =
   / ?\( ?(?:cont(?:inued|inuing|['’‘]?d|\.)?\.?|suite|forts\.|продолж\S*) ?\)| CONT['’]D\.?$/gi;
 const COMMA_DIRECTION_PATTERN = /^, ?([^.:—–!?]{2,200}?)(?=[.:—–]|--|$)/;
@@ -175,11 +179,13 @@ export function findLabelCandidates(
   line: LayoutLine,
   lineIndex: number,
 ): Label[] {
-  const markedText = markStyleBoundaries(line).replace(
-    DECORATION_PATTERN,
-    (_, dashedName?: string, boxedName?: string) =>
-      dashedName ?? (boxedName ? `${boxedName}\t` : ''),
-  );
+  const markedText = markStyleBoundaries(line)
+    .replace(CORNER_BRACKET_PATTERN, '$1:$2')
+    .replace(
+      DECORATION_PATTERN,
+      (_, dashedName?: string, boxedName?: string) =>
+        dashedName ?? (boxedName ? `${boxedName}\t` : ''),
+    );
   const text = markedText.replace(CONTINUED_PATTERN, '');
   const head = text.slice(0, MAX_LABEL_LENGTH);
   const isContinued = text !== markedText;
@@ -221,21 +227,31 @@ export function findLabelCandidates(
       ),
     );
   }
-  return labels;
+  const prefixLength = line.styledPrefix?.text.length ?? Infinity;
+  return prefixLength > MAX_LABEL_LENGTH
+    ? labels
+    : labels.map(label => ({
+        ...label,
+        isStyled:
+          prefixLength <= label.name.length + 2 ||
+          label.directionStyle === 'bracket',
+      }));
 }
 
 /** Reads a line that its format marks as a character's name. */
 export function parseStatedLabel(
-  { text }: LayoutLine,
+  { text, isVerbatim }: LayoutLine,
   lineIndex: number,
 ): Label {
-  const cue = text.replace(CONTINUED_PATTERN, '').replace(/ ?\^$/, '');
-  const extensionIndex = cue.indexOf('(', 1);
+  const cue = isVerbatim
+    ? text
+    : text.replace(CONTINUED_PATTERN, '').replace(/ ?\^$/, '');
+  const extensionIndex = isVerbatim ? -1 : cue.indexOf('(', 1);
   const name = extensionIndex < 0 ? cue : cue.slice(0, extensionIndex);
   const speech = cue.slice(name.length).replace(/\([^()]*\)/g, formatDirection);
   return createLabel(
     lineIndex,
-    name.trim().replace(/:$/, '') || text,
+    name.replace(/: ?$/, '').trim() || text,
     { separator: 'none', placement: 'own-line', speech },
     false,
   );

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
 import type { ImportTask } from '../ImportTask';
@@ -10,6 +11,7 @@ import {
   createPositionTest,
   createSpeechTest,
 } from './labelPosition';
+import { isUpperCase } from './textPatterns';
 import { INTERJECTION_PATTERN } from './vocabulary';
 
 /** How one document writes its speakers' names. */
@@ -42,7 +44,15 @@ function getFormKey({ placement, separator, letterCase }: Label): string {
   return `${placement} ${separator} ${separator === 'colon' ? '' : letterCase}`;
 }
 
-function isAmbiguousForm({ letterCase, separator }: Label): boolean {
+function isAmbiguousForm({
+  letterCase,
+  separator,
+  isStyled,
+  placement,
+}: Label): boolean {
+  if (isStyled && placement === 'run-in') {
+    return false;
+  }
   return (
     separator === 'space' ||
     (letterCase !== 'upper' && separator !== 'colon' && separator !== 'gap')
@@ -79,6 +89,31 @@ function measureSupport(labels: readonly Label[]): number {
       10,
       sumBy(labels, label => (isAmbiguousForm(label) ? 0.1 : 0.6)),
     )
+  );
+}
+
+/** Without much repetition, an ambiguous form must cover most paragraphs. */
+function isConvincing(
+  labels: readonly Label[],
+  paragraphCount: number,
+): boolean {
+  const model = labels[0]!;
+  const repeatedCount = selectRepeatedLabels(labels).length;
+  if (!isAmbiguousForm(model)) {
+    // A lone "The truth: I forgot." inside a monologue names nobody.
+    return (
+      model.letterCase === 'upper' ||
+      model.lineIndex <= 1 ||
+      repeatedCount > 0 ||
+      labels.length >= paragraphCount * 0.4
+    );
+  }
+  const coveredCount =
+    labels.length *
+    (model.placement === 'run-in' ? 1 : Math.min(2, repeatedCount));
+  return (
+    repeatedCount >= clamp(paragraphCount * 0.1, 4, 12) ||
+    coveredCount >= Math.max(2, paragraphCount * 0.6)
   );
 }
 
@@ -135,15 +170,19 @@ function createConvention(
 ): LabelConvention {
   const repeatedLabels = selectRepeatedLabels(labels);
   const examples = repeatedLabels.length >= 4 ? repeatedLabels : labels;
-  const sample = sampleEvenly(examples);
+  // The refrains of lyrics in capitals repeat as names do, but only capitals follow them.
+  const spokenExamples = examples.filter(
+    label =>
+      label.placement === 'run-in' ||
+      !isUpperCase(document.lines[label.lineIndex + 1]?.text ?? ''),
+  );
+  const sample = sampleEvenly(
+    spokenExamples.length >= examples.length * 0.2 ? spokenExamples : examples,
+  );
   const caseCounts = countValues(sample.map(label => label.letterCase));
   const model = maxBy(sample, label => caseCounts.get(label.letterCase))!;
   const separators = findSeparators(examples, model, candidates);
-  const isStyled =
-    getMatchRatio(
-      sample,
-      label => document.lines[label.lineIndex]!.styledPrefix,
-    ) >= RULE_RATIO;
+  const isStyled = getMatchRatio(sample, label => label.isStyled) >= RULE_RATIO;
   const isAmbiguous = isAmbiguousForm(model) && !isStyled;
   const countPositionMismatches = createPositionTest(
     sample,
@@ -177,10 +216,15 @@ export async function learnConvention(
   task: ImportTask,
 ): Promise<LabelConvention | undefined> {
   const labelsByForm = new Map<string, Label[]>();
-  await task.forEach(candidates, label => {
+  await task.forEach(candidates, (label, index) => {
+    const isInitial =
+      label.name.length === 1 &&
+      candidates[index + 1]?.lineIndex === label.lineIndex &&
+      candidates[index + 1]?.placement === 'run-in';
     const formKey = getFormKey(label);
     const labels = labelsByForm.get(formKey) ?? [];
     if (
+      !isInitial &&
       isUsableExample(label) &&
       labels.at(-1)?.lineIndex !== label.lineIndex
     ) {
@@ -197,14 +241,8 @@ export async function learnConvention(
     labels => ({ labels, support: measureSupport(labels) }),
     1,
   );
-  // Without much repetition, an ambiguous form must start most paragraphs.
-  const convincingForms = forms.filter(
-    ({ labels, support }) =>
-      !isAmbiguousForm(labels[0]!) ||
-      support - labels.length / 10 >=
-        Math.max(3, Math.min(12, paragraphCount * 0.1)) ||
-      (labels[0]!.placement === 'run-in' &&
-        labels.length >= Math.max(2, paragraphCount * 0.6)),
+  const convincingForms = forms.filter(({ labels }) =>
+    isConvincing(labels, paragraphCount),
   );
   const bestForm = maxBy(convincingForms, 'support');
   return bestForm && createConvention(bestForm.labels, candidates, document);

@@ -10,6 +10,15 @@ export interface LabelMatch {
   isRegular: boolean;
 }
 
+/** Whether `label` could be speech, as "Ana, come here." could be "Ana, aside." */
+export function canBeVocative({
+  directionStyle,
+  letterCase,
+  isStyled,
+}: Label): boolean {
+  return directionStyle === 'comma' && letterCase !== 'upper' && !isStyled;
+}
+
 /** Drops "K" from "K. Hen. Speech" where a longer name nearly always follows it. */
 async function removeIncompleteNames(
   matchesByLine: readonly LabelMatch[][],
@@ -71,11 +80,10 @@ export async function countNames(
   let speechIndex = -1;
   await task.forEach(matchesByLine, matches => {
     const label = matches.find(match => match.isRegular)?.label;
-    const isVocative =
-      label?.directionStyle === 'comma' && label.letterCase !== 'upper';
+
     if (
       !label ||
-      isVocative ||
+      canBeVocative(label) ||
       label.lineIndex === speechIndex ||
       isInterjection(label) ||
       !convention.hasSpeech(label)

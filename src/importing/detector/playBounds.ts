@@ -1,3 +1,4 @@
+import takeWhile from 'lodash/takeWhile';
 import type { LayoutLine } from '../layout/layoutDocument';
 import { getMatchRatio } from '../statistics';
 import type { MarkedLine } from './markLines';
@@ -14,6 +15,8 @@ const LICENCE_HEADER_END_PATTERN =
   /^\W*START OF TH\w+ PROJECT GUTENBERG|^\W*END\W*THE SMALL PRINT/i;
 const LICENCE_FOOTER_PATTERN =
   /^\W*END OF (?:TH\w+ )?(?:PROJECT GUTENBERG|ETEXT)/i;
+const TITLE_FIELD_PATTERN = /^(?:title|credit|authors?|by):/i;
+const FADE_IN_PATTERN = /^(?:FADE IN|OVER BLACK)/;
 const MAX_TITLE_PAGE_LINE_COUNT = 20;
 
 /** Returns the lines between Project Gutenberg's header and its licence. */
@@ -68,7 +71,9 @@ function findCastListEnd(lines: readonly MarkedLine[]): number {
 }
 
 function findTitlePageEnd(lines: readonly MarkedLine[]): number {
-  const statedEnd = lines.findLastIndex(line => line.role === 'title-page') + 1;
+  const statedEnd = takeWhile(lines, ({ role, text }) =>
+    role ? role === 'title-page' : TITLE_FIELD_PATTERN.test(text),
+  ).length;
   const secondPageIndex = lines.findIndex(line => line.page !== lines[0]?.page);
   const isTitlePage =
     secondPageIndex > 0 &&
@@ -92,12 +97,20 @@ function findFirstSceneIndex(
     line.heading && index >= start ? index : [],
   );
   const sectionStarts = [start, ...headingIndexes];
-  let position = sectionStarts.findIndex(
-    (index, order) =>
-      getMatchRatio(lines.slice(index, sectionStarts[order + 1]), isSpeech) >
-        minDensity ||
-      (order > 0 && lines[index]!.heading!.isSlugline),
-  );
+  let position = sectionStarts.findIndex((index, order) => {
+    const section = lines.slice(index, sectionStarts[order + 1]);
+    const { isSlugline, description } = section[0]?.heading ?? {};
+    // A bare heading opens a scene even if its characters never speak again.
+    const hasOwnSpeakers =
+      order > 0 &&
+      !description &&
+      section.slice(0, 4).some(({ label }) => label && !label.isDoubtful);
+    return (
+      isSlugline ||
+      hasOwnSpeakers ||
+      getMatchRatio(section, isSpeech) > minDensity
+    );
+  });
   // Earlier scenes of the same act belong to the play, speeches or none.
   const actPosition = sectionStarts.findLastIndex(
     (index, order) => order <= position && lines[index]?.heading?.act,
@@ -146,21 +159,14 @@ export function findPlayBounds(lines: readonly MarkedLine[]): Bounds {
   }
   const matterEnd = Math.max(titlePageEnd, findCastListEnd(lines));
   const firstSceneIndex = findFirstSceneIndex(lines, matterEnd);
-  const fadeInIndex = lines
-    .slice(
-      0,
-      Math.max(
-        0,
-        lines.findIndex(
-          line => line.heading?.isSlugline ?? isEstablishedLabel(line),
-        ),
-      ),
-    )
-    .findIndex(({ text }) => /^(?:FADE IN|OVER BLACK)/.test(text));
+  const openingEnd = lines.findIndex(
+    line => line.heading ?? isEstablishedLabel(line),
+  );
+  const fadeInIndex = lines.findIndex(
+    ({ text }, index) => index < openingEnd && FADE_IN_PATTERN.test(text),
+  );
   const start =
-    (fadeInIndex >= matterEnd &&
-    !lines.slice(firstSceneIndex, fadeInIndex).some(line => line.heading)
-      ? fadeInIndex
-      : firstSceneIndex) || Number(startsWithTitle(lines));
+    (fadeInIndex >= matterEnd ? fadeInIndex : firstSceneIndex) ||
+    Number(startsWithTitle(lines));
   return { start, end: findPlayEnd(lines, start) };
 }

@@ -1,6 +1,6 @@
 import type { ParsedLine, ParsedScene } from '../../types/parsedScript';
 import type { ImportTask } from '../ImportTask';
-import type { LayoutLine } from '../layout/layoutDocument';
+import type { LayoutDocument, LayoutLine } from '../layout/layoutDocument';
 import type { MarkedLine } from './markLines';
 import { formatTitleCase } from './names';
 import { startsInLowerCase, startsWithBracket } from './textPatterns';
@@ -10,6 +10,7 @@ const TITLE_FIELD_PATTERNS = [
   /^title:\s?(.+)/i,
   /Project Gutenberg(?:'s)? E-?(?:text|book) of (.{1,80}?),? by /i,
 ];
+const MAX_HEADER_LINE_COUNT = 400;
 const MAX_TITLE_LENGTH = 80;
 const MIN_WRAPPED_WIDTH = 55;
 
@@ -59,27 +60,38 @@ export function isTitleLine(line: MarkedLine | undefined): line is MarkedLine {
   );
 }
 
-/** Returns the title that the front matter states, or else its first line. */
-export function findTitle(
+function formatTitle(text: string): string {
+  return formatTitleCase(
+    text
+      .replace(/\s+/g, ' ')
+      .trim()
+      .replace(/^["“«](.*)["”»]$/, '$1')
+      .replace(/(?<!\.)\.$/, ''),
+  );
+}
+
+/** Takes the stated title, or else the first line, out of the front matter. */
+export function extractTitle(
+  document: LayoutDocument,
   licenceLines: readonly MarkedLine[],
-  frontLines: readonly MarkedLine[],
-): string | undefined {
-  const [statedTitle] = TITLE_FIELD_PATTERNS.flatMap(pattern =>
-    [...licenceLines, ...frontLines]
-      .slice(0, 400)
-      .flatMap(({ text }) => pattern.exec(text)?.[1] ?? []),
+  prefaceLines: readonly MarkedLine[],
+): { title: string | undefined; frontLines: MarkedLine[] } {
+  const lines = [...licenceLines, ...prefaceLines];
+  const [fieldValue] = TITLE_FIELD_PATTERNS.flatMap(pattern =>
+    lines
+      .slice(0, MAX_HEADER_LINE_COUNT)
+      .flatMap(line => pattern.exec(line.text)?.[1] ?? []),
   );
-  const title =
-    statedTitle ??
-    (isTitleLine(frontLines[0]) ? frontLines[0].text : undefined);
-  return (
-    title &&
-    formatTitleCase(
-      title
-        .replace(/\s+/g, ' ')
-        .trim()
-        .replace(/^["“«](.*)["”»]$/, '$1')
-        .replace(/(?<!\.)\.$/, ''),
-    )
-  );
+  const text =
+    document.title ??
+    fieldValue ??
+    (isTitleLine(prefaceLines[0]) ? prefaceLines[0].text : undefined);
+  const titleLine = lines.find(line => line.text === text);
+  return {
+    title:
+      text === undefined || document.lines.at(-1)?.isVerbatim
+        ? text
+        : formatTitle(text),
+    frontLines: lines.filter(line => line !== titleLine),
+  };
 }

@@ -59,7 +59,7 @@ export const CREDIT_PATTERN =
 /** Labels that look like a character's name but introduce no speech. */
 export const NON_SPEAKER_PATTERN = createWholePattern(
   `[sv]?f\\/?x lx sound(?:_effects?)? music grams atmos lights? lighting setting set time
-  place location at_rise scene notes? n\\.?b title subtitle super caption chyron insert
+  place location at_rise character scene notes? n\\.?b title subtitle super caption chyron insert
   (?:the_)?end curtain blackout intermission interval omitted later continuous beat pause
   silence song duet air finale exit exeunt enter author by written_by contact copyright
   rideau vorhang tel[oó]n sipario занавес пауза молчание fin finis ende конец`,

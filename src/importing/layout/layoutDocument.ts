@@ -43,6 +43,8 @@ export interface LayoutLine extends StyledText {
   /** After a page break, `gapBefore` is unknown. */
   isPageStart?: boolean;
   role?: LineRole;
+  /** Whether a name or heading is to be kept exactly as written. */
+  isVerbatim?: boolean;
 }
 
 /** The output of every reader, and the input of the detector. */

@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import { getMedian, getPercentile } from '../statistics';
 import type { TextRun } from './layoutDocument';
@@ -36,33 +37,40 @@ export function getRowText(row: PageRow): string {
   return row.cells.map(cell => joinRuns(cell.runs)).join('\t');
 }
 
-function createRow(fragments: readonly TextFragment[]): PageRow {
-  const { baseline, fontSize } = fragments.reduce((longest, fragment) =>
-    fragment.text.length > longest.text.length ? fragment : longest,
+/** Some producers make text bold by printing it twice, slightly apart. */
+function removeOverprint(fragment: TextFragment, cell: RowCell): TextRun {
+  const { text, left, right } = fragment;
+  const length = Math.round(
+    ((cell.right - left) / (right - left)) * text.length,
   );
+  const isRepeated =
+    length > 0 && joinRuns(cell.runs.slice(-8)).includes(text.slice(0, length));
+  return isRepeated ? { ...fragment, text: text.slice(length) } : fragment;
+}
+
+function createRow(fragments: readonly TextFragment[]): PageRow {
+  const { baseline, fontSize } = maxBy(fragments, ({ text }) => text.length)!;
+  const isFootnoteMark = (fragment: TextFragment) =>
+    fragment.fontSize < fontSize * 0.8 &&
+    fragment.baseline < baseline - 1 &&
+    /^\d+$/.test(fragment.text);
   const cells: RowCell[] = [];
-  let previous: TextFragment | undefined;
-  for (const fragment of sortBy(fragments, 'left')) {
-    const isOverprint =
-      previous?.text === fragment.text &&
-      fragment.left - previous.left < fontSize * MIN_SPACE_WIDTH;
-    const isFootnoteMark =
-      fragment.fontSize < fontSize * 0.8 &&
-      fragment.baseline < baseline - 1 &&
-      /^\d+$/.test(fragment.text);
-    if (isOverprint || isFootnoteMark) {
-      continue;
-    }
+  for (const fragment of fragments
+    .filter(item => !isFootnoteMark(item))
+    .sort((a, b) => a.left - b.left)) {
+    const { left, right } = fragment;
     const cell = cells.at(-1);
-    const gap = cell ? (fragment.left - cell.right) / fontSize : Infinity;
-    if (cell && gap < MIN_CELL_GAP) {
-      cell.runs.push({ text: gap > MIN_SPACE_WIDTH ? ' ' : '' }, fragment);
-      cell.right = Math.max(cell.right, fragment.right);
+    const gap = cell ? (left - cell.right) / fontSize : Infinity;
+    // The arrow of a "START -->" mark can nearly touch the text.
+    if (cell && gap < MIN_CELL_GAP && !/->$|→$/.test(cell.runs.at(-1)!.text)) {
+      cell.runs.push(
+        { text: gap > MIN_SPACE_WIDTH ? ' ' : '' },
+        removeOverprint(fragment, cell),
+      );
+      cell.right = Math.max(cell.right, right);
     } else {
-      const { left, right } = fragment;
       cells.push({ runs: [fragment], left, right });
     }
-    previous = fragment;
   }
   return { cells, baseline, fontSize };
 }

@@ -4,7 +4,8 @@ const NON_ASCII_PATTERN = /[^\t -~]/;
 const INVISIBLE_PATTERN =
   // eslint-disable-next-line no-control-regex
   /[\x00-\x08\x0e-\x1f\x7f-\x9f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
-const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u205f\u3000]/g;
+const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u205f]/g;
+const IDEOGRAPHIC_SPACE = '\u3000';
 const LIGATURE_PATTERN = /[\ufb00-\ufb06]/g;
 
 /** Gives equivalent spellings of the same visible text one representation. */
@@ -15,6 +16,7 @@ export function normalizeCharacters(text: string): string {
   return text
     .replace(INVISIBLE_PATTERN, '')
     .replace(SPACE_PATTERN, ' ')
+    .replaceAll(IDEOGRAPHIC_SPACE, '  ')
     .replace(LIGATURE_PATTERN, ligature => ligature.normalize('NFKC'))
     .normalize('NFC');
 }

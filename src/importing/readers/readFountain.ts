@@ -5,22 +5,16 @@ import {
   type LayoutLine,
   type LineRole,
 } from '../layout/layoutDocument';
-import { joinRuns, normalizeCharacters } from '../layout/styledText';
-import { parseAsteriskEmphasis } from './emphasis';
+import { normalizeCharacters } from '../layout/styledText';
+import { removeComments, removeMarkup } from './fountainMarkup';
 
 const TITLE_PAGE_PATTERN =
   /^\s*(?:title|credit|authors?|source|draft date|date|contact|copyright|notes|revision):/i;
 const TITLE_KEY_PATTERN = /^(\w[\w ]*):/;
 const SCENE_HEADING_PATTERN = /^(?:INT|EXT|EST|INT\.?\/EXT|I\/E)[. ]/i;
-const RUN_IN_LABEL_PATTERN = /^\p{L}[\p{L} .]{0,30}: ?\S|^\p{Lu}{2,30}\. \S/u;
-/** A boneyard, or a note, which cannot hold an empty line. */
-const COMMENT_PATTERN =
-  /(?<!\\)\/\*(?:(?!\/\*)[^])*?\*\/|(?<!\\)\[\[(?:(?!\n\n|\[\[)[^])*?\]\]/g;
-const COMMENT_PLACEHOLDER = '\ufffc';
-const ESCAPE_PATTERN = /\\([!-/:-@[-`{-~])/g;
-/** Escaped ASCII moves to this private-use range while emphasis is removed. */
-const ESCAPE_OFFSET = 0xf700;
-const ESCAPED_CHARACTER_PATTERN = /[\uf721-\uf77e]/g;
+const RUN_IN_LABEL_PATTERN =
+  /^\p{L}[\p{L} .]{0,30}: ?\S|^\p{Lu}\p{L}{1,30}\.(?:$| \S)/u;
+const SCENE_NUMBER_PATTERN = /#[\w.-]+#$/;
 
 type Element = [role: LineRole, text: string];
 
@@ -29,41 +23,6 @@ export function hasFountainSyntax(text: string): boolean {
     TITLE_PAGE_PATTERN.test(text) ||
     /^(?:@\p{L}|\.\p{Lu}{2}|\/\*|\[\[)/mu.test(text)
   );
-}
-
-function shiftCharacter(character: string, offset: number): string {
-  return String.fromCharCode(character.charCodeAt(0) + offset);
-}
-
-function removeMarkup(text: string): string {
-  if (!/[*_\\]/.test(text)) {
-    return text.trim();
-  }
-  const escapedText = text.replace(ESCAPE_PATTERN, (_, character: string) =>
-    shiftCharacter(character, ESCAPE_OFFSET),
-  );
-  // The second pass removes the outer level of nested emphasis.
-  return joinRuns(
-    parseAsteriskEmphasis(joinRuns(parseAsteriskEmphasis(escapedText))),
-  )
-    .replace(/_([^_]+)_/g, '$1')
-    .replace(ESCAPED_CHARACTER_PATTERN, character =>
-      shiftCharacter(character, -ESCAPE_OFFSET),
-    )
-    .trim();
-}
-
-/** A line that holds only a comment disappears, so it does not end a speech. */
-function removeComments(sourceLines: readonly string[]): string[] {
-  return sourceLines
-    .join('\n')
-    .trimStart()
-    .replace(COMMENT_PATTERN, COMMENT_PLACEHOLDER)
-    .split('\n')
-    .flatMap(line => {
-      const text = line.replaceAll(COMMENT_PLACEHOLDER, '');
-      return text !== line && text.trim() === '' ? [] : text;
-    });
 }
 
 function readTitlePage(sourceLines: readonly string[]): {
@@ -125,6 +84,48 @@ function parseSpeechLine(text: string): Element {
     : ['dialogue', text.replace(/^~/, '')];
 }
 
+/** Splits lines into paragraphs of normalized text. */
+async function splitParagraphs(
+  sourceLines: readonly string[],
+  task: ImportTask,
+): Promise<string[][]> {
+  const paragraphs: string[][] = [[]];
+  await task.forEach(sourceLines, (sourceLine, index) => {
+    const text = normalizeCharacters(sourceLine).trim();
+    // Two spaces keep a paragraph open, unless every line ends in spaces.
+    const isJoiner =
+      sourceLine === '  ' && !sourceLines[index - 1]?.endsWith('  ');
+    if (text !== '') {
+      paragraphs.at(-1)!.push(text);
+    } else if (!isJoiner) {
+      paragraphs.push([]);
+    }
+  });
+  return paragraphs.filter(paragraph => paragraph.length > 0);
+}
+
+function parseParagraph(paragraph: readonly string[]): Element[] {
+  const elements: Element[] = [];
+  let isSpeech = false;
+  paragraph.forEach((text, index) => {
+    const previous = elements.at(-1);
+    const followsAction = previous?.[0] === 'action';
+    const element: Element = isSpeech
+      ? parseSpeechLine(text)
+      : (parseForcedElement(text) ??
+        (followsAction
+          ? ['action', text]
+          : parseParagraphStart(text, index < paragraph.length - 1)));
+    isSpeech ||= element[0] === 'character';
+    if (followsAction && element[0] === 'action') {
+      previous[1] += `\n${element[1]}`;
+    } else if (element[1] !== '') {
+      elements.push(element);
+    }
+  });
+  return elements;
+}
+
 /** Returns undefined if the speeches are not written in Fountain's way. */
 export async function readFountain(
   sourceLines: readonly string[],
@@ -135,61 +136,36 @@ export async function readFountain(
     ? bodyLines.findIndex(line => line.trim() === '')
     : 0;
   const { lines, title } = readTitlePage(bodyLines.splice(0, titleLineCount));
-  let state: 'between' | 'speech' | 'action' = 'between';
+  const paragraphs = await splitParagraphs(bodyLines, task);
+  // An export forces every element, so its capitals are not a screenplay convention.
+  const isExport =
+    title !== undefined && paragraphs.every(([text]) => /^[.@!]/.test(text!));
   let syntaxCount = 0;
   let runInLabelCount = 0;
-
-  await task.forEach(bodyLines, (sourceLine, index) => {
-    const text = normalizeCharacters(sourceLine).trim();
-    const hasText = (offset: number) =>
-      Boolean(bodyLines[index + offset]?.trim());
-    if (text === '') {
-      // Two spaces keep a speech open, unless every line ends in spaces.
-      const isSpeechOpen =
-        state === 'speech' &&
-        sourceLine === '  ' &&
-        !bodyLines[index + 1]?.endsWith('  ');
-      state = isSpeechOpen ? 'speech' : 'between';
-      return;
-    }
-    const [role, content]: Element =
-      state === 'speech'
-        ? parseSpeechLine(text)
-        : (parseForcedElement(text) ??
-          (state === 'between'
-            ? parseParagraphStart(text, hasText(1))
-            : ['action', text]));
-    if (role === 'character' || text.startsWith('!')) {
+  await task.forEach(paragraphs, paragraph => {
+    const elements = parseParagraph(paragraph);
+    if (isExport || elements.some(([role]) => role === 'character')) {
       syntaxCount++;
-    } else if (role === 'action' && RUN_IN_LABEL_PATTERN.test(text)) {
-      runInLabelCount++;
-    }
-    const plainText = removeMarkup(
-      role === 'scene' ? content.replace(/#[\w.-]+#$/, '') : content,
-    );
-    const previousLine = lines.at(-1);
-    if (plainText === '') {
-      return;
-    }
-    if (
-      state === 'action' &&
-      role === 'action' &&
-      previousLine?.role === 'action'
-    ) {
-      previousLine.text += `\n${plainText}`;
     } else {
-      lines.push(createRoleLine(role, plainText));
+      runInLabelCount += paragraph.filter(text =>
+        RUN_IN_LABEL_PATTERN.test(text),
+      ).length;
     }
-    if (state !== 'speech') {
-      state =
-        role === 'character'
-          ? 'speech'
-          : role === 'action'
-            ? 'action'
-            : 'between';
+    for (const [role, content] of elements) {
+      const text = removeMarkup(
+        role === 'scene' ? content.replace(SCENE_NUMBER_PATTERN, '') : content,
+      );
+      const hasExtension = role === 'character' && /[^\\][(^]/.test(content);
+      if (text !== '') {
+        lines.push({
+          ...createRoleLine(role, text),
+          isVerbatim: isExport && !hasExtension,
+        });
+      }
     }
   });
-  return syntaxCount > runInLabelCount / 2
+  // Other text can start with "Title:" too.
+  return syntaxCount > Math.max(runInLabelCount / 2, lines.length / 100)
     ? { lines, title, isWrapped: false, indentTolerance: 0 }
     : undefined;
 }

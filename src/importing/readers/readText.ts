@@ -1,5 +1,5 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 import { IMPORT_LIMITS } from '../importLimits';
 import type { ImportTask } from '../ImportTask';
 import { assertSourceLineCount } from '../layout/sourceLimits';
@@ -14,7 +14,13 @@ export function decodeText(bytes: Uint8Array): string {
   // Detection cannot yield, so it gets a bounded sample, from where ASCII ends.
   const start = Math.max(0, bytes.findIndex(byte => byte > 0x7f) - 1024);
   const sample = bytes.subarray(start, start + ENCODING_SAMPLE_BYTES);
-  return new TextDecoder(detect(sample) ?? undefined).decode(bytes);
+  const matches = analyse(sample);
+  // chardet ranks Latin-1 above valid UTF-8 that has only a few accents.
+  const match =
+    matches.find(
+      ({ name, confidence }) => name === 'UTF-8' && confidence >= 80,
+    ) ?? matches[0];
+  return new TextDecoder(match?.name).decode(bytes);
 }
 
 export async function readText(

@@ -10,6 +10,14 @@ function escapeMarkup(text: string): string {
     .replace(/[\\*_[\]^#]/g, '\\$&');
 }
 
+/** Keeps the line breaks of verse, but no empty row, which would end the element. */
+function escapeRows(text: string): string[] {
+  return text
+    .split('\n')
+    .map(escapeMarkup)
+    .filter(row => row !== '');
+}
+
 function escapeParentheses(text: string): string {
   return escapeMarkup(text).replace(/[()]/g, '\\$&');
 }
@@ -24,16 +32,18 @@ function formatNote(note: Note, prefix: string = ''): string {
 
 function formatLine(content: ScriptContent, line: Line): string {
   if (line.kind === 'action') {
-    return `!${escapeMarkup(line.text)}`;
+    return escapeRows(line.text)
+      .map(row => `!${row}`)
+      .join('\n');
   }
-  const rows = splitLineText(line.text).map(({ kind, text }) =>
+  const rows = splitLineText(line.text).flatMap(({ kind, text }) =>
     kind === 'direction'
       ? `(${escapeMarkup(text)})`
-      : escapeMarkup(text).replace(/^[(~!@>=.]/, '\\$&'),
+      : escapeRows(text).map(row => row.replace(/^[(~!@>=.]/, '\\$&')),
   );
   return [
     `@${escapeParentheses(formatCharacterNames(content, line.characterIds))}`,
-    ...rows.filter(row => row !== ''),
+    ...rows,
   ].join('\n');
 }
 
