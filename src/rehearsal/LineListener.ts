@@ -7,6 +7,7 @@ import {
   type CueLineOptions,
   type CueReason,
 } from './cue/CueEngine';
+import { RunOnDetector } from './RunOnDetector';
 
 /** Past this, the microphone reopens between lines, so that transcripts stay short. */
 const MAX_SKIPPED_WORD_COUNT = 200;
@@ -19,6 +20,8 @@ export type SpeechInput = (
 ) => Unsubscribe;
 
 export interface ListenOptions extends Omit<CueLineOptions, 'onCue'> {
+  /** With `isFollowedByOwnLine`: this line also ends when speech runs on into that one. */
+  nextSpokenText?: string;
   onTranscript?(transcript: string): void;
   onCue(reason: CueReason, transcript: string): void;
   onError(error: MicrophoneError): void;
@@ -34,12 +37,11 @@ function listHints(words: readonly Word[]): string[] {
 export class LineListener {
   private readonly engine: CueEngine;
   private options: ListenOptions | undefined;
+  private runOnDetector: RunOnDetector | undefined;
   private closeInput: Unsubscribe | undefined;
   private cancelReplay: Unsubscribe | undefined;
   /** Everything heard since the microphone opened. */
   private transcript = '';
-  /** The transcript when the line's last word was heard; later words are the next line's. */
-  private transcriptAtLineEnd: string | undefined;
   /** How many words of the transcript belong to earlier lines. */
   private skippedWordCount = 0;
 
@@ -52,32 +54,17 @@ export class LineListener {
 
   /** The microphone closes at the cue, unless `isFollowedByOwnLine` is set. */
   startLine(options: ListenOptions): void {
-    const words = tokenizeWords(options.text, options.language);
+    const { text, nextSpokenText, language } = options;
+    const isAfterCue = !this.options && this.closeInput !== undefined;
     this.options = options;
-    this.skippedWordCount = tokenizeWords(
-      this.transcriptAtLineEnd ?? this.transcript,
-      options.language,
-    ).length;
-    this.transcriptAtLineEnd = undefined;
+    this.runOnDetector = nextSpokenText
+      ? new RunOnDetector(text, nextSpokenText, language)
+      : undefined;
     this.engine.startLine({
       ...options,
-      onProgress: spokenWordCount => {
-        this.transcriptAtLineEnd =
-          spokenWordCount < words.length
-            ? undefined
-            : (this.transcriptAtLineEnd ?? this.transcript);
-        options.onProgress?.(spokenWordCount);
-      },
-      onCue: reason => {
-        const transcript = this.getLineTranscript(options);
-        this.options = undefined;
-        if (!options.isFollowedByOwnLine) {
-          this.closeMicrophone();
-        }
-        options.onCue(reason, transcript);
-      },
+      onCue: reason => this.endLine(options, reason),
     });
-    if (this.closeInput && this.skippedWordCount <= MAX_SKIPPED_WORD_COUNT) {
+    if (isAfterCue && this.skippedWordCount <= MAX_SKIPPED_WORD_COUNT) {
       // Deferred, so that onCue never fires inside startLine.
       this.cancelReplay = this.clock.schedule(() => this.sendTranscript(), 0);
     } else {
@@ -129,7 +116,6 @@ export class LineListener {
     this.closeInput?.();
     this.closeInput = undefined;
     this.transcript = '';
-    this.transcriptAtLineEnd = undefined;
     this.skippedWordCount = 0;
   }
 
@@ -143,10 +129,30 @@ export class LineListener {
   }
 
   private sendTranscript(): void {
-    const transcript = this.options && this.getLineTranscript(this.options);
-    if (transcript) {
-      this.options?.onTranscript?.(transcript);
+    const { options, runOnDetector } = this;
+    const transcript = options && this.getLineTranscript(options);
+    if (!transcript) {
+      return;
+    }
+    options.onTranscript?.(transcript);
+    if (runOnDetector?.hasRunOn(tokenizeWords(transcript, options.language))) {
+      this.endLine(options, 'alignment');
+    } else {
       this.engine.handleTranscript(transcript);
     }
+  }
+
+  private endLine(options: ListenOptions, reason: CueReason): void {
+    const transcript = this.getLineTranscript(options);
+    this.options = undefined;
+    this.engine.stopLine();
+    if (options.isFollowedByOwnLine) {
+      const words = tokenizeWords(transcript, options.language);
+      this.skippedWordCount +=
+        this.runOnDetector?.countLineWords(words) ?? words.length;
+    } else {
+      this.closeMicrophone();
+    }
+    options.onCue(reason, transcript);
   }
 }

@@ -23,7 +23,8 @@ type WordCounts = Pick<RunnerState, 'spokenWordCount' | 'promptedWordCount'>;
 interface LiveTurnOptions {
   step: Step;
   previousText: string | undefined;
-  isFollowedByLiveLine: boolean;
+  /** The next line, if a person speaks it too. */
+  nextSpokenText: string | undefined;
   clock: Clock;
   listener: LineListener;
   getConfig(): RunnerConfig;
@@ -125,7 +126,8 @@ export class LiveTurn {
       language: options.getConfig().language,
       holdsForPauses: this.isHeld(),
       previousText: options.previousText,
-      isFollowedByOwnLine: options.isFollowedByLiveLine,
+      isFollowedByOwnLine: options.nextSpokenText !== undefined,
+      nextSpokenText: options.nextSpokenText,
       onProgress: spokenWordCount => this.updateCounts({ spokenWordCount }),
       onPromptRequest: options.onPromptRequest,
       onCue: options.onEnd,

@@ -185,7 +185,9 @@ export class RehearsalRunner {
       ...options,
       listener: this.listener,
       previousText: this.config.steps[index - 1]?.spokenText,
-      isFollowedByLiveLine: isLiveStep(this.config, index + 1),
+      nextSpokenText: isLiveStep(this.config, index + 1)
+        ? this.config.steps[index + 1]?.spokenText
+        : undefined,
       onProgress: counts => this.state.setState(counts),
       onPromptRequest: () => this.speakPrompt(),
     });

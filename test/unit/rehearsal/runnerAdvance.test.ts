@@ -62,6 +62,24 @@ describe('advancing on speech', () => {
     expect(run.getPlayedTexts()).toEqual(['Nonsense.']);
   });
 
+  test('follows me into my next line after a misheard ending', () => {
+    const run = startRun(TWO_OWN_LINES);
+    run.sayText('nobody told me about the god perhaps the letter went missing');
+    expect(run.getPlayedTexts()).toEqual(['Nonsense.']);
+  });
+
+  test('waits for a reply that repeats the line before it', () => {
+    const run = startRun([
+      'Friend: Good night, my dear.',
+      'Me: Good night, my dear.',
+    ]);
+    run.sayText('good night my dear');
+    run.waitInSilence(10000);
+    expect(run.getState().stepIndex).toBe(1);
+    run.sayText('good night my dear');
+    expect(run.getState().phase).toBe('finished');
+  });
+
   test("follows a friend's lines and plays nothing", () => {
     const run = startRun(['Friend: Why are you late?', `Me: ${OWN_LINE}.`]);
     run.sayText('why are you late');
