@@ -20,11 +20,11 @@ export interface VideoCamera {
 
 export interface ViewfinderHandle {
   /**
-   * Resolves to the URI of a cached recording, after `stop`, an interruption or
+   * Records into the cache, and resolves after `stop`, an interruption or
    * `maxSizeBytes`. After a rejection the cache may still hold a playable file.
    * Must not be called again before it settles.
    */
-  record(maxSizeBytes: number): Promise<string>;
+  record(maxSizeBytes: number): Promise<void>;
   stop(): void;
 }
 

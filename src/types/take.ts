@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import { syncedRecordSchema } from './records';
+import type { PracticeTarget } from './script';
+
+export interface TapeTarget extends PracticeTarget {
+  isSlate?: boolean;
+}
 
 /** firestore.rules enforces the same size. */
 const MAX_NOTE_LENGTH = 500;

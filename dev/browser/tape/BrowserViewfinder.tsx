@@ -80,25 +80,29 @@ export function BrowserViewfinder({
     return () => void request.then(closeStream);
   }, [facing, quality, isPortrait]);
 
-  useImperativeHandle(ref, () => ({
-    async record(maxSizeBytes) {
-      const stream = videoRef.current?.srcObject;
-      if (!(stream instanceof MediaStream)) {
-        throw new Error('record was called before onReady');
-      }
-      recorderRef.current = new MediaRecorder(stream, {
-        mimeType: MediaRecorder.isTypeSupported(H264_MIME_TYPE)
-          ? H264_MIME_TYPE
-          : 'video/mp4',
-        videoBitsPerSecond: VIDEO_BITRATES[quality],
-        audioBitsPerSecond: AUDIO_BITRATE,
-      });
-      return cacheRecording(
-        await collectVideo(recorderRef.current, maxSizeBytes),
-      );
-    },
-    stop: () => recorderRef.current?.stop(),
-  }));
+  useImperativeHandle(
+    ref,
+    () => ({
+      async record(maxSizeBytes) {
+        const stream = videoRef.current?.srcObject;
+        if (!(stream instanceof MediaStream)) {
+          throw new Error('record was called before onReady');
+        }
+        recorderRef.current = new MediaRecorder(stream, {
+          mimeType: MediaRecorder.isTypeSupported(H264_MIME_TYPE)
+            ? H264_MIME_TYPE
+            : 'video/mp4',
+          videoBitsPerSecond: VIDEO_BITRATES[quality],
+          audioBitsPerSecond: AUDIO_BITRATE,
+        });
+        return cacheRecording(
+          await collectVideo(recorderRef.current, maxSizeBytes),
+        );
+      },
+      stop: () => recorderRef.current?.stop(),
+    }),
+    [quality],
+  );
 
   // As on a phone, the front camera's preview is mirrored and its recording is not.
   const transform = facing === 'front' ? 'scaleX(-1)' : 'none';

@@ -7,9 +7,8 @@ import type {
 /** Outlives a reload, as a phone's cache directory outlives a crash. */
 const cacheStore = createStore('cuelight-camera-cache', 'recordings');
 
-export async function cacheRecording(video: Blob): Promise<string> {
-  await set(crypto.randomUUID(), video, cacheStore);
-  return URL.createObjectURL(video);
+export function cacheRecording(video: Blob): Promise<void> {
+  return set(crypto.randomUUID(), video, cacheStore);
 }
 
 async function isGranted(name: PermissionName): Promise<boolean> {

@@ -18,14 +18,10 @@ export function Viewfinder({
     () => ({
       async record(maxSizeBytes) {
         // Without a codec, iOS records HEVC and ignores videoBitrate.
-        const video = await cameraRef.current?.recordAsync({
+        await cameraRef.current?.recordAsync({
           codec: 'avc1',
           maxFileSize: maxSizeBytes,
         });
-        if (!video) {
-          throw new Error('recordAsync resolved without a file');
-        }
-        return video.uri;
       },
       stop: () => cameraRef.current?.stopRecording(),
     }),

@@ -1,6 +1,7 @@
-import type { PracticeTarget } from '../../types/script';
+import type { TapeTarget } from '../../types/take';
 
 export type TapeParams = {
-  SelfTape: PracticeTarget;
+  SelfTape: TapeTarget;
   Takes: { scriptId: string };
+  Storage: undefined;
 };

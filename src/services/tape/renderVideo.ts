@@ -13,7 +13,10 @@ const MIN_VIDEO_BITRATE = 300000;
 const SIZE_MARGIN = 0.9;
 const MAX_ATTEMPT_COUNT = 3;
 
-interface RenderVideoOptions extends Omit<RenderOptions, 'maxVideoBitrate'> {
+export interface RenderVideoOptions extends Omit<
+  RenderOptions,
+  'maxVideoBitrate'
+> {
   maxSizeBytes?: number;
 }
 

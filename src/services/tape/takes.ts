@@ -1,5 +1,12 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { VideoClip } from '../../device/tapeDevices';
-import { takeSchema, type Take, type TakeDetails } from '../../types/take';
+import type { Role, ScriptContent } from '../../types/script';
+import {
+  takeSchema,
+  type Take,
+  type TakeDetails,
+  type TapeTarget,
+} from '../../types/take';
 import { deleteMedia } from '../media/mediaQueue';
 import { resolveMediaUri } from '../media/resolveMedia';
 import type { Session } from '../session/Session';
@@ -9,6 +16,8 @@ import {
   type CollectionDefinition,
   type NewOperation,
 } from '../sync/operations';
+
+export const DISCARD_RETENTION_DAYS = 7;
 
 export function defineTakes(userId: string): CollectionDefinition<Take> {
   return {
@@ -24,6 +33,29 @@ export function isSlate({ sceneId }: Pick<Take, 'sceneId'>): boolean {
 
 export function isDiscarded({ discardedAt }: Take): boolean {
   return discardedAt !== null;
+}
+
+export function isDiscardExpired({ discardedAt }: Take, now: number): boolean {
+  return (
+    now - (discardedAt ?? now) > DISCARD_RETENTION_DAYS * millisecondsInDay
+  );
+}
+
+export function createTakeDetails(
+  { script, scenes }: ScriptContent,
+  role: Role,
+  target: TapeTarget,
+  isPortrait: boolean,
+): TakeDetails {
+  const sceneId = target.isSlate ? null : target.sceneId;
+  return {
+    scriptId: script.id,
+    sceneId,
+    scriptTitle: script.title,
+    sceneHeading: scenes.find(({ id }) => id === sceneId)?.heading ?? '',
+    roleName: role.label,
+    isPortrait,
+  };
 }
 
 export function formatTakeName(take: Pick<Take, 'sceneId' | 'number'>): string {
