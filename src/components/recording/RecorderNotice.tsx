@@ -1,3 +1,4 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactElement } from 'react';
 import { formatCount } from '../../constants/format';
@@ -64,6 +65,7 @@ export function RecorderNotice({
     return remainingCount === 0 ? (
       <Banner
         tone="accent"
+        icon={CircleCheck}
         message="Every line is recorded."
         action={{ label: 'Done', onPress: onDone }}
       />

@@ -34,7 +34,12 @@ export function RecorderProgress({
         <View style={styles.reader}>
           <Chip
             icon={UserRound}
-            label={`Read by ${shortenReaderName(readerName ?? 'you')}`}
+            label={
+              readerName === null
+                ? 'Read by you'
+                : shortenReaderName(readerName)
+            }
+            accessibilityLabel={`Read by ${readerName ?? 'you'}`}
             isDisabled={phase !== 'idle'}
             onPress={onChooseReader}
           />
@@ -52,5 +57,5 @@ const styles = StyleSheet.create({
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   texts: { flex: 1 },
-  reader: { maxWidth: '66%' },
+  reader: { maxWidth: '55%' },
 });

@@ -24,8 +24,8 @@ function describeSharing(isShared: boolean, waitingCount: number): string {
     return 'Only you can hear your recordings.';
   }
   return waitingCount > 0
-    ? `${formatCount(waitingCount, 'recording')} still to upload. Your troupe can rehearse against the rest.`
-    : 'Your troupe can rehearse against everything you record in this script.';
+    ? `${formatCount(waitingCount, 'recording')} still to upload.`
+    : 'They hear all that you record in this script.';
 }
 
 export function RecordingSettings({

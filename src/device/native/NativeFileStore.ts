@@ -17,7 +17,7 @@ import { TransientError } from '../../types/errors';
 import { mediaKeySchema } from '../../types/media';
 import { createFileWriteError, createHttpError } from '../media/mediaErrors';
 import type { FileStore, StoredFile } from '../mediaDevices';
-import { deletePath, toFilePath, toFileUri } from './filePaths';
+import { deletePath, isFileUri, toFilePath, toFileUri } from './filePaths';
 
 export class NativeFileStore implements FileStore {
   constructor(private readonly rootDirectory: string) {}
@@ -49,6 +49,10 @@ export class NativeFileStore implements FileStore {
   }
 
   download(key: string, url: string): Promise<void> {
+    // downloadFile accepts only HTTP, and a MediaStore may return a file URL.
+    if (isFileUri(url)) {
+      return this.copyIn(key, url);
+    }
     return this.writeStaged(key, async path => {
       const { statusCode } = await downloadFile({
         fromUrl: url,

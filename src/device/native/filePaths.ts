@@ -2,9 +2,13 @@ import { exists, unlink } from '@dr.pogodin/react-native-fs';
 
 const FILE_SCHEME = 'file://';
 
+export function isFileUri(uri: string): boolean {
+  return uri.startsWith(FILE_SCHEME);
+}
+
 /** react-native-fs strips the scheme of a file URI, but does not decode it. */
 export function toFilePath(uri: string): string {
-  return uri.startsWith(FILE_SCHEME)
+  return isFileUri(uri)
     ? decodeURIComponent(uri.slice(FILE_SCHEME.length))
     : uri;
 }

@@ -1,4 +1,4 @@
-import { getSpokenText, isSpokenBy } from '../../memory/lineText';
+import { getSpokenText } from '../../memory/lineText';
 import type { Recording } from '../../types/recording';
 import type { Line } from '../../types/script';
 import { isRecordingOutdated, isRecordingUploaded } from './recordings';
@@ -17,10 +17,9 @@ export interface RecordableLine {
 
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 
-function isRecordable({ kind, text }: Line): boolean {
-  return (
-    kind === 'dialogue' &&
-    WORD_CHARACTER_PATTERN.test(text.includes('[') ? getSpokenText(text) : text)
+function hasSpokenWords({ text }: Line): boolean {
+  return WORD_CHARACTER_PATTERN.test(
+    text.includes('[') ? getSpokenText(text) : text,
   );
 }
 
@@ -48,19 +47,23 @@ export function listRecordableLines(
   unavailableKeys: ReadonlySet<string>,
   characterId?: string,
 ): RecordableLine[] {
-  return lines.filter(isRecordable).flatMap((line, index, speeches) => {
-    if (characterId !== undefined && !isSpokenBy(line, [characterId])) {
-      return [];
+  const items: RecordableLine[] = [];
+  let previous: Line | undefined;
+  for (const line of lines.filter(({ kind }) => kind === 'dialogue')) {
+    const isIncluded =
+      characterId === undefined || line.characterIds.includes(characterId);
+    if (isIncluded && hasSpokenWords(line)) {
+      const recording = recordingsByLineId.get(line.id);
+      items.push({
+        line,
+        cue: previous?.sceneId === line.sceneId ? previous : undefined,
+        recording,
+        status: getStatus(line, recording, unavailableKeys),
+      });
     }
-    const previous = speeches[index - 1];
-    const recording = recordingsByLineId.get(line.id);
-    return {
-      line,
-      cue: previous?.sceneId === line.sceneId ? previous : undefined,
-      recording,
-      status: getStatus(line, recording, unavailableKeys),
-    };
-  });
+    previous = line;
+  }
+  return items;
 }
 
 export function needsRecording({ status }: RecordableLine): boolean {

@@ -31,8 +31,13 @@ export interface NewRecording extends Pick<
   audio: RecordedAudio;
 }
 
-function hashSpokenText({ text }: Pick<Line, 'text'>): string {
-  return hashText(getSpokenText(text));
+/** Every save checks the whole part again, and line records are immutable. */
+const hashesByLine = new WeakMap<Pick<Line, 'text'>, string>();
+
+function hashSpokenText(line: Pick<Line, 'text'>): string {
+  const hash = hashesByLine.get(line) ?? hashText(getSpokenText(line.text));
+  hashesByLine.set(line, hash);
+  return hash;
 }
 
 /** Whether the line's spoken text has changed since `recording` was made. */
