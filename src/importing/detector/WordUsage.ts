@@ -47,7 +47,7 @@ export class WordUsage {
 
   /** Whether `phrase` can be a character that speaks only once or twice. */
   isPlausibleName(phrase: string): boolean {
-    if (/\d/.test(phrase)) {
+    if (/\d|voice|voix|voz|stimme|голос/i.test(phrase)) {
       return true;
     }
     const words = splitWords(phrase);

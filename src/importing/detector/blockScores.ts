@@ -27,7 +27,7 @@ function scoreLayout(
   profile: LayoutProfile,
   isDirectionIndent: (indent: number) => boolean,
 ): number {
-  const { indent } = block.firstLine;
+  const { indent, styledPrefix } = block.firstLine;
   const distance = indent - profile.speechIndent;
   const isAligned = profile.isSpeechIndent(indent);
   if (profile.hasActionColumn) {
@@ -40,7 +40,7 @@ function scoreLayout(
     isDirectionIndent(indent) || distance > RIGHT_ALIGNED_DISTANCE;
   return (
     (isAligned ? 0 : isSetApart ? 6 : 1.5) +
-    (block.isItalic ? 7 : 0) +
+    (block.isItalic || styledPrefix?.text === block.text ? 7 : 0) +
     (block.maxWidth > profile.maxSpeechWidth ? 6 : 0)
   );
 }

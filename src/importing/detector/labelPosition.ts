@@ -67,11 +67,15 @@ export function createPositionTest(
   // A name with no punctuation has only its position to show that it is one.
   const alignmentWeight = examples[0]!.separator === 'none' ? 2 : 1;
 
-  return ({ lineIndex, placement }) => {
+  return ({ lineIndex, placement, separator }) => {
     const line = lines[lineIndex]!;
     const previousLine = lines[lineIndex - 1]!;
+    // A typed speech often has no full stop, and "Bo:" after it is still a label.
+    const canEndSentence =
+      isAmbiguous || needsGap || separator === 'period' || separator === 'none';
     const isMidSentence =
       isWrapped &&
+      canEndSentence &&
       !hasGap(line) &&
       previousLine.width > wrapWidth * 0.75 &&
       !endsSentence(previousLine.text);

@@ -1,6 +1,9 @@
 import type { ImportTask } from '../ImportTask';
 import type { LayoutLine } from '../layout/layoutDocument';
-import { removeLetterSpacing } from '../layout/letterSpacing';
+import {
+  LETTER_SPACED_PREFIX,
+  removeLetterSpacing,
+} from '../layout/letterSpacing';
 import { PAGE_NUMBER_PATTERN } from '../layout/pageFurniture';
 import { getMatchRatio } from '../statistics';
 import { parseHeading } from './headings';
@@ -93,9 +96,8 @@ function cleanLine(line: LayoutLine): LayoutLine {
     indent: cellIndents?.[0] ?? line.indent,
     width: line.cellIndents ? text.length : line.width,
     cellIndents: cellIndents?.length === 1 ? undefined : cellIndents,
-    // Letter spacing is emphasis, as bold type is.
     styledPrefix:
-      text === unmarkedText ? line.styledPrefix : { text: '', isBold: true },
+      text === unmarkedText ? line.styledPrefix : LETTER_SPACED_PREFIX,
   };
 }
 

@@ -20,6 +20,7 @@ export interface TextStyle {
 
 export interface TextRun extends TextStyle {
   text: string;
+  isLetterSpaced?: boolean;
 }
 
 export interface StyledText {
@@ -28,7 +29,7 @@ export interface StyledText {
   /** Whether the whole text is italic, upper-case names aside. */
   isItalic?: boolean;
   italicPhrases?: readonly string[];
-  /** The first run, if it is bold or italic. */
+  /** The first run, if it is bold, italic or letter-spaced. */
   styledPrefix?: TextRun;
 }
 

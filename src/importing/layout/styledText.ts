@@ -1,4 +1,5 @@
 import type { StyledText, TextRun } from './layoutDocument';
+import { LETTER_SPACED_PREFIX } from './letterSpacing';
 
 const NON_ASCII_PATTERN = /[^\t -~]/;
 const INVISIBLE_PATTERN =
@@ -51,8 +52,11 @@ function mergeRuns(runs: readonly TextRun[]): TextRun[] {
 
 export function createStyledText(runs: readonly TextRun[]): StyledText {
   const text = normalizeLineText(joinRuns(runs));
+  const spacedPrefix = runs[0]?.isLetterSpaced
+    ? LETTER_SPACED_PREFIX
+    : undefined;
   if (!runs.some(run => run.isBold || run.isItalic)) {
-    return { text };
+    return { text, styledPrefix: spacedPrefix };
   }
   const mergedRuns = mergeRuns(runs);
   const [firstRun] = mergedRuns;
@@ -67,6 +71,7 @@ export function createStyledText(runs: readonly TextRun[]): StyledText {
       mergedRuns.every(
         run => run.isItalic || !/[\p{Ll}\p{Lo}]/u.test(run.text),
       ),
-    styledPrefix: firstRun?.isBold || firstRun?.isItalic ? firstRun : undefined,
+    styledPrefix:
+      firstRun?.isBold || firstRun?.isItalic ? firstRun : spacedPrefix,
   };
 }

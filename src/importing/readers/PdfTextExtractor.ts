@@ -52,8 +52,10 @@ export class PdfTextExtractor {
     return items.map(item => {
       const [, , skewX, scaleY, x, y] = item.transform as Matrix;
       const left = x * cosine + y * sine;
+      const text = removeLetterSpacing(item.str);
       return {
-        text: removeLetterSpacing(item.str),
+        text,
+        isLetterSpaced: text !== item.str,
         left,
         right: left + item.width,
         baseline: x * sine - y * cosine,

@@ -36,6 +36,7 @@ describe('formatFountain', () => {
     STARTER_SCENE,
     SHORT_SCRIPT,
     buildScript('Café *Noir*: Part #2', {
+      Verse: ['Zoe: The tide has turned,\nAnd with it all my luck.'],
       '(Prologue)': ['Zoe: Où est l’été?'],
       '...and after #3#': ['CUT TO:', 'BO: INT. HOUSE'],
     }),

@@ -8,6 +8,14 @@ test.each([
     ['Ana: Is it late?', 'Bo: Very.'],
   ],
   [
+    'speeches with no final punctuation',
+    'ana: you moved the clock again and I saw you do it\nbo: i only wound it up a little bit',
+    [
+      'Ana: you moved the clock again and I saw you do it',
+      'Bo: i only wound it up a little bit',
+    ],
+  ],
+  [
     'single-letter names',
     'A. Is it late?\nB. Very.\nA. Then go.',
     ['A: Is it late?', 'B: Very.', 'A: Then go.'],
@@ -31,6 +39,11 @@ test.each([
       'Ana: Then go.',
       'Old Pim: A moment.',
     ],
+  ],
+  [
+    'letter-spaced names',
+    'M r s. V o s s\nIs it late?\n\nT o b i a s (rising)\nVery.\n\nM r s. V o s s\nGo.',
+    ['Mrs. Voss: Is it late?', 'Tobias: [rising] Very.', 'Mrs. Voss: Go.'],
   ],
   [
     'names in brackets',
