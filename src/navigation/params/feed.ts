@@ -1,5 +1,8 @@
 export type FeedParams = {
   Feed: undefined;
+  FindPeople: undefined;
   Profile: { userId: string };
+  Connections: { initialList: 'requests' | 'followers' | 'following' };
+  NewPost: { takeId?: string };
   BlockedPeople: undefined;
 };

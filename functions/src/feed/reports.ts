@@ -1,0 +1,105 @@
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+} from 'firebase-admin/firestore';
+import type { Change } from 'firebase-functions/v2';
+import uniqBy from 'lodash/uniqBy';
+import type { Post } from '../../../src/types/post';
+import {
+  getTargetPath,
+  reportSchema,
+  reportTargetSchema,
+  type Report,
+} from '../../../src/types/report';
+import type { CoreContext } from '../shared/CoreContext';
+import { addTimestamp } from '../shared/documents';
+
+const HIDING_REPORTER_COUNT = 3;
+
+function getOutcome(reports: Report[]): Post['status'] {
+  if (reports.some(({ status }) => status === 'actioned')) {
+    return 'removed';
+  }
+  const openReports = reports.filter(({ status }) => status === 'open');
+  return uniqBy(openReports, 'reporterId').length >= HIDING_REPORTER_COUNT
+    ? 'hidden'
+    : 'live';
+}
+
+/** Opens a new report, with a copy of the text that its author could later edit or delete. */
+function openReport(
+  { firestore, now }: CoreContext,
+  reference: DocumentReference,
+  targetPath: string,
+): Promise<void> {
+  return firestore.runTransaction(async transaction => {
+    const report = await transaction.get(reference);
+    if (!report.exists || report.get('targetPath')) {
+      return;
+    }
+    const target = await transaction.get(firestore.doc(targetPath));
+    const authorId: string = target.get('authorId') ?? target.id;
+    const author = await transaction.get(firestore.doc(`users/${authorId}`));
+    if (author.get('status') !== 'active') {
+      // Account deletion may already have searched the reports for `authorId`.
+      transaction.delete(reference);
+      return;
+    }
+    const { caption, body, displayName, mediaKey, avatarKey } =
+      target.data() ?? {};
+    transaction.update(
+      reference,
+      addTimestamp({
+        status: report.get('status') ?? 'open',
+        createdAt: now(),
+        authorId,
+        targetPath,
+        targetText: caption ?? body ?? displayName ?? '',
+        targetMediaKey: mediaKey ?? avatarKey ?? null,
+      }),
+    );
+  });
+}
+
+/**
+ * Sets the status of a post or comment from all of its reports. `reportOutcome`
+ * keeps the last result, so a status that differs from it is a moderator's edit.
+ */
+function applyReports(firestore: Firestore, targetPath: string): Promise<void> {
+  return firestore.runTransaction(async transaction => {
+    const target = await transaction.get(firestore.doc(targetPath));
+    const { docs } = await transaction.get(
+      firestore.collection('reports').where('targetPath', '==', targetPath),
+    );
+    const outcome = getOutcome(
+      docs.map(report => reportSchema.parse(report.data())),
+    );
+    const previousOutcome = target.get('reportOutcome') ?? 'live';
+    const isTakenDownByModerator = ![previousOutcome, 'live'].includes(
+      target.get('status'),
+    );
+    if (
+      target.exists &&
+      outcome !== previousOutcome &&
+      !isTakenDownByModerator
+    ) {
+      transaction.update(
+        target.ref,
+        addTimestamp({ status: outcome, reportOutcome: outcome }),
+      );
+    }
+  });
+}
+
+export async function handleReportChange(
+  context: CoreContext,
+  { before, after }: Change<DocumentSnapshot>,
+): Promise<void> {
+  const target = reportTargetSchema.parse(after.data() ?? before.data());
+  const targetPath = getTargetPath(target);
+  await openReport(context, after.ref, targetPath);
+  if (target.kind !== 'profile') {
+    await applyReports(context.firestore, targetPath);
+  }
+}
