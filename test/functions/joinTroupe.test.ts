@@ -1,8 +1,9 @@
 import countBy from 'lodash/countBy';
-import { admin } from '../support/server';
+import { admin, readServerDocument } from '../support/server';
 import {
   callAs,
   createAccountDocument,
+  createScriptDocument,
   createServerTroupe,
   getRefusal,
 } from '../support/troupeServer';
@@ -107,3 +108,19 @@ test('thirty joins at once end with exactly 20 members', async () => {
   expect(memberships.docs.map(({ id }) => id).sort()).toEqual(expectedIds);
   expect((await readScript()).memberIds.sort()).toEqual(joinedIds);
 }, 180000);
+
+test('a script that is shared during joins reaches every new member', async () => {
+  const { troupeId, ownerId, code } = await createServerTroupe(0);
+  const userIds = await Promise.all(
+    Array.from({ length: 4 }, createAccountDocument),
+  );
+  const scriptId = await createScriptDocument(ownerId);
+  const joins = userIds.map(userId => callAs(userId, 'joinTroupe', { code }));
+
+  await Promise.race(joins);
+  await callAs(ownerId, 'shareScript', { scriptId, troupeId });
+  await Promise.all(joins);
+
+  const { memberIds } = await readServerDocument(`scripts/${scriptId}`);
+  expect(memberIds.sort()).toEqual(userIds.sort());
+});

@@ -77,6 +77,13 @@ export function createShareScript(context: CoreContext): Callable {
           reference,
           addTimestamp(getSharingFields(userId, troupe)),
         );
+        if (troupe) {
+          // Fails the precondition of a concurrent updateTroupe that has not seen this script.
+          transaction.update(
+            firestore.doc(`troupes/${troupe.id}`),
+            addTimestamp({}),
+          );
+        }
       });
       await refreshCommentAudiences(context, { scriptId });
       return {};

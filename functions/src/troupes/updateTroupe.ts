@@ -1,10 +1,12 @@
-import type {
-  DocumentReference,
-  Firestore,
-  Transaction,
+import {
+  GrpcStatus,
+  type DocumentReference,
+  type Firestore,
+  type WriteBatch,
 } from 'firebase-admin/firestore';
 import difference from 'lodash/difference';
 import without from 'lodash/without';
+import { z } from 'zod';
 import type { RecordFields } from '../../../src/types/records';
 import type { Script } from '../../../src/types/script';
 import { troupeSchema, type Troupe } from '../../../src/types/troupe';
@@ -12,8 +14,13 @@ import type { CoreContext } from '../shared/CoreContext';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
 import { refreshCommentAudiences } from './commentAudience';
 
-/** A whole cast scanning one QR code contends for one document. */
-const MAX_TRANSACTION_ATTEMPTS = 25;
+const writeConflictSchema = z.object({
+  code: z.literal([
+    GrpcStatus.FAILED_PRECONDITION,
+    GrpcStatus.NOT_FOUND,
+    GrpcStatus.ABORTED,
+  ]),
+});
 
 /** Empty `memberIds` disband the troupe. */
 export type TroupeChange = Partial<RecordFields<Troupe>>;
@@ -32,7 +39,7 @@ export function getSharingFields(
 }
 
 function writeMemberships(
-  transaction: Transaction,
+  batch: WriteBatch,
   troupeReference: DocumentReference,
   previous: Troupe,
   next: Troupe,
@@ -40,19 +47,31 @@ function writeMemberships(
 ): void {
   const memberships = troupeReference.collection('memberships');
   for (const userId of difference(previous.memberIds, next.memberIds)) {
-    transaction.delete(memberships.doc(userId));
+    batch.delete(memberships.doc(userId));
   }
   for (const userId of next.memberIds) {
     const isOwner = userId === next.ownerId;
     const role = isOwner ? 'owner' : 'member';
     if (!previous.memberIds.includes(userId)) {
-      transaction.set(
-        memberships.doc(userId),
-        addTimestamp({ role, joinedAt }),
-      );
+      batch.set(memberships.doc(userId), addTimestamp({ role, joinedAt }));
     } else if (isOwner !== (userId === previous.ownerId)) {
-      transaction.update(memberships.doc(userId), addTimestamp({ role }));
+      batch.set(memberships.doc(userId), addTimestamp({ role }), {
+        merge: true,
+      });
     }
+  }
+}
+
+/** Resolves to false if a precondition failed because of a concurrent write. */
+async function tryCommit(batch: WriteBatch): Promise<boolean> {
+  try {
+    await batch.commit();
+    return true;
+  } catch (error) {
+    if (writeConflictSchema.safeParse(error).success) {
+      return false;
+    }
+    throw error;
   }
 }
 
@@ -75,7 +94,10 @@ async function deleteTroupeContent(
 
 /**
  * Applies the result of `getChange` to the troupe, its memberships and its shared
- * scripts in one transaction. `getChange` throws to refuse, or returns null to do nothing.
+ * scripts atomically. `getChange` throws to refuse, or returns null to do nothing.
+ *
+ * It uses preconditions because a transaction's read locks deadlock and back off
+ * when a whole cast scans one QR code. A retry means that another call succeeded.
  */
 export async function updateTroupe(
   context: CoreContext,
@@ -86,53 +108,44 @@ export async function updateTroupe(
 ): Promise<void> {
   const { firestore, now } = context;
   const reference = firestore.doc(`troupes/${troupeId}`);
-  const membershipChange = await firestore.runTransaction(
-    async transaction => {
-      const previous = parseSnapshot(
-        await transaction.get(reference),
-        troupeSchema,
-      );
-      const change = await getChange(previous);
-      if (!previous || !change) {
-        return null;
-      }
-      const next = { ...previous, ...change };
-      const isDisbanded = next.memberIds.length === 0;
-      const scripts = change.memberIds
-        ? (
-            await transaction.get(
-              firestore.collection('scripts').where('troupeId', '==', troupeId),
-            )
-          ).docs
-        : [];
-
-      if (isDisbanded) {
-        transaction.delete(reference);
-      } else {
-        transaction.update(reference, addTimestamp(change));
-      }
-      writeMemberships(transaction, reference, previous, next, now());
-      for (const script of scripts) {
-        transaction.update(
-          script.ref,
-          addTimestamp(getSharingFields(script.get('ownerId'), next)),
-        );
-      }
-      return { isDisbanded, scriptIds: scripts.map(({ id }) => id) };
-    },
-    { maxAttempts: MAX_TRANSACTION_ATTEMPTS },
-  );
-
-  // The rules also check the script's members, so a stale audience gives a former member nothing.
-  if (membershipChange?.isDisbanded) {
-    await deleteTroupeContent(firestore, reference);
-  } else if (membershipChange) {
-    await Promise.all(
-      membershipChange.scriptIds.map(scriptId =>
-        refreshCommentAudiences(context, { scriptId }),
-      ),
-    );
+  const snapshot = await reference.get();
+  const previous = parseSnapshot(snapshot, troupeSchema);
+  const change = await getChange(previous);
+  if (!previous || !change) {
+    return;
   }
+  const next = { ...previous, ...change };
+  const isDisbanded = next.memberIds.length === 0;
+  const scriptQuery = firestore
+    .collection('scripts')
+    .where('troupeId', '==', troupeId);
+  const scripts = change.memberIds ? (await scriptQuery.get()).docs : [];
+
+  const batch = firestore.batch();
+  const precondition = { lastUpdateTime: snapshot.updateTime };
+  if (isDisbanded) {
+    batch.delete(reference, precondition);
+  } else {
+    batch.update(reference, addTimestamp(change), precondition);
+  }
+  writeMemberships(batch, reference, previous, next, now());
+  for (const script of scripts) {
+    const fields = getSharingFields(script.get('ownerId'), next);
+    batch.update(script.ref, addTimestamp(fields), {
+      lastUpdateTime: script.updateTime,
+    });
+  }
+  if (!(await tryCommit(batch))) {
+    return updateTroupe(context, troupeId, getChange);
+  }
+
+  if (isDisbanded) {
+    return deleteTroupeContent(firestore, reference);
+  }
+  // The rules also check the script's members, so a stale audience gives a former member nothing.
+  await Promise.all(
+    scripts.map(({ id }) => refreshCommentAudiences(context, { scriptId: id })),
+  );
 }
 
 /**
