@@ -1,3 +1,4 @@
+import { createCastingOperation } from '../../src/services/troupes/castingPublisher';
 import { postComment } from '../../src/services/troupes/comments';
 import { troupesModule } from '../../src/services/troupes/troupesModule';
 import { buildTroupe } from '../headless/buildTroupe';
@@ -8,6 +9,7 @@ import {
 import { TEST_LOGINS } from './logins';
 import type { SeedContext } from './SeedContext';
 
+const INES_CHARACTER_ID = 'c1';
 const COMMENTS_BY_LINE_ID = {
   l3: 'Take your time with the envelopes. Let her count them.',
   l12: 'Shall we try this one without looking at each other?',
@@ -29,6 +31,9 @@ export async function seedTroupe({
   for (const [lineId, body] of Object.entries(COMMENTS_BY_LINE_ID)) {
     await postComment(author, { troupeId, scriptId, lineId }, body);
   }
+  await author.outbox.enqueue(
+    createCastingOperation(author.userId, scriptId, [INES_CHARACTER_ID]),
+  );
   await waitForEmptyOutbox(author);
   await author.dispose();
 }

@@ -34,9 +34,13 @@ async function readTargetTroupe(
       `the caller is not in troupeId ${troupeId}`,
     );
   }
-  const { size: scriptCount } = await transaction.get(
-    firestore.collection('scripts').where('troupeId', '==', troupeId).select(),
-  );
+  // Counting outside the transaction avoids locking scripts that members are editing.
+  const aggregate = await firestore
+    .collection('scripts')
+    .where('troupeId', '==', troupeId)
+    .count()
+    .get();
+  const scriptCount = aggregate.data().count;
   if (scriptCount >= TROUPE_LIMITS.scriptCount) {
     throw createRefusal(
       shareScriptCallable,

@@ -56,13 +56,13 @@ export function CastPartRow({
       <View>
         <AppText
           variant="speaker"
-          tone={playerIds.includes(userId) ? 'accent' : 'quiet'}
+          tone={playerIds.includes(userId) ? 'accent' : 'text'}
         >
           {character.name}
         </AppText>
         <AppText
-          variant="heading"
-          tone={playerIds.length > 0 ? 'text' : 'warning'}
+          variant={playerIds.length > 0 ? 'heading' : 'body'}
+          tone={playerIds.length > 0 ? 'text' : 'quiet'}
         >
           {players}
         </AppText>

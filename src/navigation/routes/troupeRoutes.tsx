@@ -1,3 +1,4 @@
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { CastBoardScreen } from '../../screens/CastBoardScreen';
 import { FeedbackScreen } from '../../screens/FeedbackScreen';
 import { JoinTroupeScreen } from '../../screens/JoinTroupeScreen';
@@ -5,7 +6,20 @@ import { ScanInviteScreen } from '../../screens/ScanInviteScreen';
 import { TroupeMembersScreen } from '../../screens/TroupeMembersScreen';
 import { TroupeScreen } from '../../screens/TroupeScreen';
 import { TroupesScreen } from '../../screens/TroupesScreen';
-import { Stack } from '../Stack';
+import { Stack, type StackParams } from '../Stack';
+
+/** A join can finish after the user has gone back, when `replace` would remove another screen. */
+function replaceWithTroupe(
+  navigation: Pick<
+    NativeStackNavigationProp<StackParams>,
+    'isFocused' | 'replace'
+  >,
+  troupeId: string,
+): void {
+  if (navigation.isFocused()) {
+    navigation.replace('Troupe', { troupeId });
+  }
+}
 
 export const troupeRoutes = (
   <>
@@ -46,7 +60,7 @@ export const troupeRoutes = (
           linkedCode={route.params?.code}
           onBack={navigation.goBack}
           onScanCode={() => navigation.replace('ScanInvite')}
-          onOpenTroupe={troupeId => navigation.replace('Troupe', { troupeId })}
+          onOpenTroupe={troupeId => replaceWithTroupe(navigation, troupeId)}
         />
       )}
     </Stack.Screen>
@@ -55,7 +69,7 @@ export const troupeRoutes = (
         <ScanInviteScreen
           onBack={navigation.goBack}
           onTypeCode={() => navigation.replace('JoinTroupe')}
-          onOpenTroupe={troupeId => navigation.replace('Troupe', { troupeId })}
+          onOpenTroupe={troupeId => replaceWithTroupe(navigation, troupeId)}
         />
       )}
     </Stack.Screen>

@@ -24,7 +24,7 @@ const publishedCastingsDefinition = {
   }),
 };
 
-function createCastingOperation(
+export function createCastingOperation(
   userId: string,
   scriptId: string,
   characterIds: string[],
