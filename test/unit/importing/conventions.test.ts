@@ -42,7 +42,7 @@ test.each([
   ],
   [
     'letter-spaced names',
-    'M r s. V o s s\nIs it late?\n\nT o b i a s (rising)\nVery.\n\nM r s. V o s s\nGo.',
+    'M r s. V o s s\nIs it late?\n\nTo b i a s (rising)\nVery.\n\nM r s. V o s s\nGo.',
     ['Mrs. Voss: Is it late?', 'Tobias: [rising] Very.', 'Mrs. Voss: Go.'],
   ],
   [
