@@ -1,4 +1,4 @@
-import { copyFileSync, readdirSync, rmSync } from 'node:fs';
+import { copyFileSync, cpSync, existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import firebaseConfig from '../firebase.json';
 import { buildFunctions } from './release/buildFunctions';
@@ -15,9 +15,19 @@ function copyEnvironmentFiles(): void {
   }
 }
 
+function copyVoiceModels(): void {
+  const sourceDirectory = join('functions', 'voice-models');
+  if (existsSync(sourceDirectory)) {
+    cpSync(sourceDirectory, join(outputDirectory, 'voice-models'), {
+      recursive: true,
+    });
+  }
+}
+
 runScript(async () => {
   rmSync(outputDirectory, { recursive: true, force: true });
   await buildFunctions('functions/src/index.ts', outputDirectory);
   copyEnvironmentFiles();
+  copyVoiceModels();
   console.log(`Built ${outputDirectory}`);
 });

@@ -1,8 +1,8 @@
 import { v5 as createNameBasedId } from 'uuid';
 import { z } from 'zod';
 import { defineCallable } from './callable';
-import { createMediaKey, mediaKeySchema } from './media';
-import { syncedRecordSchema } from './records';
+import { mediaKeySchema } from './media';
+import { idSchema, syncedRecordSchema } from './records';
 
 const voiceTypeSchema = z.enum([
   'own',
@@ -44,6 +44,8 @@ export const MAX_SYNTHETIC_TEXT_LENGTH = 2500;
 export const synthesizeCueCallable = defineCallable({
   name: 'synthesizeCue',
   request: z.object({
+    /** The audio is deleted with this script, which need not be uploaded yet. */
+    scriptId: idSchema,
     text: z
       .string()
       .max(MAX_SYNTHETIC_TEXT_LENGTH)
@@ -76,9 +78,16 @@ export function getSyntheticCueId({
   );
 }
 
+export function getSyntheticKeyPrefix(
+  userId: string,
+  scriptId: string,
+): string {
+  return `${userId}/synthetic/${scriptId}.`;
+}
+
 export function getSyntheticMediaKey(
   userId: string,
   cue: SyntheticCue,
 ): string {
-  return createMediaKey(userId, 'synthetic', `${getSyntheticCueId(cue)}.mp3`);
+  return `${getSyntheticKeyPrefix(userId, cue.scriptId)}${getSyntheticCueId(cue)}.mp3`;
 }

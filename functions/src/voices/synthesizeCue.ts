@@ -32,15 +32,23 @@ const OPTIONS: CallableOptions = {
 };
 const RATE_LIMIT = { maxCount: 1000, windowMs: 60 * 60 * 1000 };
 
-/** Refuses a cue that is not paid for yet if the user has no seconds left. */
+interface CueState {
+  ledger: QuotaLedger;
+  isPaid: boolean;
+  /** A paid cue loses its audio when its script is deleted. */
+  storedMp3: Buffer | undefined;
+}
+
+/** Refuses a cue that needs generating if the user has no seconds left. */
 async function readCueState(
   context: Context,
   transaction: Transaction,
   userId: string,
   reference: DocumentReference,
-): Promise<{ ledger: QuotaLedger; storedMp3: Buffer | undefined }> {
+): Promise<CueState> {
   const ledger = await readQuotaLedger(context, transaction, userId);
-  const storedMp3 = (await transaction.get(reference)).get('mp3');
+  const snapshot = await transaction.get(reference);
+  const storedMp3 = snapshot.get('mp3');
   if (!storedMp3 && ledger.getStatus().voice.remainingSeconds === 0) {
     throw createRefusal(
       synthesizeCueCallable,
@@ -48,7 +56,7 @@ async function readCueState(
       `quotas/${userId} has 0 voice seconds`,
     );
   }
-  return { ledger, storedMp3 };
+  return { ledger, isPaid: snapshot.exists, storedMp3 };
 }
 
 /** The audio is stored with its charge in one transaction, so a retry or replay is free. */
@@ -80,7 +88,7 @@ async function getOrCreateAudio(
   const { mp3, durationMs } = speech;
   return firestore.runTransaction(async transaction => {
     // A parallel request may have stored this cue or spent the last seconds meanwhile.
-    const { ledger, storedMp3 } = await readCueState(
+    const { ledger, isPaid } = await readCueState(
       context,
       transaction,
       userId,
@@ -93,15 +101,17 @@ async function getOrCreateAudio(
         `users/${userId} is being deleted`,
       );
     }
-    if (!storedMp3) {
-      const chargedSeconds = spendVoiceTime(ledger, durationMs);
+    const audioFields = { mp3, scriptId: cue.scriptId };
+    if (isPaid) {
+      transaction.update(reference, audioFields);
+    } else {
       transaction.create(reference, {
-        mp3,
-        chargedSeconds,
+        ...audioFields,
+        chargedSeconds: spendVoiceTime(ledger, durationMs),
         createdAt: context.now(),
       });
     }
-    return storedMp3 ?? mp3;
+    return mp3;
   });
 }
 

@@ -78,7 +78,7 @@ export function PreparationSheet({
         {formatDuration(remainingSeconds)} left.
       </AppText>
       <AppText variant="caption" tone="quiet">
-        Each line is counted once. After that it plays free, offline too.
+        After that they play free, offline too.
       </AppText>
       {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
       {remainingSeconds > 0 && remainingSeconds < estimatedSeconds && (

@@ -1,12 +1,17 @@
+import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import takeWhile from 'lodash/takeWhile';
 import uniqBy from 'lodash/uniqBy';
 import { useEffect, useRef, useState } from 'react';
 import { estimateDurationMs } from '../../rehearsal/lineDuration';
 import type { SyntheticSource } from '../../rehearsal/voices/Casting';
+import { listSyntheticKeys } from '../../services/voices/syntheticFiles';
 import { getUserMessage, hasErrorCode } from '../../types/errors';
 import { getBillableSeconds } from '../../types/plans';
 import { usePlan } from '../billing/usePlan';
 import { useIsOnline } from '../useIsOnline';
+import { useSession } from '../useServices';
+import { useToast } from '../useToast';
 import type { CastVoices } from './useCastVoices';
 
 interface PendingPreparation {
@@ -22,28 +27,27 @@ export interface ScenePreparation {
   /** What PreparationSheet shows; null while it is closed. */
   pending: PendingPreparation | null;
   /** Calls `onReady` once every synthetic cue is on the phone, or the user goes on without. */
-  request(onReady: () => void): void;
+  request(onReady: () => void, firstLineId?: string): void;
   confirm(): void;
   /** Goes on in the neutral voice, and does not ask about the same cues again. */
   skip(): void;
   cancel(): void;
 }
 
-async function listMissingSources({
-  casting,
-  loader,
-  voicedSteps,
-}: CastVoices): Promise<SyntheticSource[]> {
-  const sources = uniqBy(
-    voicedSteps
-      .map(step => casting.selectSource(step))
-      .filter(source => source?.kind === 'synthetic'),
-    'mediaKey',
+/** Starts at `firstLineId`, so that limited seconds go to the cues that play next. */
+function listMissingSources(
+  { content, casting, voicedSteps }: CastVoices,
+  storedKeys: ReadonlySet<string>,
+  firstLineId: string | undefined,
+): SyntheticSource[] {
+  const earlierLines = new Set(
+    takeWhile(content.lines, ({ id }) => id !== firstLineId),
   );
-  const storedFlags = await Promise.all(
-    sources.map(source => loader.isStored(source).catch(() => false)),
-  );
-  return sources.filter((_, index) => !storedFlags[index]);
+  const sources = sortBy(voicedSteps, ({ line }) => earlierLines.has(line))
+    .map(step => casting.selectSource(step))
+    .filter(source => source?.kind === 'synthetic')
+    .filter(({ mediaKey }) => !storedKeys.has(mediaKey));
+  return uniqBy(sources, 'mediaKey');
 }
 
 function createPending(
@@ -64,6 +68,8 @@ function createPending(
 
 /** Generates a scene's synthetic cues before it plays. Render PreparationSheet with the result. */
 export function useScenePreparation(voices: CastVoices): ScenePreparation {
+  const session = useSession();
+  const { showError } = useToast();
   const isOnline = useIsOnline();
   const [pending, setPending] = useState<PendingPreparation | null>(null);
   const [answeredKeys] = useState(() => new Set<string>());
@@ -127,22 +133,23 @@ export function useScenePreparation(voices: CastVoices): ScenePreparation {
   return {
     pending,
     cancel,
-    request(onReady) {
+    request(onReady, firstLineId) {
       const signal = renewSignal();
       if (!isOnline || !voices.usesSyntheticVoice) {
         onReady();
         return;
       }
-      void listMissingSources(voices).then(sources => {
+      listSyntheticKeys(session).then(keys => {
         if (signal.aborted) {
           return;
         }
+        const sources = listMissingSources(voices, new Set(keys), firstLineId);
         if (sources.every(({ mediaKey }) => answeredKeys.has(mediaKey))) {
           onReady();
         } else {
           setPending(createPending(sources, onReady));
         }
-      });
+      }, showError);
     },
     confirm: () => void (pending && generateCues(pending)),
     skip: () => void (pending && finish(pending)),

@@ -26,7 +26,7 @@ export interface SyntheticSource {
 
 export type VoiceSource = RecordedSource | SyntheticSource;
 
-export interface CastingOptions {
+interface CastingOptions {
   userId: string;
   content: ScriptContent;
   steps: readonly Step[];
@@ -127,12 +127,14 @@ export class Casting {
     choice: VoiceChoice = this.getStepChoice(step),
   ): VoiceSource | null {
     if (this.isSynthetic(step, choice)) {
+      const { userId, content } = this.options;
       const cue = {
+        scriptId: content.script.id,
         text: step.spokenText,
-        language: getBaseLanguage(this.options.content.script.language),
+        language: getBaseLanguage(content.script.language),
         voiceId: choice.syntheticVoiceId,
       };
-      const mediaKey = getSyntheticMediaKey(this.options.userId, cue);
+      const mediaKey = getSyntheticMediaKey(userId, cue);
       return { kind: 'synthetic', mediaKey, cue };
     }
     const recording = this.findRecording(step, choice);

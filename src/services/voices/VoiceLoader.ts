@@ -18,10 +18,6 @@ export class VoiceLoader {
 
   constructor(private readonly session: Session) {}
 
-  async isStored({ mediaKey }: SyntheticSource): Promise<boolean> {
-    return (await getFileStore(this.session).findFile(mediaKey)) !== null;
-  }
-
   /**
    * Spends voice time. Requests run one at a time, so the last seconds go to the
    * earliest cue. A request whose `signal` aborts before its turn is never sent.
@@ -52,7 +48,10 @@ export class VoiceLoader {
     source: VoiceSource,
     signal: AbortSignal,
   ): Promise<Clip> {
-    if (source.kind === 'synthetic' && !(await this.isStored(source))) {
+    if (
+      source.kind === 'synthetic' &&
+      !(await getFileStore(this.session).findFile(source.mediaKey))
+    ) {
       await this.generateCue(source, signal);
     }
     return this.loadClip(source);

@@ -1,8 +1,14 @@
 import type { SessionModule } from '../session/Session';
 import { defineCharacterVoices } from './characterVoices';
+import { deleteOrphanedCues } from './syntheticFiles';
 
 export const voicesModule: SessionModule = {
-  // Choices made on another phone must be here before this one goes offline.
-  start: ({ userId, store }) =>
-    store.getCollection(defineCharacterVoices(userId)).retain(),
+  start(session) {
+    // After a failure, the next start finds the same files.
+    deleteOrphanedCues(session).catch(() => undefined);
+    // Choices made on another phone must be here before this one goes offline.
+    return session.store
+      .getCollection(defineCharacterVoices(session.userId))
+      .retain();
+  },
 };
