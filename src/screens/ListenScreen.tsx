@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import {
-  ListenWorkspace,
+  BookmarkedListenView,
   type ListenCallbacks,
-} from '../components/listen/ListenWorkspace';
+} from '../components/listen/BookmarkedListenView';
 import { ScriptGate } from '../components/script/ScriptGate';
 import type { PracticeTarget } from '../types/script';
 
@@ -17,7 +17,7 @@ export function ListenScreen({
       onBack={callbacks.onBack}
     >
       {script => (
-        <ListenWorkspace
+        <BookmarkedListenView
           key={JSON.stringify(target)}
           {...callbacks}
           script={script}

@@ -11,7 +11,7 @@ import { LineView } from '../script/LineView';
 import { Touchable } from '../ui';
 
 /** Keeps the end of the previous line in view above the current one. */
-const CUE_OFFSET = -72;
+const CUE_OFFSET = -92;
 
 /** The transcript. It follows playback, and a tap moves playback to that line. */
 export function ListenLines({

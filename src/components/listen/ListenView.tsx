@@ -1,17 +1,14 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import {
-  useState,
-  type ComponentProps,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import {
   useListening,
   type ListeningOptions,
 } from '../../hooks/listen/useListening';
+import type { ListenPosition } from '../../types/listen';
 import { RunProgress } from '../rehearsal/RunProgress';
+import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import { Banner, Button, IconButton, Screen, StatusView } from '../ui';
 import { PreparationSheet } from '../voices/PreparationSheet';
 import { VoiceNotice } from '../voices/VoiceNotice';
@@ -20,6 +17,8 @@ import { ListenLines } from './ListenLines';
 import { ListenOptionsSheet } from './ListenOptionsSheet';
 import { ListenPanel } from './ListenPanel';
 import { MyLinesControl } from './MyLinesControl';
+import { ResumeChip } from './ResumeChip';
+import { SceneRangeRows } from './SceneRangeRows';
 
 const ERROR_MESSAGES = {
   interrupted: 'Paused for a call or a change of audio. Play when ready.',
@@ -29,30 +28,32 @@ const ERROR_MESSAGES = {
 
 interface ListenViewProps extends ListeningOptions {
   title: string;
-  /** Shown above the controls until playback starts. */
-  suggestion?: ReactNode;
-  /** Rows of the options sheet that choose what plays. */
-  selectionRows?: ReactNode;
-  onChooseScene?(): void;
+  savedPosition?: ListenPosition | null;
   onRecordCues?: ComponentProps<typeof VoicesSheet>['onRecordCues'];
   onBack(): void;
 }
 
-/** A whole screen that plays one selection. */
+/** A whole screen. With `onFinish`, the caller owns the selection and what follows it. */
 export function ListenView({
   title,
-  suggestion,
-  selectionRows,
-  onChooseScene,
+  savedPosition,
   onRecordCues,
   onBack,
   ...options
 }: ListenViewProps): ReactElement {
   const listening = useListening(options);
-  const { content, player, voices, steps, stepIndex, phase, error } = listening;
-  const [sheet, setSheet] = useState<'voices' | 'options' | null>(null);
+  const { content, player, voices, steps, stepIndex, error } = listening;
+  const [sheet, setSheet] = useState<'voices' | 'options' | 'scenes' | null>(
+    null,
+  );
   const closeSheet = (): void => setSheet(null);
   const hasSteps = steps.length > 0;
+  const script = { content, role: options.role };
+  const editableSelection =
+    !options.onFinish && 'sceneId' in listening.selection
+      ? listening.selection
+      : undefined;
+  const openScenePicker = editableSelection && (() => setSheet('scenes'));
 
   return (
     <Screen
@@ -79,7 +80,9 @@ export function ListenView({
       footer={
         hasSteps && (
           <>
-            {phase === 'ready' && suggestion}
+            {savedPosition && (
+              <ResumeChip listening={listening} position={savedPosition} />
+            )}
             {error ? (
               <Banner message={ERROR_MESSAGES[error]} />
             ) : (
@@ -100,9 +103,12 @@ export function ListenView({
             steps={steps}
             stepIndex={stepIndex}
             voices={voices}
-            onChooseScene={onChooseScene}
+            onChooseScene={openScenePicker}
           />
-          <ListenLines listening={listening} />
+          <ListenLines
+            key={JSON.stringify(listening.selection)}
+            listening={listening}
+          />
         </>
       ) : (
         <StatusView
@@ -111,8 +117,8 @@ export function ListenView({
           message="There is no dialogue in this part of the script."
         >
           <Button
-            label={onChooseScene ? 'Choose a scene' : 'Continue'}
-            onPress={onChooseScene ?? (() => player.skipForward())}
+            label={openScenePicker ? 'Choose a scene' : 'Continue'}
+            onPress={openScenePicker ?? (() => player.skipForward())}
           />
         </StatusView>
       )}
@@ -126,8 +132,24 @@ export function ListenView({
       )}
       {sheet === 'options' && (
         <ListenOptionsSheet listening={listening} onClose={closeSheet}>
-          {selectionRows}
+          {editableSelection && (
+            <SceneRangeRows
+              {...script}
+              selection={editableSelection}
+              onChange={selection => listening.changePosition({ selection })}
+            />
+          )}
         </ListenOptionsSheet>
+      )}
+      {sheet === 'scenes' && (
+        <ScenePickerSheet
+          {...script}
+          sceneId={steps[stepIndex]?.line.sceneId}
+          onSelect={sceneId =>
+            listening.changePosition({ selection: { sceneId } })
+          }
+          onClose={closeSheet}
+        />
       )}
       <PreparationSheet preparation={listening.preparation} />
     </Screen>

@@ -40,7 +40,12 @@ export function MyLinesControl({
       {isPaywallOpen && (
         <PaywallSheet
           reason="listen-repeat"
-          onClose={() => setIsPaywallOpen(false)}
+          onClose={() => {
+            setIsPaywallOpen(false);
+            if (isPro) {
+              changeMode('repeat');
+            }
+          }}
         />
       )}
     </View>

@@ -12,12 +12,12 @@ import { useAudioUsage } from '../rehearsal/useAudioUsage';
 import { useIsScreenFocused } from '../useIsScreenFocused';
 import { useDevices } from '../useServices';
 
-export interface PlayerOptions {
+interface PlayerOptions {
   content: ScriptContent;
   startLineId?: string;
   /** Called as each line starts to play, with the screen locked too. */
-  onLineStart?(lineId: string): void;
-  onFinish?(): void;
+  onLineStart(lineId: string): void;
+  onFinish(): void;
 }
 
 /** Binds a ListenPlayer to a screen. It plays on in the background, and pauses under another screen. */
@@ -40,10 +40,10 @@ export function useListenPlayer(
       const step = next.steps[next.stepIndex];
       setState(next);
       if (step && next.segment && !previous.segment) {
-        onLineStart?.(step.line.id);
+        onLineStart(step.line.id);
       }
       if (next.phase === 'finished' && previous.phase !== 'finished') {
-        onFinish?.();
+        onFinish();
       }
     },
   );

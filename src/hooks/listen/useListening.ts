@@ -10,6 +10,7 @@ import {
 } from '../../rehearsal/runningOrder';
 import { listenPreferencesDefinition } from '../../services/listen/listenValues';
 import type {
+  ListenPosition,
   ListenPreferences,
   ListenSettings,
   MyLinesMode,
@@ -22,18 +23,23 @@ import {
   useScenePreparation,
   type ScenePreparation,
 } from '../voices/useScenePreparation';
-import { useListenPlayer, type PlayerOptions } from './useListenPlayer';
+import { useListenPlayer } from './useListenPlayer';
 
-export interface ListeningOptions extends PlayerOptions {
+export interface ListeningOptions {
+  content: ScriptContent;
   role: Role;
-  /** Later values are ignored; remount to change it. */
   initialSelection: Selection;
+  startLineId?: string;
   /** Applies instead of the stored preference until the user chooses a mode. */
   initialMyLinesMode?: MyLinesMode;
+  /** Called as each line starts, and with null at the end. */
+  onPositionChange?(position: ListenPosition | null): void;
+  onFinish?(): void;
 }
 
 export interface Listening extends ListenState {
   content: ScriptContent;
+  selection: Selection;
   player: ListenPlayer;
   voices: CastVoices;
   preparation: ScenePreparation;
@@ -43,6 +49,8 @@ export interface Listening extends ListenState {
   canLeaveGaps: boolean;
   updatePreferences(fields: Partial<ListenPreferences>): void;
   changeMode(mode: MyLinesMode): void;
+  /** Stops playback. */
+  changePosition(position: ListenPosition): void;
   toggleLoop(): void;
   /** Plays, after preparing any synthetic cues that are missing. */
   start(): void;
@@ -59,15 +67,17 @@ function resolveMode(
 
 /** The state of the Listen screen. */
 export function useListening({
+  content,
   role,
   initialSelection,
+  startLineId,
   initialMyLinesMode,
-  ...playerOptions
+  onPositionChange,
+  onFinish,
 }: ListeningOptions): Listening {
-  const { content } = playerOptions;
   const { isPro } = usePlan();
   const preferences = useLocalValue(listenPreferencesDefinition);
-  const [selection] = useState(initialSelection);
+  const [selection, setSelection] = useState(initialSelection);
   const [modeOverride, setModeOverride] = useState(initialMyLinesMode);
   const [isLooping, setIsLooping] = useState(false);
   const steps = useMemo(
@@ -98,12 +108,25 @@ export function useListening({
         voices.casting.findOwnRecording(step)?.durationMs ??
         estimateDurationMs(step.line.text, content.script.language),
     },
-    playerOptions,
+    {
+      content,
+      startLineId,
+      onLineStart(lineId) {
+        if ('sceneId' in selection) {
+          onPositionChange?.({ selection, lineId });
+        }
+      },
+      onFinish() {
+        onPositionChange?.(null);
+        onFinish?.();
+      },
+    },
   );
 
   return {
     ...state,
     content,
+    selection,
     player,
     voices,
     preparation,
@@ -114,7 +137,18 @@ export function useListening({
       setModeOverride(undefined);
       preferences.update({ myLinesMode: mode });
     },
+    changePosition(position) {
+      player.load(
+        buildRunningOrder(content, role.characterIds, position.selection),
+        position.lineId,
+      );
+      setSelection(position.selection);
+    },
     toggleLoop: () => setIsLooping(!isLooping),
-    start: () => preparation.request(() => player.play()),
+    start: () =>
+      preparation.request(
+        () => player.play(),
+        state.steps[state.stepIndex]?.line.id,
+      ),
   };
 }

@@ -29,6 +29,14 @@ export interface ListenState {
   error: 'interrupted' | 'failed' | null;
 }
 
+function createReadyState(
+  steps: readonly Step[],
+  lineId: string | undefined,
+): ListenState {
+  const stepIndex = Math.max(0, findStepIndex(steps, lineId));
+  return { phase: 'ready', steps, stepIndex, segment: null, error: null };
+}
+
 /**
  * Plays a running order from end to end. It has no clock: a locked phone stops
  * timers, so every silence is audio, and only the end of a sound advances it.
@@ -41,13 +49,14 @@ export class ListenPlayer {
     private config: ListenConfig,
     startLineId?: string,
   ) {
-    this.state = createStore<ListenState>(() => ({
-      phase: 'ready',
-      steps: config.steps,
-      stepIndex: Math.max(0, findStepIndex(config.steps, startLineId)),
-      segment: null,
-      error: null,
-    }));
+    this.state = createStore(() => createReadyState(config.steps, startLineId));
+  }
+
+  /** Stops, and replaces the running order. */
+  load(steps: readonly Step[], startLineId?: string): void {
+    this.releaseAudio();
+    this.config = { ...this.config, steps };
+    this.state.setState(createReadyState(steps, startLineId));
   }
 
   /** Applies new settings, voices or script edits, and keeps the position. */
