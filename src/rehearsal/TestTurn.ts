@@ -4,6 +4,7 @@ import { tokenizeWords } from '../memory/words';
 import type { Unsubscribe } from '../types/clock';
 import type { MicrophoneError } from '../types/speech';
 import { watchPlayback } from './createPlayback';
+import { EchoFilter } from './cue/EchoFilter';
 import { getCueExcerpt } from './cueExcerpt';
 import type { LineListener } from './LineListener';
 import type { PartnerVoice } from './PartnerVoice';
@@ -58,7 +59,7 @@ export class TestTurn {
   /** Answers with what has been heard so far. */
   finish(): void {
     this.stop();
-    this.reportAnswer(this.transcript);
+    this.reportAnswer();
   }
 
   /** After an answer the microphone may stay open, for an actor who runs on. */
@@ -72,23 +73,28 @@ export class TestTurn {
   private startListening(): void {
     const { line, cue, language, listener, onTranscript, onError } =
       this.options;
+    const previousText = cue && getSpokenText(cue.text);
+    const echoFilter = new EchoFilter(previousText ?? '', tokenizeWords(line.text, language), language);
+    // The end of the cue would otherwise be scored as added words.
+    const removeEcho = (transcript: string): string => {
+      const words = tokenizeWords(transcript, language);
+      const firstWord = words[echoFilter.countEchoWords(words, false)];
+      return firstWord ? transcript.slice(firstWord.start) : '';
+    };
     onTranscript('');
     listener.startLine({
       text: line.text,
       language,
       holdsForPauses: this.options.holdsForPauses,
       isFollowedByOwnLine: this.options.isFollowedByOwnLine,
-      previousText: cue && getSpokenText(cue.text),
+      previousText,
       onError,
       onTranscript: transcript => {
-        this.transcript = transcript;
-        onTranscript(transcript);
+        this.transcript = removeEcho(transcript);
+        onTranscript(this.transcript);
       },
       // A cough or a door is no answer.
-      onCue: (_, transcript) =>
-        transcript === ''
-          ? this.startListening()
-          : this.reportAnswer(transcript),
+      onCue: () => this.transcript === '' ? this.startListening() : this.reportAnswer(),
       onPromptRequest: () => {
         const promptWord = tokenizeWords(this.transcript, language).at(-1);
         this.transcript = this.transcript.slice(0, promptWord?.start);
@@ -97,10 +103,10 @@ export class TestTurn {
     });
   }
 
-  private reportAnswer(transcript: string): void {
+  private reportAnswer(): void {
     if (!this.isAnswered) {
       this.isAnswered = true;
-      this.options.onAnswer(transcript);
+      this.options.onAnswer(this.transcript);
     }
   }
 }

@@ -22,7 +22,6 @@ export interface TestModeProps {
 }
 
 interface TestFrameProps extends TestModeProps {
-  canEnd?: boolean;
   /** Runs before the question about ending early opens. */
   onEndRequest?(): void;
   footer: ReactNode;
@@ -33,7 +32,6 @@ interface TestFrameProps extends TestModeProps {
 export function TestFrame({
   title,
   run: { attempt, answerCount, feedback, finish },
-  canEnd = true,
   onEndRequest,
   onBack,
   footer,
@@ -53,7 +51,7 @@ export function TestFrame({
         <IconButton
           icon={Flag}
           label="End the test"
-          isDisabled={!canEnd || answerCount === 0}
+          isDisabled={answerCount === 0}
           onPress={() => {
             onEndRequest?.();
             setIsConfirmingEnd(true);

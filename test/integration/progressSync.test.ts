@@ -1,0 +1,28 @@
+import { waitForEmptyOutbox } from '../../dev/headless/headlessSession';
+import { defineLineProgress } from '../../src/services/learning/progressCollections';
+import { loadScriptContent } from '../../src/services/scripts/scriptContent';
+import { saveLearnAnswer } from '../support/learning';
+import { createTestUser, openTestSession, uploadTestScript, waitForAssertion } from '../support/sessions';
+
+test('progress merges line by line, and a stale result loses to a newer one', async () => {
+  const phone = await createTestUser();
+  const scriptId = await uploadTestScript(phone);
+  const tablet = await openTestSession(phone.login);
+  await waitForAssertion(async () => expect(await loadScriptContent(tablet, scriptId)).not.toBeNull());
+
+  tablet.devices.connectivity.setOnline(false);
+  await saveLearnAnswer(tablet, scriptId, 'l2', 'again');
+  await saveLearnAnswer(tablet, scriptId, 'l4', 'recalled');
+  await saveLearnAnswer(phone, scriptId, 'l7', 'recalled');
+  await waitForEmptyOutbox(phone);
+  await saveLearnAnswer(phone, scriptId, 'l2', 'recalled');
+  await waitForEmptyOutbox(phone);
+  tablet.devices.connectivity.setOnline(true);
+  await waitForEmptyOutbox(tablet);
+
+  expect(await phone.backend.read(defineLineProgress(phone.userId, scriptId).query)).toMatchObject([
+    { id: 'l2', isMemorized: true },
+    { id: 'l4', isMemorized: true },
+    { id: 'l7', isMemorized: true },
+  ]);
+});
