@@ -22,7 +22,7 @@ async function startTurn(playbackResult = 'finished') {
     onError: error => turn.errors.push(error),
   }).run();
   await Promise.resolve();
-  clock.advance(1000);
+  clock.advanceBy(1000);
   return turn;
 }
 
@@ -34,14 +34,14 @@ test.each([
 ])('answers after hearing %s', async (_, transcript, expected) => {
   const turn = await startTurn();
   turn.microphone.onTranscript(transcript);
-  turn.clock.advance(5000);
+  turn.clock.advanceBy(5000);
   expect(turn.answers).toEqual([expected]);
   expect(turn.microphone).toBeUndefined();
 });
 
 test('waits for an actor who has not spoken', async () => {
   const turn = await startTurn();
-  turn.clock.advance(60000);
+  turn.clock.advanceBy(60000);
   expect(turn.answers).toEqual([]);
 });
 
