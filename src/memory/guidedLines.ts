@@ -33,7 +33,8 @@ export function selectGuidedLines(
     candidate => candidate.dueDay,
   ])) {
     const { wordCount } = status;
-    totalSeconds += PASSES_PER_LINE * estimatePassSeconds({ lineCount: 1, wordCount });
+    totalSeconds +=
+      PASSES_PER_LINE * estimatePassSeconds({ lineCount: 1, wordCount });
     if (totalSeconds > durationSeconds && selected.size > 0) {
       break;
     }

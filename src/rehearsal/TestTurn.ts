@@ -74,7 +74,11 @@ export class TestTurn {
     const { line, cue, language, listener, onTranscript, onError } =
       this.options;
     const previousText = cue && getSpokenText(cue.text);
-    const echoFilter = new EchoFilter(previousText ?? '', tokenizeWords(line.text, language), language);
+    const echoFilter = new EchoFilter(
+      previousText ?? '',
+      tokenizeWords(line.text, language),
+      language,
+    );
     // The end of the cue would otherwise be scored as added words.
     const removeEcho = (transcript: string): string => {
       const words = tokenizeWords(transcript, language);
@@ -94,7 +98,8 @@ export class TestTurn {
         onTranscript(this.transcript);
       },
       // A cough or a door is no answer.
-      onCue: () => this.transcript === '' ? this.startListening() : this.reportAnswer(),
+      onCue: () =>
+        this.transcript === '' ? this.startListening() : this.reportAnswer(),
       onPromptRequest: () => {
         const promptWord = tokenizeWords(this.transcript, language).at(-1);
         this.transcript = this.transcript.slice(0, promptWord?.start);

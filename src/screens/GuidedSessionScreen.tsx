@@ -11,7 +11,10 @@ interface GuidedCallbacks {
   onBack(): void;
 }
 
-function GuidedSessionView({ part, ...callbacks }: GuidedCallbacks & { part: Part }): ReactElement {
+function GuidedSessionView({
+  part,
+  ...callbacks
+}: GuidedCallbacks & { part: Part }): ReactElement {
   const guided = useGuidedSession(part);
   const { step } = guided;
   if (!step) {
@@ -29,7 +32,11 @@ export function GuidedSessionScreen({
   ...callbacks
 }: GuidedCallbacks & { scriptId: string }): ReactElement {
   return (
-    <PartGate scriptId={scriptId} title="Guided session" onBack={callbacks.onBack}>
+    <PartGate
+      scriptId={scriptId}
+      title="Guided session"
+      onBack={callbacks.onBack}
+    >
       {part => <GuidedSessionView part={part} {...callbacks} />}
     </PartGate>
   );

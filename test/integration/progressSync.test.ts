@@ -2,13 +2,20 @@ import { waitForEmptyOutbox } from '../../dev/headless/headlessSession';
 import { defineLineProgress } from '../../src/services/learning/progressCollections';
 import { loadScriptContent } from '../../src/services/scripts/scriptContent';
 import { saveLearnAnswer } from '../support/learning';
-import { createTestUser, openTestSession, uploadTestScript, waitForAssertion } from '../support/sessions';
+import {
+  createTestUser,
+  openTestSession,
+  uploadTestScript,
+  waitForAssertion,
+} from '../support/sessions';
 
 test('progress merges line by line, and a stale result loses to a newer one', async () => {
   const phone = await createTestUser();
   const scriptId = await uploadTestScript(phone);
   const tablet = await openTestSession(phone.login);
-  await waitForAssertion(async () => expect(await loadScriptContent(tablet, scriptId)).not.toBeNull());
+  await waitForAssertion(async () =>
+    expect(await loadScriptContent(tablet, scriptId)).not.toBeNull(),
+  );
 
   tablet.devices.connectivity.setOnline(false);
   await saveLearnAnswer(tablet, scriptId, 'l2', 'again');
@@ -20,7 +27,9 @@ test('progress merges line by line, and a stale result loses to a newer one', as
   tablet.devices.connectivity.setOnline(true);
   await waitForEmptyOutbox(tablet);
 
-  expect(await phone.backend.read(defineLineProgress(phone.userId, scriptId).query)).toMatchObject([
+  expect(
+    await phone.backend.read(defineLineProgress(phone.userId, scriptId).query),
+  ).toMatchObject([
     { id: 'l2', isMemorized: true },
     { id: 'l4', isMemorized: true },
     { id: 'l7', isMemorized: true },

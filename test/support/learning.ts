@@ -1,6 +1,9 @@
 import { applyResult } from '../../src/memory/lineResults';
 import { toDate } from '../../src/memory/calendarDays';
-import { defineLineProgress, defineSummaries } from '../../src/services/learning/progressCollections';
+import {
+  defineLineProgress,
+  defineSummaries,
+} from '../../src/services/learning/progressCollections';
 import { saveLearnStep } from '../../src/services/learning/saveProgress';
 import { defineRoles } from '../../src/services/scripts/scriptCollections';
 import { loadScriptContent } from '../../src/services/scripts/scriptContent';
@@ -10,12 +13,17 @@ export const FIRST_DAY = 20000;
 export const FINGERPRINT = { textHash: 'text', cueHash: 'cue' };
 
 /** Each result is a test score or a kind of Learn answer. */
-export function applyResults(results, { previous = null, day = FIRST_DAY, fingerprint = FINGERPRINT } = {}) {
+export function applyResults(
+  results,
+  { previous = null, day = FIRST_DAY, fingerprint = FINGERPRINT } = {},
+) {
   return results.reduce(
     (progress, result) =>
       applyResult(
         progress,
-        typeof result === 'number' ? { kind: 'tested', score: result } : { kind: result },
+        typeof result === 'number'
+          ? { kind: 'tested', score: result }
+          : { kind: result },
         fingerprint,
         toDate(day).getTime(),
       ),
@@ -28,11 +36,15 @@ export async function loadPart(session, scriptId) {
   const { store, userId } = session;
   const roles = await store.loadCollection(defineRoles(userId));
   const summaries = await store.loadCollection(defineSummaries(userId));
-  const progress = await store.loadCollection(defineLineProgress(userId, scriptId));
+  const progress = await store.loadCollection(
+    defineLineProgress(userId, scriptId),
+  );
   return {
     content: await loadScriptContent(session, scriptId),
     role: roles.recordsById.get(scriptId),
-    summary: summaries.recordsById.get(scriptId) ?? progressSummarySchema.parse({ id: scriptId }),
+    summary:
+      summaries.recordsById.get(scriptId) ??
+      progressSummarySchema.parse({ id: scriptId }),
     progressByLineId: progress.recordsById,
   };
 }

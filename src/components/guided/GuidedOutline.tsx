@@ -10,10 +10,22 @@ import {
   type GuidedStep,
 } from '../../services/learning/guidedSession';
 import { PaywallSheet } from '../billing/PaywallSheet';
-import { AppText, Button, Card, CueLamp, Row, RowGroup, Screen, Segments } from '../ui';
+import {
+  AppText,
+  Button,
+  Card,
+  CueLamp,
+  Row,
+  RowGroup,
+  Screen,
+  Segments,
+} from '../ui';
 import { STEP_DETAILS } from './guidedSteps';
 
-const DURATIONS = GUIDED_MINUTES.map(value => ({ value, label: `${value} minutes` }));
+const DURATIONS = GUIDED_MINUTES.map(value => ({
+  value,
+  label: `${value} minutes`,
+}));
 
 function describeLines({ statuses }: GuidedPlan): string {
   const weakCount = statuses.filter(({ progress }) => progress?.isWeak).length;
@@ -35,7 +47,11 @@ interface GuidedOutlineProps {
 }
 
 /** Chooses the length of a session, and then shows what is next between its steps. */
-export function GuidedOutline({ guided, step, onBack }: GuidedOutlineProps): ReactElement {
+export function GuidedOutline({
+  guided,
+  step,
+  onBack,
+}: GuidedOutlineProps): ReactElement {
   const { plan, isStarted, stepIndex, openStep } = guided;
   const { isPro } = usePlan();
   const [isPaywallOpen, setIsPaywallOpen] = useState(false);
@@ -46,8 +62,15 @@ export function GuidedOutline({ guided, step, onBack }: GuidedOutlineProps): Rea
       footer={
         isStarted ? (
           <>
-            <Button label={`Next: ${STEP_DETAILS[step].title}`} onPress={openStep} />
-            <Button variant="link" label="Skip this step" onPress={guided.finishStep} />
+            <Button
+              label={`Next: ${STEP_DETAILS[step].title}`}
+              onPress={openStep}
+            />
+            <Button
+              variant="link"
+              label="Skip this step"
+              onPress={guided.finishStep}
+            />
           </>
         ) : (
           <Button
@@ -58,13 +81,20 @@ export function GuidedOutline({ guided, step, onBack }: GuidedOutlineProps): Rea
       }
     >
       {!isStarted && (
-        <Segments label="How long have you got?" options={DURATIONS} value={guided.minutes} onChange={guided.setMinutes} />
+        <Segments
+          label="How long have you got?"
+          options={DURATIONS}
+          value={guided.minutes}
+          onChange={guided.setMinutes}
+        />
       )}
       <Card>
         <AppText variant="overline" tone="quiet">
           Most in need of work
         </AppText>
-        <AppText variant="title">{formatCount(plan.statuses.length, 'line')}</AppText>
+        <AppText variant="title">
+          {formatCount(plan.statuses.length, 'line')}
+        </AppText>
         <AppText variant="caption" tone="quiet">
           {describeLines(plan)}
         </AppText>
@@ -75,11 +105,19 @@ export function GuidedOutline({ guided, step, onBack }: GuidedOutlineProps): Rea
             key={name}
             {...STEP_DETAILS[name]}
             {...(index < stepIndex && { icon: Check, subtitle: undefined })}
-            trailing={isStarted && index === stepIndex && <CueLamp state="go" label="Next" />}
+            trailing={
+              isStarted &&
+              index === stepIndex && <CueLamp state="go" label="Next" />
+            }
           />
         ))}
       </RowGroup>
-      {isPaywallOpen && <PaywallSheet reason="guided-session" onClose={() => setIsPaywallOpen(false)} />}
+      {isPaywallOpen && (
+        <PaywallSheet
+          reason="guided-session"
+          onClose={() => setIsPaywallOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

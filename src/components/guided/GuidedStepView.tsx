@@ -42,7 +42,10 @@ export function GuidedStepView({
         <LearnView
           {...viewProps}
           part={part}
-          initialPosition={learnPositionSchema.parse({ scope: plan.attempt.scope, hideLevel: INITIAL_HIDE_LEVEL })}
+          initialPosition={learnPositionSchema.parse({
+            scope: plan.attempt.scope,
+            hideLevel: INITIAL_HIDE_LEVEL,
+          })}
         />
       );
     case 'rehearse':

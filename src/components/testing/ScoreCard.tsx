@@ -45,9 +45,11 @@ export function ScoreCard({
             `, ${attempt.lineCount - attempt.answerCount} not tested`}
         </AppText>
       </View>
-      <View style={{ width: BAR_COLUMN_WIDTH * charted.length }}>
-        <ScoreChart attempts={charted} />
-      </View>
+      {charted.length > 1 && (
+        <View style={{ width: BAR_COLUMN_WIDTH * charted.length }}>
+          <ScoreChart attempts={charted} />
+        </View>
+      )}
     </Card>
   );
 }

@@ -1,3 +1,5 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Mic from 'lucide-react-native/icons/mic';
 import { useMemo, useState, type ReactElement } from 'react';
 import { formatCount } from '../../constants/format';
 import {
@@ -20,7 +22,7 @@ import {
 } from '../../services/learning/scopes';
 import type { Scope } from '../../types/progress';
 import { ScopeChips } from '../learning/ScopeChips';
-import { AppText, Banner, Button, Screen, Segments } from '../ui';
+import { Banner, Button, Screen, Segments, StatusView } from '../ui';
 import { TestHistory } from './TestHistory';
 
 const INPUTS = [
@@ -65,6 +67,7 @@ export function TestSetup({
   const lineIds = isWeakOnly
     ? filterWeakLineIds(part, scopeLineIds)
     : scopeLineIds;
+  const { input } = preferences.value;
   const latest = attempts.at(-1);
 
   const startTest = (): void => {
@@ -103,8 +106,8 @@ export function TestSetup({
       <Segments
         label="How to answer"
         options={INPUTS}
-        value={preferences.value.input}
-        onChange={input => preferences.update({ input })}
+        value={input}
+        onChange={value => preferences.update({ input: value })}
       />
       <ScopeChips
         {...choice}
@@ -112,16 +115,17 @@ export function TestSetup({
         scopeLineIds={scopeLineIds}
         onChange={fields => setChoice({ ...choice, ...fields })}
       />
-      <AppText variant="title">
-        {lineIds.length > 0
-          ? `${formatCount(lineIds.length, 'line')} from memory`
-          : 'No lines to test here'}
-      </AppText>
-      <AppText tone="quiet">
-        {lineIds.length > 0
-          ? INPUT_HINTS[preferences.value.input]
-          : 'Choose other lines above.'}
-      </AppText>
+      <StatusView
+        icon={input === 'spoken' ? Mic : Keyboard}
+        title={
+          lineIds.length > 0
+            ? `${formatCount(lineIds.length, 'line')} from memory`
+            : 'No lines to test here'
+        }
+        message={
+          lineIds.length > 0 ? INPUT_HINTS[input] : 'Choose other lines above.'
+        }
+      />
       {attempts.length > 0 && (
         <TestHistory attempts={attempts} onOpenResult={onOpenResult} />
       )}

@@ -7,7 +7,9 @@ export const guidedRoutes = (
       <GuidedSessionScreen
         {...params}
         onBack={navigation.goBack}
-        onOpenResult={attemptId => navigation.navigate('TestResult', { ...params, attemptId })}
+        onOpenResult={attemptId =>
+          navigation.navigate('TestResult', { ...params, attemptId })
+        }
       />
     )}
   </Stack.Screen>

@@ -11,7 +11,13 @@ import { createLinesScope } from './scopes';
 export const GUIDED_MINUTES = [5, 10, 20] as const;
 export type GuidedMinutes = (typeof GUIDED_MINUTES)[number];
 
-export const GUIDED_STEPS = ['warmUp', 'listen', 'hide', 'rehearse', 'test'] as const;
+export const GUIDED_STEPS = [
+  'warmUp',
+  'listen',
+  'hide',
+  'rehearse',
+  'test',
+] as const;
 export type GuidedStep = (typeof GUIDED_STEPS)[number];
 
 const WARM_UP_SHARE = 0.2;
@@ -32,7 +38,9 @@ export interface GuidedOutcome {
 /** Keeps the first step, and as many more as fit in `maxSeconds`. */
 function shortenRoutine(routine: Routine, maxSeconds: number): Routine {
   const steps = routine.steps.filter(
-    (_, index) => index === 0 || sumBy(routine.steps.slice(0, index + 1), 'seconds') <= maxSeconds,
+    (_, index) =>
+      index === 0 ||
+      sumBy(routine.steps.slice(0, index + 1), 'seconds') <= maxSeconds,
   );
   return { ...routine, steps };
 }

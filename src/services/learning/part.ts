@@ -1,4 +1,5 @@
 import findLast from 'lodash/findLast';
+import memoize from 'lodash/memoize';
 import type { CuedLine } from '../../memory/fingerprint';
 import { getLineStatus, type LineStatus } from '../../memory/lineStatus';
 import { isSpokenBy } from '../../memory/lineText';
@@ -14,18 +15,18 @@ export interface Part {
   progressByLineId: ReadonlyMap<string, LineProgress>;
 }
 
+// Asked of every line after each result, and lines are immutable.
+const isSpeech = memoize(hasSpokenWords);
+isSpeech.cache = new WeakMap();
+
 export function isOwnLine(line: Line | undefined, role: Role): line is Line {
   return (
-    line !== undefined &&
-    isSpokenBy(line, role.characterIds) &&
-    hasSpokenWords(line)
+    line !== undefined && isSpokenBy(line, role.characterIds) && isSpeech(line)
   );
 }
 
 function findCue(sceneLines: readonly Line[], index: number): Line | undefined {
-  return index > 0
-    ? findLast(sceneLines, hasSpokenWords, index - 1)
-    : undefined;
+  return index > 0 ? findLast(sceneLines, isSpeech, index - 1) : undefined;
 }
 
 export function getCuedLine(content: ScriptContent, line: Line): CuedLine {

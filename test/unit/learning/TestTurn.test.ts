@@ -12,7 +12,9 @@ async function startTurn(playbackResult = 'finished') {
     holdsForPauses: false,
     isCueSaid: false,
     isFollowedByOwnLine: false,
-    voice: { play: () => ({ result: Promise.resolve(playbackResult), stop() {} }) },
+    voice: {
+      play: () => ({ result: Promise.resolve(playbackResult), stop() {} }),
+    },
     listener: new LineListener(clock, (_, microphone) => {
       turn.microphone = microphone;
       return () => (turn.microphone = undefined);
@@ -27,9 +29,17 @@ async function startTurn(playbackResult = 'finished') {
 }
 
 test.each([
-  ['the line', 'I thought you had them in your coat', 'I thought you had them in your coat'],
+  [
+    'the line',
+    'I thought you had them in your coat',
+    'I thought you had them in your coat',
+  ],
   ['a wrong line', 'never again', 'never again'],
-  ['the echo of the cue', 'the tickets I thought you had them', 'I thought you had them'],
+  [
+    'the echo of the cue',
+    'the tickets I thought you had them',
+    'I thought you had them',
+  ],
   ['a call for the line', 'line', ''],
 ])('answers after hearing %s', async (_, transcript, expected) => {
   const turn = await startTurn();

@@ -4,7 +4,11 @@ import { computeTotals } from '../../../src/memory/lineStatus';
 import { getDueDay } from '../../../src/memory/reviewSchedule';
 import { FIRST_DAY, applyResults } from '../../support/learning';
 
-const PLAN = { startDay: FIRST_DAY, offBookDay: FIRST_DAY + 21, startPercent: 0 };
+const PLAN = {
+  startDay: FIRST_DAY,
+  offBookDay: FIRST_DAY + 21,
+  startPercent: 0,
+};
 
 function createStatuses(lineCount) {
   return Array.from({ length: lineCount }, (_, id) => ({
@@ -19,7 +23,11 @@ function createStatuses(lineCount) {
 function practiceLine(status, result, day = FIRST_DAY) {
   const progress = applyResults([result], { previous: status.progress, day });
   const dueDay = getDueDay(progress, PLAN.offBookDay);
-  Object.assign(status, { progress, dueDay, isMemorized: progress.isMemorized });
+  Object.assign(status, {
+    progress,
+    dueDay,
+    isMemorized: progress.isMemorized,
+  });
 }
 
 /** Recalls each day's lines of a 300-line part until the day before the off-book date. */
@@ -68,20 +76,34 @@ test.each([
   ['on the first day', PLAN, 0, { status: 'onTrack', newLineCount: 17 }],
   ['after a missed week', PLAN, 7, { status: 'behind', newLineCount: 28 }],
   ['after the date', PLAN, 22, { status: 'overdue', newLineCount: 10 }],
-  ['due tomorrow', { ...PLAN, offBookDay: FIRST_DAY + 1 }, 0, { status: 'behind', newLineCount: 300 }],
+  [
+    'due tomorrow',
+    { ...PLAN, offBookDay: FIRST_DAY + 1 },
+    0,
+    { status: 'behind', newLineCount: 300 },
+  ],
 ])('daily work on an unstarted part %s', (_, plan, elapsedDays, expected) => {
   const totals = computeTotals(createStatuses(300));
-  expect(getDailyWork(totals, plan, FIRST_DAY + elapsedDays)).toMatchObject(expected);
+  expect(getDailyWork(totals, plan, FIRST_DAY + elapsedDays)).toMatchObject(
+    expected,
+  );
 });
 
 test.each([
   [1, [9]],
   [160, [5, 9]],
   [240, [1, 5, 9]],
-])('a guided session of %i s takes weak, then due, then new lines', (seconds, expected) => {
-  const statuses = createStatuses(10);
-  practiceLine(statuses[0], 'recalled');
-  practiceLine(statuses[5], 'again');
-  practiceLine(statuses[9], 40);
-  expect(selectGuidedLines(statuses, seconds, FIRST_DAY).map(({ line }) => line.id)).toEqual(expected);
-});
+])(
+  'a guided session of %i s takes weak, then due, then new lines',
+  (seconds, expected) => {
+    const statuses = createStatuses(10);
+    practiceLine(statuses[0], 'recalled');
+    practiceLine(statuses[5], 'again');
+    practiceLine(statuses[9], 40);
+    expect(
+      selectGuidedLines(statuses, seconds, FIRST_DAY).map(
+        ({ line }) => line.id,
+      ),
+    ).toEqual(expected);
+  },
+);

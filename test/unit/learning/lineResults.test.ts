@@ -36,11 +36,15 @@ test('a result on rewritten words does not inherit memorization', () => {
 
 test('a result follows one from a clock that runs fast', () => {
   const previous = applyResults([100], { day: FIRST_DAY + 2 });
-  expect(applyResults([50], { previous }).practicedAt).toBeGreaterThan(previous.practicedAt);
+  expect(applyResults([50], { previous }).practicedAt).toBeGreaterThan(
+    previous.practicedAt,
+  );
 });
 
 test('repeating a line in one day does not postpone its review', () => {
-  expect(applyResults(Array(20).fill('recalled')).memory).toEqual(applyResults(['recalled']).memory);
+  expect(applyResults(Array(20).fill('recalled')).memory).toEqual(
+    applyResults(['recalled']).memory,
+  );
 });
 
 test.each([
@@ -49,7 +53,9 @@ test.each([
   [70, 1],
   ['assisted', 1],
 ])('after %j the line is due in %i days', (result, expected) => {
-  expect(getDueDay(applyResults([result]), undefined) - FIRST_DAY).toBe(expected);
+  expect(getDueDay(applyResults([result]), undefined) - FIRST_DAY).toBe(
+    expected,
+  );
 });
 
 test('each recall on its due day lengthens the interval', () => {

@@ -9,7 +9,9 @@ function listWords(text) {
 }
 
 test('a short speech is one passage', () => {
-  expect(listPassages('No. Not today. Go home.', 'en')).toEqual(['No. Not today. Go home.']);
+  expect(listPassages('No. Not today. Go home.', 'en')).toEqual([
+    'No. Not today. Go home.',
+  ]);
 });
 
 test.each([
@@ -24,7 +26,17 @@ test.each([
 });
 
 test('passages keep every word, and none has more than 30', () => {
-  const token = fc.constantFrom('word', 'end.', 'so,', 'yes;', '“Go!”', 'Mr.', '3.5', '[A beat. Then] on', '好。');
+  const token = fc.constantFrom(
+    'word',
+    'end.',
+    'so,',
+    'yes;',
+    '“Go!”',
+    'Mr.',
+    '3.5',
+    '[A beat. Then] on',
+    '好。',
+  );
   fc.assert(
     fc.property(fc.array(token, { minLength: 31, maxLength: 150 }), tokens => {
       const text = tokens.join(' ');

@@ -1,7 +1,17 @@
 import { toDay } from '../../../src/memory/calendarDays';
-import { createAttemptHeader, overruleAnswer, saveAnswer } from '../../../src/services/learning/attempts';
-import { listLineStatuses, listWeakLineIds } from '../../../src/services/learning/part';
-import { defineAnswers, defineAttempts } from '../../../src/services/learning/progressCollections';
+import {
+  createAttemptHeader,
+  overruleAnswer,
+  saveAnswer,
+} from '../../../src/services/learning/attempts';
+import {
+  listLineStatuses,
+  listWeakLineIds,
+} from '../../../src/services/learning/part';
+import {
+  defineAnswers,
+  defineAttempts,
+} from '../../../src/services/learning/progressCollections';
 import { refreshTotals } from '../../../src/services/learning/refreshTotals';
 import { buildScriptContent } from '../../../src/services/scripts/scriptContent';
 import { loadPart, saveLearnAnswer } from '../../support/learning';
@@ -24,12 +34,19 @@ function editLine(part, lineId, text) {
   } else {
     linesById.set(lineId, { ...linesById.get(lineId), text });
   }
-  return { ...part, content: buildScriptContent(script, characters, scenes, linesById) };
+  return {
+    ...part,
+    content: buildScriptContent(script, characters, scenes, linesById),
+  };
 }
 
 async function sayLine(answerText) {
   const part = await loadPart(session, scriptId);
-  const header = createAttemptHeader(session.devices, { kind: 'script' }, 'Whole script');
+  const header = createAttemptHeader(
+    session.devices,
+    { kind: 'script' },
+    'Whole script',
+  );
   await saveAnswer(
     session,
     part,
@@ -41,15 +58,27 @@ async function sayLine(answerText) {
 }
 
 test.each([
-  ['its words change', 'l4', 'Then we are rowing.', { isDue: true, isMemorized: false }],
+  [
+    'its words change',
+    'l4',
+    'Then we are rowing.',
+    { isDue: true, isMemorized: false },
+  ],
   ['its cue changes', 'l3', 'I lost them.', { isDue: true, isMemorized: true }],
   ['its cue is cut', 'l3', null, { isDue: true, isMemorized: true }],
-  ['only punctuation and directions change', 'l4', 'THEN we are swimming… [Coldly.] to the island!', { isDue: false, isMemorized: true }],
+  [
+    'only punctuation and directions change',
+    'l4',
+    'THEN we are swimming… [Coldly.] to the island!',
+    { isDue: false, isMemorized: true },
+  ],
   ['a later line changes', 'l5', 'Good.', { isDue: false, isMemorized: true }],
 ])('a memorized line when %s', async (_, lineId, text, expected) => {
   await saveLearnAnswer(session, scriptId, 'l4', 'recalled');
   const part = editLine(await loadPart(session, scriptId), lineId, text);
-  const { dueDay, isMemorized } = listLineStatuses(part).find(({ line }) => line.id === 'l4');
+  const { dueDay, isMemorized } = listLineStatuses(part).find(
+    ({ line }) => line.id === 'l4',
+  );
   expect({ isDue: dueDay < toDay(Date.now()), isMemorized }).toEqual(expected);
 });
 
@@ -72,27 +101,42 @@ test('a device that lacks results keeps the stored totals', async () => {
   await saveLearnAnswer(session, scriptId, 'l4', 'recalled');
   await refreshTotals(session, await loadPart(session, scriptId));
   await refreshTotals(session, stalePart);
-  expect((await loadPart(session, scriptId)).summary.totals.memorizedPercent).toBe(35);
+  expect(
+    (await loadPart(session, scriptId)).summary.totals.memorizedPercent,
+  ).toBe(35);
 });
 
 test('a weak line of another role is not listed', async () => {
   await sayLine('No idea');
   const part = await loadPart(session, scriptId);
   expect(listWeakLineIds(part)).toEqual(['l4']);
-  expect(listWeakLineIds({ ...part, role: { characterIds: ['c2'] } })).toEqual([]);
+  expect(listWeakLineIds({ ...part, role: { characterIds: ['c2'] } })).toEqual(
+    [],
+  );
 });
 
 test('the first answer stores its unfinished attempt', async () => {
   await sayLine(LINE_TEXT);
-  const { records } = await session.store.loadCollection(defineAttempts(session.userId, scriptId));
-  expect(records).toMatchObject([{ answerCount: 1, heldCount: 1, score: 100, isFinished: false }]);
+  const { records } = await session.store.loadCollection(
+    defineAttempts(session.userId, scriptId),
+  );
+  expect(records).toMatchObject([
+    { answerCount: 1, heldCount: 1, score: 100, isFinished: false },
+  ]);
 });
 
 test('an overruled answer continues the streak that it broke', async () => {
   await sayLine('No idea');
   await sayLine(LINE_TEXT);
   const attemptId = await sayLine('Misheard');
-  const answers = await session.store.loadCollection(defineAnswers(session.userId, scriptId, attemptId));
-  await overruleAnswer(session, await loadPart(session, scriptId), attemptId, answers.records[0]);
+  const answers = await session.store.loadCollection(
+    defineAnswers(session.userId, scriptId, attemptId),
+  );
+  await overruleAnswer(
+    session,
+    await loadPart(session, scriptId),
+    attemptId,
+    answers.records[0],
+  );
   expect(listWeakLineIds(await loadPart(session, scriptId))).toEqual([]);
 });
