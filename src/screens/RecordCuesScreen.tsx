@@ -26,14 +26,15 @@ function RecordCuesContent({
   onBack,
 }: RecordCuesScreenProps & OpenScript): ReactElement {
   const { isLoaded, items } = useRecordableLines(content, characterId);
+  const character = content.characters.find(({ id }) => id === characterId);
   const hasLines = items.length > 0;
 
-  if (isLoaded && hasLines && characterId !== undefined) {
+  if (isLoaded && hasLines && character) {
     return (
       <RecorderView
         key={characterId}
         content={content}
-        characterName={content.charactersById.get(characterId)?.name ?? TITLE}
+        character={character}
         items={items}
         sceneId={sceneId}
         onBack={onBack}

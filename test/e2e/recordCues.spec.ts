@@ -75,6 +75,16 @@ test('a friend records a part offline with one tap, and it uploads later', async
     expect(silenceMs).toBeLessThan(500);
   }
 
+  const queuedFields = await page.evaluate(() =>
+    window.cuelight
+      .getSession()
+      .outbox.operations.getState()
+      .flatMap(({ patches }) => patches.map(({ fields }) => fields)),
+  );
+  expect(queuedFields).toContainEqual(
+    expect.objectContaining({ characterId: 'c2', voiceType: 'own' }),
+  );
+
   await context.setOffline(false);
   await waitForSync(page);
 });

@@ -4,7 +4,7 @@ import { useCueRecorder } from '../../hooks/recording/useCueRecorder';
 import { useSession } from '../../hooks/useServices';
 import { deleteRecordings } from '../../services/recording/recordings';
 import type { RecordableLine } from '../../services/recording/recordingStatus';
-import type { ScriptContent } from '../../types/script';
+import type { Character, ScriptContent } from '../../types/script';
 import { ConfirmSheet, IconButton, Screen } from '../ui';
 import { ReaderSheet } from './ReaderSheet';
 import { RecorderLine } from './RecorderLine';
@@ -15,7 +15,7 @@ import { RecorderProgress } from './RecorderProgress';
 
 interface RecorderViewProps {
   content: ScriptContent;
-  characterName: string;
+  character: Character;
   /** Not empty. */
   items: readonly RecordableLine[];
   sceneId?: string;
@@ -25,14 +25,14 @@ interface RecorderViewProps {
 /** A whole screen, which records one character's lines. */
 export function RecorderView({
   content,
-  characterName,
+  character,
   items,
   sceneId,
   onBack,
 }: RecorderViewProps): ReactElement {
   const session = useSession();
   const { script } = content;
-  const cueRecording = useCueRecorder(script, items, sceneId);
+  const cueRecording = useCueRecorder(script, character, items, sceneId);
   const { recording } = cueRecording.item;
   const [sheet, setSheet] = useState<'lines' | 'reader' | 'delete' | null>(
     null,
@@ -41,7 +41,7 @@ export function RecorderView({
 
   return (
     <Screen
-      title={characterName}
+      title={character.name}
       isScrollable={false}
       onBack={onBack}
       headerRight={

@@ -8,10 +8,12 @@ import {
 } from '../../services/recording/CueRecorder';
 import {
   findStartLineId,
+  needsRecording,
   planRun,
   type RecordableLine,
 } from '../../services/recording/recordingStatus';
-import type { Script } from '../../types/script';
+import { saveCharacterVoice } from '../../services/voices/characterVoices';
+import type { Character, Script } from '../../types/script';
 import { useAudioUsage } from '../rehearsal/useAudioUsage';
 import { useOnScreenHidden } from '../rehearsal/useOnScreenHidden';
 import { useAction } from '../useAction';
@@ -40,6 +42,7 @@ export interface CueRecording extends CueRecorderState {
 /** Binds a CueRecorder to one character's `items`, which must not be empty. */
 export function useCueRecorder(
   script: Script,
+  character: Character,
   items: readonly RecordableLine[],
   sceneId: string | undefined,
 ): CueRecording {
@@ -66,13 +69,18 @@ export function useCueRecorder(
     if (!(await session.devices.recognizer.requestPermission('levels'))) {
       setOutcome('denied');
     } else if (isMountedRef.current) {
-      setOutcome(
-        await recorder.recordLines({
-          lines: planRun(items, index),
-          readerName,
-          onLineStart: line => setLineId(line.id),
-        }),
-      );
+      const result = await recorder.recordLines({
+        lines: planRun(items, index),
+        readerName,
+        onLineStart: line => setLineId(line.id),
+      });
+      setOutcome(result);
+      // A part's first recordings become its voice. Later ones leave the user's choice alone.
+      if (result.savedCount > 0 && items.every(needsRecording)) {
+        await saveCharacterVoice(session, script.id, character, {
+          voiceType: 'own',
+        });
+      }
     }
   });
 
