@@ -1,15 +1,14 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useEffectEvent, useMemo } from 'react';
+import { AppState } from 'react-native';
 import { listWeakLineIds, type Part } from '../../services/learning/part';
 import { defineLineProgress } from '../../services/learning/progressCollections';
 import { refreshTotals } from '../../services/learning/refreshTotals';
 import { progressSummarySchema } from '../../types/progress';
 import type { Role, ScriptContent } from '../../types/script';
-import { useOnScreenHidden } from '../rehearsal/useOnScreenHidden';
-import { useCollection } from '../useCollection';
-import { useIsScreenFocused } from '../useIsScreenFocused';
 import { useSession } from '../useServices';
 import { useToast } from '../useToast';
+import { useFocusedCollection } from './useFocusedCollection';
 import { useSummaries } from './useSummaries';
 
 const REFRESH_DELAY_MS = 600;
@@ -17,7 +16,6 @@ const REFRESH_DELAY_MS = 600;
 function useTotalsRefresh(part: Part | null): void {
   const session = useSession();
   const { showError } = useToast();
-  const isFocused = useIsScreenFocused();
   const scheduleRefresh = useMemo(
     () =>
       debounce(
@@ -27,7 +25,7 @@ function useTotalsRefresh(part: Part | null): void {
     [session, showError],
   );
   const handleChange = useEffectEvent(() => {
-    if (part && isFocused) {
+    if (part) {
       scheduleRefresh(part);
     }
   });
@@ -39,18 +37,27 @@ function useTotalsRefresh(part: Part | null): void {
       part?.role,
       part?.progressByLineId,
       part?.summary.plan?.offBookDay,
-      isFocused,
     ],
   );
-  useOnScreenHidden(scheduleRefresh.flush);
-  useEffect(() => scheduleRefresh.flush, [scheduleRefresh]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener(
+      'change',
+      scheduleRefresh.flush,
+    );
+    return () => {
+      subscription.remove();
+      scheduleRefresh.flush();
+    };
+  }, [scheduleRefresh]);
 }
 
 /** Null until read from the phone. Keeps the script's summary current while mounted. */
 export function usePart(content: ScriptContent, role: Role): Part | null {
   const { id } = content.script;
   const summaries = useSummaries();
-  const progress = useCollection(defineLineProgress(useSession().userId, id));
+  const progress = useFocusedCollection(
+    defineLineProgress(useSession().userId, id),
+  );
   const isLoaded = summaries.isLoaded && progress.isLoaded;
   const storedSummary = summaries.recordsById.get(id);
   const progressByLineId = progress.recordsById;
