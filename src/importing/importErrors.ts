@@ -30,7 +30,7 @@ const USER_MESSAGES = {
     'No text could be read in the picture. Retake it flat, in good light, with the whole page in view.',
 } as const;
 
-export type ImportErrorCode = keyof typeof USER_MESSAGES;
+type ImportErrorCode = keyof typeof USER_MESSAGES;
 
 export function createImportError(
   code: ImportErrorCode,

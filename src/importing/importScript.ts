@@ -14,7 +14,7 @@ import type { SourceDocument } from './readers/sourceDocument';
 
 const DEFAULT_TITLE = 'Untitled script';
 
-export interface ImportedFile {
+interface ImportedFile {
   name: string;
   bytes: Uint8Array;
 }

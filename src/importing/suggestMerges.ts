@@ -5,7 +5,7 @@ import { formatName, getNameKey } from './detector/names';
 import { splitWords, startsInLowerCase } from './detector/textPatterns';
 import { countValues } from './statistics';
 
-export interface MergeSuggestion {
+interface MergeSuggestion {
   /** The name that would disappear. */
   sourceName: string;
   /** Another character, or the full name as the directions give it. */

@@ -22,6 +22,17 @@ function isUndecided({ firstLine: { heading, label, role } }: Block): boolean {
   return !heading && !label && !role;
 }
 
+/** Where speeches are narrower than action, the width at which a block wraps tells which it is. */
+function scoreWidth(
+  { maxWidth, lineCount }: Block,
+  { maxSpeechWidth }: LayoutProfile,
+): number {
+  if (maxWidth > maxSpeechWidth) {
+    return 6;
+  }
+  return Number.isFinite(maxSpeechWidth) && lineCount > 1 ? -6 : 0;
+}
+
 function scoreLayout(
   block: Block,
   profile: LayoutProfile,
@@ -41,7 +52,7 @@ function scoreLayout(
   return (
     (isAligned ? 0 : isSetApart ? 6 : 1.5) +
     (block.isItalic || styledPrefix?.text === block.text ? 7 : 0) +
-    (block.maxWidth > profile.maxSpeechWidth ? 6 : 0)
+    scoreWidth(block, profile)
   );
 }
 

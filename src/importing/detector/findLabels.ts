@@ -116,7 +116,8 @@ function isAcceptable(
     return true;
   }
   return label.letterCase === 'upper'
-    ? label.directionStyle !== 'comma' || convention.model.separator !== 'none'
+    ? convention.model.separator !== 'none' ||
+        (label.directionStyle !== 'comma' && !/, \S+ /.test(label.name))
     : isPlausibleMixedCaseName(label, evidence);
 }
 

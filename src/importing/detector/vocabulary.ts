@@ -68,7 +68,7 @@ export const NON_SPEAKER_PATTERN = createWholePattern(
 export const TRANSITION_PATTERN = createPrefixPattern(
   `fade_(?:in|out|to|up) (?:[a-z]+_)?(?:cut|dissolve|wipe)_to back_to intercut montage
   flash_?back series_of close_(?:on|up) close-?up (?:new_|reverse_|wide_)?angle
-  end_(?:of|flashback|montage|credits) (?:moments?|minutes|hours|days)_later title_(?:card|over)`,
+  end_(?:of|act|teaser|cold|flashback|montage|credits) (?:moments?|minutes|hours|days)_later title_(?:card|over)`,
 );
 
 export const DIRECTION_START_PATTERN = createPrefixPattern(

@@ -11,7 +11,7 @@ const REVISION_HEADER_PATTERN =
 const NUMBERED_HEADING_PATTERN = /^\S+ [\dIVX]+\.?$|\b(?:INT|EXT)\b/;
 const MAX_EDGE_ROW_COUNT = 3;
 
-export interface PageMetrics {
+interface PageMetrics {
   fontSize: number;
   /** The distance between baselines within a paragraph. */
   linePitch: number;

@@ -3,7 +3,7 @@ import type { ParagraphFormat } from '../layout/ParagraphCollector';
 /** Bounds the lookup when styles inherit in a cycle. */
 const MAX_INHERITANCE_DEPTH = 12;
 
-export interface StyleDefinition {
+interface StyleDefinition {
   parentId?: string;
   format: ParagraphFormat;
 }

@@ -16,7 +16,7 @@ export interface Paragraph {
   type?: string;
 }
 
-export interface StageConvention {
+interface StageConvention {
   placement: 'run-in' | 'own-line' | 'centered';
   separator: string;
   isUpperCase: boolean;

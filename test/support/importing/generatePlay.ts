@@ -7,7 +7,7 @@ export interface Speech {
   interruption?: string;
 }
 
-export type PlayElement =
+type PlayElement =
   | ({ kind: 'speech' } & Speech)
   | { kind: 'action'; text: string }
   | { kind: 'scene'; number: number };

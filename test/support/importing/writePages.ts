@@ -7,7 +7,7 @@ const PAGE_WIDTH = 62;
 const PAGE_ROW_COUNT = 52;
 
 /** In points from the bottom left corner; `angle` is in radians. */
-export interface PdfText extends Run {
+interface PdfText extends Run {
   x: number;
   y: number;
   size?: number;
