@@ -3,7 +3,7 @@ export const EMBEDDED_LIBRARIES = [
   {
     name: 'FFmpegKit and FFmpeg',
     license: 'LGPL-3.0',
-    url: 'https://github.com/arthenica/ffmpeg-kit',
+    url: 'https://github.com/maitrungduc1410/ffmpeg-kit',
   },
   {
     name: 'WebRTC',

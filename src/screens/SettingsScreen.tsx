@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Info from 'lucide-react-native/icons/info';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { Row, RowGroup, Screen } from '../components/ui';
 
 interface SettingsScreenProps {
   onBack(): void;
+  onOpenStorage(): void;
   onOpenPrivacy(): void;
   onOpenBlockedPeople(): void;
   onOpenAbout(): void;
@@ -16,6 +18,7 @@ interface SettingsScreenProps {
 
 export function SettingsScreen({
   onBack,
+  onOpenStorage,
   onOpenPrivacy,
   onOpenBlockedPeople,
   onOpenAbout,
@@ -25,6 +28,12 @@ export function SettingsScreen({
       <DisplaySettings />
       <RowGroup title="Your data">
         <BackupStatusRow />
+        <Row
+          icon={HardDrive}
+          title="Storage"
+          hasChevron
+          onPress={onOpenStorage}
+        />
         <Row
           icon={Ban}
           title="Blocked people"

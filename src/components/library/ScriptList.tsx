@@ -7,6 +7,7 @@ import {
   filterLibrary,
   type LibraryEntry,
 } from '../../hooks/library/useLibrary';
+import { useTakeCounts } from '../../hooks/tape/useTakes';
 import { useTroupes } from '../../hooks/troupes/useTroupes';
 import { space } from '../../theme/tokens';
 import { AppText, GroupItem, GroupTitle, SearchField } from '../ui';
@@ -26,6 +27,7 @@ export function ScriptList({
   const [query, setQuery] = useState('');
   const { troupesById } = useTroupes();
   const memorizedPercents = useMemorizedPercents();
+  const takeCounts = useTakeCounts();
   const matches = useMemo(
     () =>
       sortBy(
@@ -55,6 +57,7 @@ export function ScriptList({
         >
           <ScriptRow
             entry={entry}
+            takeCount={takeCounts[id] ?? 0}
             memorizedPercent={memorizedPercents.get(id) ?? 0}
             onPress={() => onOpenScript(id)}
           />

@@ -7,18 +7,24 @@ import { AppText, ProgressBar, Touchable } from '../ui';
 
 interface ScriptRowProps {
   entry: LibraryEntry;
+  takeCount: number;
   memorizedPercent: number;
   onPress(): void;
 }
 
 export function ScriptRow({
   entry: { script, role },
+  takeCount,
   memorizedPercent,
   onPress,
 }: ScriptRowProps): ReactElement {
-  const details = role?.label
+  const roleSummary = role?.label
     ? `${role.label} · ${formatCount(role.lineCount, 'line')}`
     : 'Choose your role';
+  const details =
+    takeCount > 0
+      ? `${roleSummary} · ${formatCount(takeCount, 'take')}`
+      : roleSummary;
   return (
     <Touchable
       aria-label={`${script.title}, ${details}, ${memorizedPercent}% memorized`}

@@ -147,7 +147,7 @@ export function ScriptMenu({
       return (
         <ConfirmSheet
           title="Delete this script?"
-          message={`“${script.title}” is removed from all your devices${script.troupeId ? ', and from everyone in the troupe' : ''}. This can't be undone.`}
+          message={`“${script.title}” is removed from all your devices${script.troupeId ? ', and from everyone in the troupe' : ''}. This can't be undone. Your notes stay in Notes, and your takes in Settings, under Storage.`}
           confirmLabel="Delete"
           onConfirm={() => deleteScript(session, script).then(onDeleted)}
           onClose={onClose}

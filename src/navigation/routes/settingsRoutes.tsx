@@ -9,6 +9,7 @@ export const settingsRoutes = (
       {({ navigation }) => (
         <SettingsScreen
           onBack={navigation.goBack}
+          onOpenStorage={() => navigation.navigate('Storage')}
           onOpenPrivacy={() => navigation.navigate('Privacy')}
           onOpenBlockedPeople={() => navigation.navigate('BlockedPeople')}
           onOpenAbout={() => navigation.navigate('About')}
