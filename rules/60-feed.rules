@@ -45,7 +45,7 @@ match /posts/{postId} {
       'authorId', 'kind', 'mediaKey', 'aspectRatio', 'caption', 'visibility', 'isUploaded', 'createdAt'
     ])
     && getIncoming().kind in ['clip', 'photo']
-    && getIncoming().mediaKey.matches(request.auth.uid + '/posts/' + postId + '[.](jpg|png|mp4)')
+    && getIncoming().mediaKey.matches(request.auth.uid + '/posts/' + postId + '[.](jpg|mp4)')
     && getIncoming().aspectRatio > 0.001 && getIncoming().aspectRatio < 1000
     && getIncoming().createdAt is int;
   allow update: if isOwnerUpdate(resource.data.authorId, ['caption', 'visibility', 'isUploaded', 'isDeleted'])

@@ -6,7 +6,8 @@ export const MAX_CAPTION_LENGTH = 500;
 export const MAX_CLIP_MINUTES = 3;
 /** The size of a post's file, after a clip is re-encoded. */
 export const MAX_POST_MEGABYTES = 100;
-export const MAX_PHOTO_MEGABYTES = 10;
+/** A photo's longer side, in pixels. */
+export const MAX_PHOTO_SIZE = 2048;
 
 export const captionSchema = z
   .string()
@@ -44,5 +45,7 @@ export const timelineEntrySchema = z.object({
   postId: z.string(),
   authorId: z.string(),
   publishedAt: z.number(),
+  /** Tells a phone that shows the post to read it again. */
+  postUpdatedAt: z.number(),
 });
 export type TimelineEntry = z.infer<typeof timelineEntrySchema>;

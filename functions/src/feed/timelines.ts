@@ -45,6 +45,7 @@ function writeEntries(
             postId: post.id,
             authorId,
             publishedAt: post.publishedAt,
+            postUpdatedAt: post.updatedAt,
           } satisfies TimelineEntry);
         } else {
           transaction.delete(reference);

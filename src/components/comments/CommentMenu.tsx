@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useMemberName } from '../../hooks/troupes/useTroupeMembers';
 import { useSession } from '../../hooks/useServices';
 import { deleteComment } from '../../services/troupes/comments';
 import type { Comment } from '../../types/comment';
+import { SafetyMenu } from '../safety/SafetyMenu';
 import { ConfirmSheet, Row, RowGroup, Sheet } from '../ui';
 
 interface CommentMenuProps {
@@ -37,28 +37,23 @@ function OwnCommentMenu({ comment, onClose }: CommentMenuProps): ReactElement {
   );
 }
 
-function OtherCommentMenu({
+/** Replaces the thread's sheet while it is open. */
+export function CommentMenu({
   comment,
   onClose,
 }: CommentMenuProps): ReactElement {
-  const authorName = useMemberName(comment.authorId);
-  return (
-    <Sheet
-      title={`Comment by ${authorName}`}
-      isPadded={false}
-      onClose={onClose}
-    >
-      <Row title={comment.body} />
-    </Sheet>
-  );
-}
-
-/** Replaces the thread's sheet while it is open. */
-export function CommentMenu(props: CommentMenuProps): ReactElement {
   const { userId } = useSession();
-  return props.comment.authorId === userId ? (
-    <OwnCommentMenu {...props} />
+  return comment.authorId === userId ? (
+    <OwnCommentMenu comment={comment} onClose={onClose} />
   ) : (
-    <OtherCommentMenu {...props} />
+    <SafetyMenu
+      target={{
+        kind: 'comment',
+        scriptId: comment.scriptId,
+        commentId: comment.id,
+      }}
+      authorId={comment.authorId}
+      onClose={onClose}
+    />
   );
 }

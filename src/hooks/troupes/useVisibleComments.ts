@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { defineComments } from '../../services/troupes/comments';
 import type { Comment } from '../../types/comment';
 import type { Script } from '../../types/script';
+import { useBlockedIds, useHides } from '../feed/useSafety';
 import { useCollections } from '../useCollections';
 import { useSession } from '../useServices';
 
@@ -14,12 +15,20 @@ export function useVisibleComments(scripts: readonly Script[]): {
   const states = useCollections(
     scripts.map(({ id }) => defineComments(userId, id)),
   );
+  const hides = useHides();
+  // The server removes these too, but a block made offline applies at once.
+  const blockedIds = useBlockedIds();
   const comments = useMemo(
     () =>
       states.flatMap(({ records }, index) =>
-        records.filter(({ troupeId }) => troupeId === scripts[index]?.troupeId),
+        records.filter(
+          ({ id, troupeId, authorId }) =>
+            troupeId === scripts[index]?.troupeId &&
+            !hides.has(id) &&
+            !blockedIds.has(authorId),
+        ),
       ),
-    [states, scripts],
+    [states, scripts, hides, blockedIds],
   );
   return { isLoaded: states.every(({ isLoaded }) => isLoaded), comments };
 }

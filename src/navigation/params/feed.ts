@@ -1,8 +1,10 @@
+import type { ConnectionList } from '../../services/feed/feedQueries';
+
 export type FeedParams = {
   Feed: undefined;
   FindPeople: undefined;
   Profile: { userId: string };
-  Connections: { initialList: 'requests' | 'followers' | 'following' };
+  Connections: { initialList: ConnectionList };
   NewPost: { takeId?: string };
   BlockedPeople: undefined;
 };

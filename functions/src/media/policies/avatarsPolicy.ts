@@ -1,8 +1,7 @@
-import { MAX_PHOTO_MEGABYTES } from '../../../../src/types/post';
 import { MEGABYTE, type MediaPolicy } from './MediaPolicy';
 
 export const avatarsPolicy: MediaPolicy = {
-  maxSizeBytes: MAX_PHOTO_MEGABYTES * MEGABYTE,
+  maxSizeBytes: 10 * MEGABYTE,
 
   async canRead({ firestore }, { key, ownerId }) {
     const [account, profile] = await firestore.getAll(
