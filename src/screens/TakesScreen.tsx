@@ -1,16 +1,19 @@
-import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Film from 'lucide-react-native/icons/film';
 import Plus from 'lucide-react-native/icons/plus';
-import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { DiscardedTakes } from '../components/takes/DiscardedTakes';
 import { ExportButton } from '../components/takes/ExportButton';
+import { TakeReview } from '../components/takes/TakeReview';
 import { TakesLayout } from '../components/takes/TakesLayout';
+import {
+  TakesSheet,
+  type TakesSheetName,
+} from '../components/takes/TakesSheet';
 import {
   Button,
   IconButton,
   LoadingView,
-  MenuSheet,
   Screen,
   StatusView,
 } from '../components/ui';
@@ -30,7 +33,15 @@ export function TakesScreen({
 }: TakesScreenProps): ReactElement {
   const scriptTakes = useScriptTakes(scriptId);
   const { isLoaded, selectedTake, target } = scriptTakes;
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [sheetName, setSheetName] = useState<TakesSheetName | null>(null);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const exportButton = (
+    <ExportButton
+      keptCount={scriptTakes.keptTakes.length}
+      onPress={() => setSheetName('export')}
+    />
+  );
   return (
     <Screen
       title="Takes"
@@ -41,16 +52,24 @@ export function TakesScreen({
           <IconButton
             icon={Plus}
             label="Record another"
-            onPress={() => setIsMenuOpen(true)}
+            onPress={() => setSheetName('record')}
           />
         )
       }
-      footer={
-        selectedTake && <ExportButton keptTakes={scriptTakes.keptTakes} />
-      }
+      footer={selectedTake && !isLandscape && exportButton}
     >
       {selectedTake && (
-        <TakesLayout scriptTakes={scriptTakes} take={selectedTake} />
+        <TakesLayout
+          scriptTakes={scriptTakes}
+          isLandscape={isLandscape}
+          landscapeFooter={exportButton}
+        >
+          <TakeReview
+            key={selectedTake.id}
+            take={selectedTake}
+            onEditNote={() => setSheetName('note')}
+          />
+        </TakesLayout>
       )}
       {!selectedTake && !isLoaded && <LoadingView label="Opening your takes" />}
       {!selectedTake && isLoaded && (
@@ -67,23 +86,12 @@ export function TakesScreen({
           <DiscardedTakes takes={scriptTakes.discardedTakes} />
         </>
       )}
-      {isMenuOpen && target && (
-        <MenuSheet
-          title="Record another"
-          items={[
-            {
-              title: 'Record a take',
-              icon: Video,
-              onPress: () => onRecord(target),
-            },
-            {
-              title: 'Record a slate',
-              subtitle: 'Introduce yourself to casting',
-              icon: Clapperboard,
-              onPress: () => onRecord({ ...target, isSlate: true }),
-            },
-          ]}
-          onClose={() => setIsMenuOpen(false)}
+      {sheetName && (
+        <TakesSheet
+          name={sheetName}
+          scriptTakes={scriptTakes}
+          onRecord={onRecord}
+          onClose={() => setSheetName(null)}
         />
       )}
     </Screen>

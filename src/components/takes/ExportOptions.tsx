@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { formatBytes } from '../../constants/bytes';
 import { formatDuration } from '../../constants/format';
 import type { TakeExport } from '../../hooks/tape/useTakeExport';
@@ -14,6 +15,7 @@ import {
   getTrimmedDurationMs,
   isSlate,
 } from '../../services/tape/takes';
+import { space } from '../../theme/tokens';
 import { OptionSection } from '../rehearsal/options/OptionSection';
 import { Banner, Row, Segments, TextField } from '../ui';
 import { describeTakeWithScene } from './takeText';
@@ -91,6 +93,8 @@ export function ExportOptions({
           value={preferences.value.maxMegabytes}
           onChange={maxMegabytes => preferences.update({ maxMegabytes })}
         />
+      </OptionSection>
+      <View style={styles.files}>
         {files.map((file, index) => (
           <TextField
             key={file.id}
@@ -107,7 +111,11 @@ export function ExportOptions({
             onChangeText={name => takeExport.renameFile(file.id, name)}
           />
         ))}
-      </OptionSection>
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  files: { padding: space.lg, paddingBottom: 0, gap: space.md },
+});

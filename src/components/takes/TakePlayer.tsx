@@ -23,15 +23,10 @@ export function TakePlayer({
   const { uri, errorMessage, retry } = useMediaUri(take.mediaKey);
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
   const name = formatTakeName(take);
-  const frameStyle = [
-    styles.frame,
-    styles.centered,
-    { backgroundColor: palette.field },
-  ];
 
   if (errorMessage !== null || hasPlaybackFailed) {
     return (
-      <View style={frameStyle}>
+      <View style={styles.centered}>
         <AppText tone="quiet" isCentered style={styles.message}>
           {errorMessage ?? "This take didn't play."}
         </AppText>
@@ -48,7 +43,7 @@ export function TakePlayer({
   }
   if (uri === null) {
     return (
-      <View style={frameStyle}>
+      <View style={styles.centered}>
         <ActivityIndicator
           aria-label={`Opening ${name}`}
           color={palette.quiet}
@@ -57,7 +52,7 @@ export function TakePlayer({
     );
   }
   return (
-    <View style={frameStyle}>
+    <View style={styles.centered}>
       <VideoPlayer
         ref={playback.playerRef}
         uri={uri}
@@ -86,8 +81,7 @@ export function TakePlayer({
 }
 
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 16 / 9, borderRadius: corner.md, overflow: 'hidden' },
-  centered: { alignItems: 'center', justifyContent: 'center' },
+  centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   message: { paddingHorizontal: space.lg },
   playDisc: {
     padding: space.lg,

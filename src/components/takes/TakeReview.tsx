@@ -2,24 +2,27 @@ import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTakeEditor } from '../../hooks/tape/useTakeEditor';
 import { useTakePlayback } from '../../hooks/tape/useTakePlayback';
-import { useSession } from '../../hooks/useServices';
-import { formatTakeName, updateTake } from '../../services/tape/takes';
 import { moveTrimEdge } from '../../services/tape/trim';
 import { space } from '../../theme/tokens';
-import { takeNoteSchema, type Take, type Trim } from '../../types/take';
-import { PanelButton, PromptSheet } from '../ui';
+import type { Take, Trim } from '../../types/take';
+import { PanelButton } from '../ui';
+import { PlayerFrame } from './PlayerFrame';
 import { TakePlayer } from './TakePlayer';
 import { TrimBar } from './TrimBar';
 
-export function TakeReview({ take }: { take: Take }): ReactElement {
-  const session = useSession();
+export function TakeReview({
+  take,
+  onEditNote,
+}: {
+  take: Take;
+  onEditNote(): void;
+}): ReactElement {
   const editor = useTakeEditor();
   const playback = useTakePlayback(take);
-  const [isNoteOpen, setIsNoteOpen] = useState(false);
   const trimAtPlayhead = (edge: keyof Trim): void =>
     editor.update(
       take,
@@ -28,7 +31,9 @@ export function TakeReview({ take }: { take: Take }): ReactElement {
 
   return (
     <View style={styles.review}>
-      <TakePlayer take={take} playback={playback} />
+      <PlayerFrame>
+        <TakePlayer take={take} playback={playback} />
+      </PlayerFrame>
       <TrimBar
         take={take}
         playback={playback}
@@ -45,27 +50,13 @@ export function TakeReview({ take }: { take: Take }): ReactElement {
           label="End here"
           onPress={() => trimAtPlayhead('trimEndMs')}
         />
-        <PanelButton
-          icon={StickyNote}
-          label="Note"
-          onPress={() => setIsNoteOpen(true)}
-        />
+        <PanelButton icon={StickyNote} label="Note" onPress={onEditNote} />
         <PanelButton
           icon={Trash}
           label="Discard"
           onPress={() => editor.discard(take)}
         />
       </View>
-      {isNoteOpen && (
-        <PromptSheet
-          title={`Note on ${formatTakeName(take)}`}
-          label="Note"
-          initialValue={take.note}
-          schema={takeNoteSchema}
-          onSubmit={note => updateTake(session, take, { note })}
-          onClose={() => setIsNoteOpen(false)}
-        />
-      )}
     </View>
   );
 }

@@ -7,41 +7,46 @@ import {
 } from 'react-native';
 import type { ScriptTakes } from '../../hooks/tape/useScriptTakes';
 import { space } from '../../theme/tokens';
-import type { Take } from '../../types/take';
 import { TakeList } from './TakeList';
-import { TakeReview } from './TakeReview';
 
 /** Under this height, a pinned player would leave too little room for the list. */
 const MIN_PINNED_HEIGHT = 760;
 
-/** The player beside the list in landscape, and above it in portrait. */
+interface TakesLayoutProps {
+  scriptTakes: ScriptTakes;
+  isLandscape: boolean;
+  landscapeFooter: ReactElement;
+  /** The selected take's review. */
+  children: ReactElement;
+}
+
+/** The review beside the list in landscape, and above it in portrait. */
 export function TakesLayout({
   scriptTakes,
-  take,
-}: {
-  scriptTakes: ScriptTakes;
-  take: Take;
-}): ReactElement {
-  const { width, height, fontScale } = useWindowDimensions();
-  const review = <TakeReview key={take.id} take={take} />;
-  if (width > height) {
+  isLandscape,
+  landscapeFooter,
+  children,
+}: TakesLayoutProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
+  if (isLandscape) {
     return (
       <View style={[styles.fill, styles.row]}>
-        <ScrollView style={styles.fill} contentContainerStyle={styles.side}>
-          {review}
+        <ScrollView style={styles.fill} contentContainerStyle={styles.padded}>
+          {children}
         </ScrollView>
         <View style={styles.fill}>
           <TakeList scriptTakes={scriptTakes} />
+          <View style={[styles.padded, styles.footer]}>{landscapeFooter}</View>
         </View>
       </View>
     );
   }
   if (height < MIN_PINNED_HEIGHT * fontScale) {
-    return <TakeList scriptTakes={scriptTakes} header={review} />;
+    return <TakeList scriptTakes={scriptTakes} header={children} />;
   }
   return (
     <>
-      <View style={styles.pinned}>{review}</View>
+      <View style={styles.padded}>{children}</View>
       <TakeList scriptTakes={scriptTakes} />
     </>
   );
@@ -50,6 +55,6 @@ export function TakesLayout({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  side: { paddingLeft: space.lg },
-  pinned: { paddingHorizontal: space.lg },
+  padded: { paddingHorizontal: space.lg },
+  footer: { paddingVertical: space.sm },
 });

@@ -72,11 +72,13 @@ export function CameraStage({
             />
           )}
           <View style={[styles.overlay, styles.body]}>
-            <View style={styles.overlay}>
+            <View style={[styles.overlay, isPortrait && styles.abovePanel]}>
               {hasPrompter && <MovablePrompter tape={tape} />}
             </View>
-            <View style={[styles.controls, !isPortrait && styles.corner]}>
-              <View style={styles.toast}>{isIdle && <ToastOutlet />}</View>
+            <View style={[styles.controls, !isPortrait && styles.sideColumn]}>
+              <View style={[styles.overlay, styles.toast]}>
+                {isIdle && <ToastOutlet />}
+              </View>
               <TapeNotice
                 tape={tape}
                 onOpenSheet={setSheetName}
@@ -110,7 +112,16 @@ const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden', backgroundColor: darkPalette.page },
   overlay: { flex: 1, pointerEvents: 'box-none' },
   body: { margin: space.md, marginTop: space.sm },
-  controls: { gap: space.sm, pointerEvents: 'box-none' },
-  corner: { position: 'absolute', right: 0, bottom: 0, width: 300 },
+  abovePanel: { marginBottom: 124 },
+  controls: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: '100%',
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
+  sideColumn: { width: 300 },
   toast: { marginHorizontal: -space.lg, marginBottom: -space.sm },
 });

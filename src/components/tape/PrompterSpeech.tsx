@@ -47,5 +47,5 @@ export function PrompterSpeech({
 const styles = StyleSheet.create({
   speech: { paddingHorizontal: space.lg, paddingTop: space.md },
   ownLine: { fontFamily: fontFamily.semibold },
-  cue: { opacity: 0.72 },
+  cue: { color: '#BDBDC2' },
 });

@@ -69,6 +69,7 @@ export function TapeSheets({
           <PreparationSheet preparation={reader.preparation} />
           <MicrophoneSheet
             microphone={reader.run.microphone}
+            needsWords
             fallbackLabel="Cue on my rehearsal timing"
             onFallback={() => preferences.update({ advanceMode: 'timed' })}
           />

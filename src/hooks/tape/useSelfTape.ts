@@ -125,6 +125,10 @@ export function useSelfTape(options: SelfTapeOptions): SelfTape {
     movePrompter: position => preferences.update({ [positionField]: position }),
     setViewfinder,
     startTake: () => reader.requestAccess(() => startRecorderRef.current()),
+    onOpenTakes() {
+      dismissToast();
+      onOpenTakes();
+    },
     stopTake: () => recorder.stop('user'),
   };
 }

@@ -112,6 +112,18 @@ export function useTapeReader({
   if (run.error !== null && run.isLive && !hasListeningFailed) {
     setHasListeningFailed(true);
   }
+  // Level-only listening takes over the audio session on iOS, so it is stopped before it starts.
+  const { access } = run.microphone;
+  useEffect(
+    () =>
+      access.state.subscribe(({ engine }, previous) => {
+        if (engine === 'levels' && previous.engine !== 'levels') {
+          runner.pause();
+          setHasListeningFailed(true);
+        }
+      }),
+    [access, runner],
+  );
   useEffect(() => {
     if (isPlaying) {
       runner.play();
@@ -136,7 +148,7 @@ export function useTapeReader({
       const requestVoices = (): void =>
         hasReader ? preparation.request(onReady) : onReady();
       if (advanceMode === 'speech' && steps.length > 0) {
-        run.microphone.access.request(requestVoices);
+        access.request(requestVoices);
       } else {
         requestVoices();
       }

@@ -1,15 +1,31 @@
 import type { Download, Page } from '@playwright/test';
 import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { readFile } from 'node:fs/promises';
-import { expect, getButton, getText } from './app';
+import { SHORT_SCRIPT } from '../../support/scripts';
+import {
+  addScript,
+  expect,
+  getButton,
+  getText,
+  openScript,
+  startAsNewUser,
+} from './app';
 
 export const CAPTURE_PERMISSIONS = ['camera', 'microphone'];
 
-/** Starts on Script. */
-export async function openCamera(page: Page) {
+/** Signs up as Ana Lee, who plays Ben. Returns the script's id. */
+export async function startOnScript(page: Page, script = SHORT_SCRIPT) {
+  await startAsNewUser(page, 'Ana Lee');
+  const scriptId = await addScript(page, script, ['Ben']);
+  await openScript(page, script.title);
+  return scriptId;
+}
+
+/** Starts on Script, and opens the camera at 720p with no countdown. */
+export async function openQuickCamera(page: Page) {
   await getButton(page, 'Self-tape').click();
   await getButton(page, 'Go to camera').click();
-  await expect(getButton(page, 'Record')).toBeEnabled();
+  await chooseOptions(page, 'Camera', ['720p', 'Off']);
 }
 
 export async function chooseOptions(
