@@ -117,8 +117,8 @@ test("a deleted script's take is listed in Storage, and plays after its space is
 }) => {
   await recordTake(page, 1);
   await waitForSync(page);
-  await page.reload();
-  await getButton(page, /^Options for/).click();
+  await getButton(page, 'Go back').click();
+  await getButton(page, 'Script options').click();
   await getButton(page, 'Delete script').click();
   await getButton(page, 'Delete').click();
   await openDestination(page, 'Settings');

@@ -16,6 +16,7 @@ import { beginTake, savePendingTake } from './pendingTake';
 /** A camera takes a moment to start, which would cut off the first word. */
 const LEAD_IN_MS = 1000;
 const STOP_RETRY_INTERVAL_MS = 500;
+const STOP_TIMEOUT_MS = 15000;
 const OVERRUN_MS = 60000;
 /** Under the upload limit, and under Android's 32-bit size option. */
 const MAX_TAKE_BYTES = 2000 * MEGABYTE;
@@ -43,6 +44,7 @@ export class TakeRecorder {
   readonly state = createStore<RecorderState>(() => ({ phase: 'idle' }));
   private request: TakeRequest | undefined;
   private cancelTimer: (() => void) | undefined;
+  private onStopTimeout: ((error: Error) => void) | undefined;
   private isStoppedByUser = false;
 
   constructor(private readonly session: Session) {}
@@ -70,7 +72,7 @@ export class TakeRecorder {
     if (phase === 'recording') {
       this.isStoppedByUser = cause === 'user';
       this.setState({ phase: 'saving' });
-      this.stopCamera();
+      this.stopCamera(STOP_TIMEOUT_MS);
     } else if (phase === 'preparing' || phase === 'countdown') {
       this.finish();
     }
@@ -111,8 +113,10 @@ export class TakeRecorder {
       () => this.setState({ ...recording, hasSceneStarted: true }),
       LEAD_IN_MS,
     );
-    request.viewfinder
-      .record(maxSizeBytes)
+    new Promise((resolve, reject) => {
+      this.onStopTimeout = reject;
+      request.viewfinder.record(maxSizeBytes).then(resolve, reject);
+    })
       // A camera that fails can still have written a playable file.
       .catch((cameraError: unknown) => cameraError)
       .then(cameraError => this.saveTake(request, cameraError))
@@ -123,9 +127,13 @@ export class TakeRecorder {
   }
 
   /** Repeats until the camera reports back, because it ignores a stop while it is starting. */
-  private stopCamera(): void {
+  private stopCamera(timeoutMs: number): void {
+    if (timeoutMs <= 0) {
+      this.onStopTimeout?.(new Error('record did not settle after stop'));
+      return;
+    }
     this.cancelTimer = this.session.devices.clock.schedule(
-      () => this.stopCamera(),
+      () => this.stopCamera(timeoutMs - STOP_RETRY_INTERVAL_MS),
       STOP_RETRY_INTERVAL_MS,
     );
     this.request?.viewfinder.stop();

@@ -125,3 +125,12 @@ test('stop is repeated until the camera reports back', async () => {
   phone.devices.clock.advanceBy(5000);
   expect(viewfinder.stop).toHaveBeenCalledTimes(2);
 });
+
+test('a take is saved even if the camera never reports back', async () => {
+  await startTake();
+  recorder.stop('user');
+  phone.cachedVideos.push('scene');
+  phone.devices.clock.advanceBy(15000);
+  await flushFileOperations();
+  expect(await listTakes(session)).toHaveLength(1);
+});
