@@ -1,7 +1,13 @@
-import type { FunctionsContext } from '../FunctionsContext';
+import type { CoreContext } from '../shared/CoreContext';
+import type { Callable } from '../shared/createCallable';
+import { createAnalyzeLine } from './analyzeLine';
+import { createWriteAdvice } from './writeAdvice';
 
 export function createAnalysisFunctions(
-  _context: FunctionsContext,
-): Record<string, unknown> {
-  return {};
+  context: CoreContext,
+): Record<string, Callable> {
+  return {
+    analyzeLine: createAnalyzeLine(context),
+    writeAdvice: createWriteAdvice(context),
+  };
 }

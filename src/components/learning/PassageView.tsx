@@ -7,6 +7,7 @@ import { formatCharacterNames } from '../../memory/lineText';
 import { getCuedLine } from '../../services/learning/part';
 import { space } from '../../theme/tokens';
 import type { Line } from '../../types/script';
+import { ChosenAction } from '../analysis/ChosenAction';
 import { CueLine } from '../rehearsal/CueLine';
 import { CurrentLineCard } from '../rehearsal/CurrentLineCard';
 import { FollowingScrollView } from '../rehearsal/FollowingScrollView';
@@ -84,6 +85,7 @@ export function PassageView({
           }
           onPeek={recall.markPeeked}
         >
+          <ChosenAction scriptId={content.script.id} lineId={line.id} />
           {change && (
             <AppText variant="caption" tone="warning">
               {CHANGE_NOTICES[change]}

@@ -3,6 +3,7 @@ import type { Rehearsal } from '../../hooks/rehearsal/useRehearsal';
 import { formatCharacterNames } from '../../memory/lineText';
 import { tokenizeWords } from '../../memory/words';
 import type { Step } from '../../rehearsal/runningOrder';
+import { ChosenAction } from '../analysis/ChosenAction';
 import { LineView } from '../script/LineView';
 import { CountdownBar } from './CountdownBar';
 import { CueLine } from './CueLine';
@@ -66,6 +67,9 @@ export function RunLines({
         spokenWordCount={run.spokenWordCount}
         promptedWordCount={run.promptedWordCount}
       >
+        {step.isMine && (
+          <ChosenAction scriptId={content.script.id} lineId={step.line.id} />
+        )}
         {isWaitingForLine && advanceMode === 'pause' && (
           <CountdownBar
             key={run.promptedWordCount}

@@ -1,3 +1,4 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
@@ -6,11 +7,13 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnalyses } from '../../hooks/analysis/useLineAnalysis';
 import { useNotesByLineId } from '../../hooks/notes/useNotes';
 import { useToast } from '../../hooks/useToast';
 import { cutLine } from '../../services/editing/lineChanges';
 import { space } from '../../theme/tokens';
 import { listNoteEntries } from '../../types/note';
+import { AnalysisSheet } from '../analysis/AnalysisSheet';
 import { CommentsSheet } from '../comments/CommentsSheet';
 import { EditLineSheet } from '../editing/EditLineSheet';
 import type { LineEditSheetProps } from '../editing/LineEditSheetProps';
@@ -38,8 +41,10 @@ export function LineActions({
   const { content, role, line, editor, onClose } = props;
   const { showError } = useToast();
   const note = useNotesByLineId(content.script.id).get(line.id);
+  // Prefetched, so that a stored analysis never opens on the paywall first.
+  useAnalyses(content.script.id);
   const [step, setStep] = useState<
-    'menu' | 'edit' | 'note' | 'comment' | 'rearrange'
+    'menu' | 'edit' | 'note' | 'analysis' | 'comment' | 'rearrange'
   >('menu');
 
   switch (step) {
@@ -47,6 +52,8 @@ export function LineActions({
       return <EditLineSheet {...props} />;
     case 'note':
       return <NoteSheet {...props} />;
+    case 'analysis':
+      return <AnalysisSheet {...props} />;
     case 'comment':
       return <CommentsSheet {...props} />;
     case 'rearrange':
@@ -78,6 +85,13 @@ export function LineActions({
                 label="Note"
                 onPress={() => setStep('note')}
               />
+              {line.kind === 'dialogue' && (
+                <PanelButton
+                  icon={Lightbulb}
+                  label="Analyse"
+                  onPress={() => setStep('analysis')}
+                />
+              )}
               <PanelButton
                 icon={MessageCircle}
                 label="Comment"

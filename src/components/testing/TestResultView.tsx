@@ -9,6 +9,7 @@ import { PASS_SCORE } from '../../memory/lineResults';
 import type { Part } from '../../services/learning/part';
 import { space } from '../../theme/tokens';
 import type { Answer } from '../../types/attempt';
+import { AdviceSection } from '../analysis/AdviceSection';
 import {
   Banner,
   Button,
@@ -19,6 +20,9 @@ import {
 } from '../ui';
 import { AnswerCard } from './AnswerCard';
 import { ScoreCard } from './ScoreCard';
+
+/** A longer list would bury the advice. */
+const MAX_CARD_COUNT_ABOVE_ADVICE = 4;
 
 export interface TestResultViewProps {
   part: Part;
@@ -61,6 +65,11 @@ export function TestResultView({
     ({ id }) => id,
   );
   const isComplete = answers.records.length >= attempt.answerCount;
+  const advice = (
+    <AdviceSection scriptId={scriptId} attempt={attempt} onDrill={onDrill} />
+  );
+  const isAdviceFirst =
+    stumbles.length + slips.length > MAX_CARD_COUNT_ABOVE_ADVICE;
   return (
     <Screen
       title="Your test"
@@ -104,8 +113,10 @@ export function TestResultView({
                 message="Nothing dropped, added or changed."
               />
             )}
+            {isAdviceFirst && advice}
           </View>
         }
+        ListFooterComponent={isAdviceFirst ? null : advice}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <GroupTitle>{item}</GroupTitle>

@@ -1,0 +1,66 @@
+import { analyzeLineCallable } from '../../types/analysis';
+import type { Session } from '../session/Session';
+import {
+  createPatch,
+  createWriteOperation,
+  type Operation,
+} from '../sync/operations';
+import { defineAnalyses, defineDiscardedReadings } from './analysisCollections';
+
+/** True while the script's upload, or an edit to it, is still in the outbox. */
+export function hasUnsentScriptChanges(
+  operations: readonly Operation[],
+  scriptId: string,
+): boolean {
+  return operations.some(
+    ({ refusal, patches }) =>
+      refusal === null &&
+      patches.some(({ path, id }) =>
+        `${path}/${id}/`.startsWith(`scripts/${scriptId}/`),
+      ),
+  );
+}
+
+function waitForScriptSync(
+  { outbox }: Session,
+  scriptId: string,
+): Promise<void> {
+  return new Promise(resolve => {
+    const resolveIfSynced = (): void => {
+      if (!hasUnsentScriptChanges(outbox.operations.getState(), scriptId)) {
+        unsubscribe();
+        resolve();
+      }
+    };
+    const unsubscribe = outbox.operations.subscribe(resolveIfSynced);
+    resolveIfSynced();
+  });
+}
+
+/** Analyses the line once the server has it, and resolves when the result is on the phone. */
+export async function runAnalysis(
+  session: Session,
+  scriptId: string,
+  lineId: string,
+): Promise<void> {
+  await waitForScriptSync(session, scriptId);
+  await session.backend.call(analyzeLineCallable, { scriptId, lineId });
+  await session.store.refreshDocuments([
+    createPatch(defineAnalyses(session.userId, scriptId), lineId, {}),
+  ]);
+}
+
+export function saveDiscardedReadings(
+  { userId, outbox }: Session,
+  scriptId: string,
+  lineId: string,
+  actions: string[],
+): Promise<void> {
+  return outbox.enqueue(
+    createWriteOperation('Save the readings you discarded', [
+      createPatch(defineDiscardedReadings(userId, scriptId), lineId, {
+        actions,
+      }),
+    ]),
+  );
+}
