@@ -1,4 +1,5 @@
 import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
 import { countValues } from '../statistics';
 import type { MarkedLine } from './markLines';
 import { formatName, getNameKey } from './names';
@@ -8,6 +9,9 @@ import { CONJUNCTION_PATTERN } from './vocabulary';
 export class Cast {
   /** Each spelling in the source, commonest first. */
   readonly spellings: readonly string[];
+  readonly getSpeakers = memoize((spelling: string) =>
+    this.splitSpelling(spelling),
+  );
   private readonly namesByKey = new Map<string, string>();
 
   constructor(lines: readonly MarkedLine[]) {
@@ -40,7 +44,7 @@ export class Cast {
   }
 
   /** Splits a joint label, provided that one of its characters also speaks alone. */
-  getSpeakers(spelling: string): string[] {
+  private splitSpelling(spelling: string): string[] {
     const parts = spelling
       .split(CONJUNCTION_PATTERN)
       .filter(part => part.trim() !== '');

@@ -40,11 +40,13 @@ async function detectScenes(
       task,
     );
   }
-  const blocks = await splitEmbeddedLabels(
-    correctSceneOpenings(segments, cast, model),
-    cast,
-    task,
-  );
+  const blocks = lines.every(line => line.role)
+    ? segments
+    : await splitEmbeddedLabels(
+        correctSceneOpenings(segments, cast, model),
+        cast,
+        task,
+      );
   const classifiedBlocks =
     cast.spellings.length > 0
       ? await classifyBlocks(blocks, profile, model, task)

@@ -10,6 +10,9 @@ const SKIPPED_ELEMENTS = [
   'OmittedScene',
 ];
 
+/** Indentation and the fonts of text runs: much of the file, and slow to tokenize. */
+const UNUSED_MARKUP_PATTERN = /(>)\r?\n\s*(?=<)|(<Text) [^<>/]*/g;
+
 export async function readFdx(
   xml: string,
   task: ImportTask,
@@ -25,7 +28,7 @@ export async function readFdx(
   const styleNames: (string | undefined)[] = [];
 
   await walkXml(
-    xml,
+    xml.replace(UNUSED_MARKUP_PATTERN, '$1$2'),
     {
       skippedElements: SKIPPED_ELEMENTS,
       onOpen(name, attributes, parentName) {

@@ -1,3 +1,4 @@
+import { decodeXML } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 import { createImportError } from '../importErrors';
 import type { ImportTask } from '../ImportTask';
@@ -28,9 +29,18 @@ export async function walkXml(
   const skippedElements = new Set(visitor.skippedElements);
   const openNames: string[] = [];
   let skippedDepth = 0;
+  // A chunk can end inside an entity, so text is decoded at the next tag.
+  let pendingText = '';
+  const flushText = (): void => {
+    if (pendingText !== '') {
+      visitor.onText?.(decodeXML(pendingText), openNames.at(-1));
+      pendingText = '';
+    }
+  };
   const parser = new Parser(
     {
       onopentag(name, attributes) {
+        flushText();
         if (skippedDepth > 0 || skippedElements.has(name)) {
           skippedDepth++;
         } else {
@@ -40,10 +50,11 @@ export async function walkXml(
       },
       ontext(text) {
         if (skippedDepth === 0) {
-          visitor.onText?.(text, openNames.at(-1));
+          pendingText += text;
         }
       },
       onclosetag(name) {
+        flushText();
         openNames.pop();
         if (skippedDepth > 0) {
           skippedDepth--;
@@ -52,7 +63,8 @@ export async function walkXml(
         }
       },
     },
-    { xmlMode: true },
+    // The tokenizer is much faster when it need not look for entities.
+    { xmlMode: true, decodeEntities: false },
   );
   for (let start = 0; start < xml.length; start += CHUNK_LENGTH) {
     parser.write(xml.slice(start, start + CHUNK_LENGTH));
