@@ -32,7 +32,7 @@ const SLATE_POSITIONS = [
 
 const SIZE_LIMITS = [
   { value: 0, label: 'None' },
-  ...[25, 50, 100, 300].map(value => ({ value, label: `${value} MB` })),
+  ...[25, 50, 100, 300].map(value => ({ value, label: String(value) })),
 ];
 
 interface ExportOptionsProps {
@@ -63,15 +63,19 @@ function ArrangementOptions({
           onChange={layout => update({ isJoined: layout === 'joined' })}
         />
         {uniqBy(includedTakes, isSlate).length > 1 && (
-          <Segments
-            label="Slate position"
-            options={SLATE_POSITIONS}
-            value={value.slatePosition}
-            onChange={slatePosition => update({ slatePosition })}
-          />
+          <View style={styles.spaced}>
+            <Segments
+              label="Slate position"
+              options={SLATE_POSITIONS}
+              value={value.slatePosition}
+              onChange={slatePosition => update({ slatePosition })}
+            />
+          </View>
         )}
         {value.isJoined && uniqBy(includedTakes, 'isPortrait').length > 1 && (
-          <Banner message="These mix portrait and landscape. One video takes the shape of its first part, and the others get black bars." />
+          <View style={styles.spaced}>
+            <Banner message="These mix portrait and landscape. One video takes the shape of its first part, and the others get black bars." />
+          </View>
         )}
       </OptionSection>
     </>
@@ -86,9 +90,9 @@ export function ExportOptions({
   return (
     <>
       {keptTakes.length > 1 && <ArrangementOptions takeExport={takeExport} />}
-      <OptionSection title="Size limit for each video">
+      <OptionSection title="Size limit for each video, in MB">
         <Segments
-          label="Size limit"
+          label="Size limit in megabytes"
           options={SIZE_LIMITS}
           value={preferences.value.maxMegabytes}
           onChange={maxMegabytes => preferences.update({ maxMegabytes })}
@@ -117,5 +121,6 @@ export function ExportOptions({
 }
 
 const styles = StyleSheet.create({
+  spaced: { paddingTop: space.sm },
   files: { padding: space.lg, paddingBottom: 0, gap: space.md },
 });

@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
     gap: space.sm,
     pointerEvents: 'box-none',
   },
-  sideColumn: { width: 300 },
+  sideColumn: { width: 320 },
   toast: { marginHorizontal: -space.lg, marginBottom: -space.sm },
 });

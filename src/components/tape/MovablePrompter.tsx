@@ -13,16 +13,21 @@ import { PrompterText } from './PrompterText';
 import { SlateText } from './SlateText';
 
 const LANDSCAPE_WIDTH_SHARE = 0.4;
+const MAX_PORTRAIT_HEIGHT_SHARE = 0.5;
 const HEIGHT_EMS = 9;
 
 /** The teleprompter's card, which can be dragged anywhere in its parent. */
 export function MovablePrompter({ tape }: { tape: SelfTape }): ReactElement {
   const { prompterFontSize } = tape.preferences.value;
   const { prompterPosition, movePrompter } = tape;
+  const { isPortrait } = tape.details;
   const [area, setArea] = useState({ width: 0, height: 0 });
   const size = {
-    width: area.width * (tape.details.isPortrait ? 1 : LANDSCAPE_WIDTH_SHARE),
-    height: Math.min(area.height, HEIGHT_EMS * prompterFontSize),
+    width: area.width * (isPortrait ? 1 : LANDSCAPE_WIDTH_SHARE),
+    height: Math.min(
+      area.height * (isPortrait ? MAX_PORTRAIT_HEIGHT_SHARE : 1),
+      HEIGHT_EMS * prompterFontSize,
+    ),
   };
   const freeWidth = area.width - size.width;
   const freeHeight = area.height - size.height;

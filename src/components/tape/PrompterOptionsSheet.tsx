@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import type { SelfTape } from '../../hooks/tape/useSelfTape';
 import { PROMPTER_SPEED_RANGE } from '../../rehearsal/tape/pacing';
 import { OptionSection } from '../rehearsal/options/OptionSection';
-import { AppText, Segments, Sheet, SliderField, ToggleRow } from '../ui';
+import { Segments, Sheet, SliderField, ToggleRow } from '../ui';
+import { OptionHint } from './OptionHint';
 
 const POSITION_LABELS = {
   x: ['Left', 'Centre', 'Right'],
@@ -54,9 +55,9 @@ export function PrompterOptionsSheet({
           value={prompterPosition[axis]}
           onChange={fraction => movePrompter({ x: 0, y: 0, [axis]: fraction })}
         />
-        <AppText variant="caption" tone="quiet">
+        <OptionHint>
           Or drag it. Beside the lens, it keeps your eyeline steady.
-        </AppText>
+        </OptionHint>
       </OptionSection>
     </Sheet>
   );

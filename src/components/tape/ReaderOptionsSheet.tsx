@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import type { SelfTape } from '../../hooks/tape/useSelfTape';
 import { OptionSection } from '../rehearsal/options/OptionSection';
-import { AppText, Row, Segments, Sheet, SliderField, ToggleRow } from '../ui';
+import { Row, Segments, Sheet, SliderField, ToggleRow } from '../ui';
 import { VoiceNotice } from '../voices/VoiceNotice';
+import { OptionHint } from './OptionHint';
 import { ReaderVolumeSlider } from './ReaderVolumeSlider';
 
 const ADVANCE_MODES = [
@@ -58,10 +59,10 @@ export function ReaderOptionsSheet({
           value={reader.advanceMode}
           onChange={advanceMode => update({ advanceMode })}
         />
-        <AppText variant="caption" tone="quiet">
+        <OptionHint>
           {ADVANCE_DESCRIPTIONS[reader.advanceMode]}
           {!reader.canListen && " This phone can't listen while it films."}
-        </AppText>
+        </OptionHint>
         {reader.advanceMode === 'pause' && (
           <SliderField
             label="Pause"
