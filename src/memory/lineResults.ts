@@ -5,7 +5,7 @@ import type { Fingerprint } from './fingerprint';
 import { gradeMemory } from './reviewSchedule';
 
 export const PASS_SCORE = 70;
-export const HIGH_SCORE = 90;
+const HIGH_SCORE = 90;
 const RECOVERY_STREAK = 2;
 
 /** `recalled` is "Got it" with the line fully hidden; `assisted` is any other "Got it". */

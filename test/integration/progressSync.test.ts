@@ -1,7 +1,9 @@
 import { waitForEmptyOutbox } from '../../dev/headless/headlessSession';
+import { learningModule } from '../../src/services/learning/learningModule';
 import { defineLineProgress } from '../../src/services/learning/progressCollections';
+import { refreshTotals } from '../../src/services/learning/refreshTotals';
 import { loadScriptContent } from '../../src/services/scripts/scriptContent';
-import { saveLearnAnswer } from '../support/learning';
+import { loadPart, saveLearnAnswer } from '../support/learning';
 import {
   createTestUser,
   openTestSession,
@@ -34,4 +36,22 @@ test('progress merges line by line, and a stale result loses to a newer one', as
     { id: 'l4', isMemorized: true },
     { id: 'l7', isMemorized: true },
   ]);
+});
+
+test('a second device downloads progress without opening the script', async () => {
+  const phone = await createTestUser();
+  const scriptId = await uploadTestScript(phone);
+  await saveLearnAnswer(phone, scriptId, 'l2', 'recalled');
+  await refreshTotals(phone, await loadPart(phone, scriptId));
+
+  const tablet = await openTestSession(phone.login);
+  const stopDownloads = learningModule.start(tablet);
+
+  await waitForAssertion(async () => {
+    const { records } = await tablet.store.loadCollection(
+      defineLineProgress(tablet.userId, scriptId),
+    );
+    expect(records).toMatchObject([{ id: 'l2', isMemorized: true }]);
+  });
+  stopDownloads();
 });

@@ -1,9 +1,11 @@
+import truncate from 'lodash/truncate';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { findNextOwnScene } from '../../rehearsal/runningOrder';
 import type { Part } from '../../services/learning/part';
 import {
@@ -14,6 +16,8 @@ import {
 import { LineRangeSheet } from '../rehearsal/LineRangeSheet';
 import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import { Chip, ChipGroup, MenuSheet } from '../ui';
+
+const NARROW_SCREEN_WIDTH = 360;
 
 interface ScopeChipsProps extends LineChoice {
   part: Part;
@@ -36,6 +40,9 @@ export function ScopeChips({
   const [sheet, setSheet] = useState<'menu' | 'scenes' | 'range' | null>(null);
   const sheetProps = { content, role, onClose: () => setSheet(null) };
   const label = describeScope(content, scope);
+  // Keeps both chips on one row, which leaves a small screen to the line.
+  const maxLabelLength =
+    useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 14 : 20;
   const sceneId =
     scope.kind === 'scene'
       ? scope.sceneId
@@ -46,7 +53,7 @@ export function ScopeChips({
       <ChipGroup>
         <Chip
           icon={ListFilter}
-          label={label}
+          label={truncate(label, { length: maxLabelLength, omission: '…' })}
           accessibilityLabel={`Choose lines, now ${label}`}
           onPress={() => setSheet('menu')}
         />

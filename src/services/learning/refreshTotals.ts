@@ -3,6 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { getFingerprint } from '../../memory/fingerprint';
 import { computeTotals } from '../../memory/lineStatus';
 import type { Clock } from '../../types/clock';
+import type { LineProgress } from '../../types/progress';
 import type { Session } from '../session/Session';
 import { createPatch } from '../sync/operations';
 import { listCuedLines, listLineStatuses, type Part } from './part';
@@ -23,6 +24,11 @@ async function cacheFingerprints(clock: Clock, part: Part): Promise<void> {
   }
 }
 
+/** Each line's time only grows, so a device that lacks a result has a smaller sum. */
+export function getTotalsVersion(progress: readonly LineProgress[]): number {
+  return sumBy(progress, ({ practicedAt }) => Math.floor(practicedAt / 1000));
+}
+
 /** Recomputes the totals that Library shows, and stores them if they changed. */
 export async function refreshTotals(
   session: Session,
@@ -31,15 +37,13 @@ export async function refreshTotals(
   await cacheFingerprints(session.devices.clock, part);
   const { script } = part.content;
   const totals = computeTotals(listLineStatuses(part));
-  // Each line's time only grows, so a device that lacks a result has a smaller sum.
-  const totalsVersion = sumBy([...part.progressByLineId.values()], progress =>
-    Math.floor(progress.practicedAt / 1000),
-  );
+  const totalsVersion = getTotalsVersion([...part.progressByLineId.values()]);
   const definition = defineSummaries(session.userId);
   const stored = session.store.getCollection(definition).findRecord(script.id);
+  const storedVersion = stored?.totalsVersion ?? 0;
   if (
-    totalsVersion >= (stored?.totalsVersion ?? 0) &&
-    !isEqual(totals, stored?.totals)
+    totalsVersion > storedVersion ||
+    (totalsVersion === storedVersion && !isEqual(totals, stored?.totals))
   ) {
     const fields = { totals, totalsVersion };
     await enqueueProgress(session, script, [

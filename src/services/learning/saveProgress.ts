@@ -67,7 +67,7 @@ function createSummaryPatch(
   );
 }
 
-export interface LearnAnswer {
+interface LearnAnswer {
   line: Line;
   result: LineResult;
 }
