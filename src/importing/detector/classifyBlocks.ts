@@ -151,9 +151,9 @@ export async function classifyBlocks(
       : scores[index]! +
         scoreContext(block, blocks[index - 1]!, context, profile);
     const classifiedBlock = {
-      ...block,
       kind: certainKind ?? (score > 0 ? 'action' : 'speech'),
       isDoubtful: Math.abs(score) < DOUBTFUL_SCORE,
+      ...block,
     };
     context = getNextContext(classifiedBlock, context);
     return classifiedBlock;

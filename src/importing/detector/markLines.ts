@@ -45,8 +45,8 @@ export async function markLines(
     document.lines,
     (layoutLine, index) => {
       const line: MarkedLine = {
-        ...layoutLine,
         heading: parseHeading(layoutLine),
+        ...layoutLine,
       };
       lines.push(line);
       if (line.role === 'character') {

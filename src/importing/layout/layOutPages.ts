@@ -99,15 +99,15 @@ function createLines(
     );
     const distance = baseline - (rows[index - 1]?.baseline ?? baseline);
     return {
-      ...createStyledText(
-        cells.flatMap(cell => [...cell.runs, { text: '\t' }]),
-      ),
       indent: cellIndents[0]!,
       width: (cells.at(-1)!.right - cells[0]!.left) / POINTS_PER_COLUMN,
       gapBefore: Math.max(0, Math.ceil(distance / linePitch - 1.3)),
       cellIndents: cells.length > 1 ? cellIndents : undefined,
       page,
       isPageStart: index === 0,
+      ...createStyledText(
+        cells.flatMap(cell => [...cell.runs, { text: '\t' }]),
+      ),
     };
   });
 }
