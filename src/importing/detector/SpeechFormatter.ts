@@ -91,7 +91,7 @@ export class SpeechFormatter {
         : formatDirection(unwrapLines(block.text));
     }
     if (block.firstLine.role || block.text === '') {
-      return unwrapLines(block.text);
+      return block.text.replace(/ {2}|[\t\n]/g, ' ');
     }
     const text = this.markDirections(block.text);
     const lines = this.profile.isVerse

@@ -63,6 +63,9 @@ export async function scoreBlocks(
   model: DirectionModel,
   task: ImportTask,
 ): Promise<number[]> {
+  if (!blocks.some(isUndecided)) {
+    return blocks.map(() => 0);
+  }
   const isUnderName = (index: number) =>
     blocks[index - 1]?.firstLine.label?.placement === 'own-line';
   const getSituation = (index: number): string => {
