@@ -1,5 +1,6 @@
 import type { CallDevices } from '../../src/device/callDevices';
+import { browserCallMedia } from './calls/browserCallMedia';
 
 export function createCallDevices(): CallDevices {
-  return {};
+  return { loadCallMedia: async () => browserCallMedia };
 }

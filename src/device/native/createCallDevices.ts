@@ -1,5 +1,5 @@
 import type { CallDevices } from '../callDevices';
 
 export function createCallDevices(): CallDevices {
-  return {};
+  return { loadCallMedia: async () => (await import('./calls/callMedia')).callMedia };
 }

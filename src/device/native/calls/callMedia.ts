@@ -1,0 +1,45 @@
+import { PermissionsAndroid, Platform } from 'react-native';
+import InCallManager from 'react-native-incall-manager';
+import { mediaDevices, RTCPeerConnection, type MediaStreamTrack } from 'react-native-webrtc';
+import type { CallMedia } from '../../callDevices';
+import { TrackView } from './TrackView';
+
+const BLUETOOTH_PERMISSION_API_LEVEL = 31;
+
+/** The library documents null as its automatic route, but its types omit that. */
+const audioRouter: { setForceSpeakerphoneOn(flag: boolean | null): void } = InCallManager;
+
+export const callMedia: CallMedia = {
+  createPeerConnection(iceServers, { onCandidate, onTrack, onStateChange }) {
+    const connection = new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
+    connection.addEventListener('icecandidate', event => onCandidate(event.candidate));
+    connection.addEventListener('track', event => onTrack(event.track));
+    connection.addEventListener('connectionstatechange', () => onStateChange(connection.connectionState));
+    return connection;
+  },
+  async openTrack(constraints) {
+    const stream = await mediaDevices.getUserMedia(constraints);
+    const [track] = stream.getTracks();
+    // Frees the native stream and keeps its track.
+    stream.release(false);
+    if (!track) {
+      throw new Error('getUserMedia returned a stream with no track');
+    }
+    return track;
+  },
+  closeTrack(track: MediaStreamTrack) {
+    track.stop();
+    track.release();
+  },
+  async startAudioSession() {
+    if (Platform.OS === 'android' && Platform.Version >= BLUETOOTH_PERMISSION_API_LEVEL) {
+      // A refusal only excludes Bluetooth headsets.
+      await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
+    }
+    InCallManager.start({ media: 'video' });
+    return () => InCallManager.stop();
+  },
+  // The automatic route of a video call is a connected headset, or else the speaker.
+  setSpeakerOn: isOn => audioRouter.setForceSpeakerphoneOn(isOn ? null : false),
+  TrackView,
+};
