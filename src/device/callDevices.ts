@@ -8,8 +8,8 @@ export interface MediaTrack {
 }
 
 interface SessionDescription {
-  type: string;
-  sdp?: string;
+  type: 'offer' | 'answer';
+  sdp: string;
 }
 
 interface Transceiver {
@@ -20,10 +20,13 @@ interface Transceiver {
 
 /** The subset of the W3C RTCPeerConnection that calls use. */
 export interface PeerConnection {
-  addTransceiver(kind: 'audio' | 'video', init: { direction: 'sendrecv' }): unknown;
+  addTransceiver(
+    kind: 'audio' | 'video',
+    init: { direction: 'sendrecv' },
+  ): unknown;
   getTransceivers(): Transceiver[];
-  createOffer(): Promise<SessionDescription>;
-  createAnswer(): Promise<SessionDescription>;
+  createOffer(): Promise<{ sdp?: string }>;
+  createAnswer(): Promise<{ sdp?: string }>;
   setLocalDescription(description: SessionDescription): Promise<void>;
   setRemoteDescription(description: SessionDescription): Promise<void>;
   addIceCandidate(candidate: IceCandidate): Promise<void>;
@@ -41,7 +44,14 @@ export type FacingMode = 'user' | 'environment';
 
 export type TrackConstraints =
   | { audio: true }
-  | { video: { facingMode: FacingMode; width: number; height: number; frameRate: number } };
+  | {
+      video: {
+        facingMode: FacingMode;
+        width: number;
+        height: number;
+        frameRate: number;
+      };
+    };
 
 export interface TrackViewProps {
   track: MediaTrack;
@@ -50,7 +60,10 @@ export interface TrackViewProps {
 
 export interface CallMedia {
   /** Remote audio plays without a view. */
-  createPeerConnection(iceServers: IceServers, listeners: PeerConnectionListeners): PeerConnection;
+  createPeerConnection(
+    iceServers: IceServers,
+    listeners: PeerConnectionListeners,
+  ): PeerConnection;
   openTrack(constraints: TrackConstraints): Promise<MediaTrack>;
   closeTrack(track: MediaTrack): void;
   /** Holds the system's call audio mode until the result is called. */

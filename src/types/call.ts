@@ -18,7 +18,12 @@ export function getCallPaths(
 ): Record<'calls' | 'call' | 'presences' | 'signals', string> {
   const calls = `troupes/${troupeId}/calls`;
   const call = `${calls}/${CALL_DOCUMENT_ID}`;
-  return { calls, call, presences: `${call}/presences`, signals: `${call}/signals` };
+  return {
+    calls,
+    call,
+    presences: `${call}/presences`,
+    signals: `${call}/signals`,
+  };
 }
 
 export function getSignalId(senderId: string, recipientId: string): string {
@@ -99,9 +104,13 @@ export const iceServersSchema = z.array(
 );
 export type IceServers = z.infer<typeof iceServersSchema>;
 
+export type CallIntent = 'start' | 'join';
+
 const peerRequestSchema = z.object({ troupeId: idSchema, peerId: idSchema });
 const callResponseSchema = z.object({ call: callFieldsSchema });
-const joinResponseSchema = callResponseSchema.extend({ iceServers: iceServersSchema });
+const joinResponseSchema = callResponseSchema.extend({
+  iceServers: iceServersSchema,
+});
 const memberRefusals = { 'not-member': "You're no longer in this troupe." };
 
 /** Joins the troupe's call instead if it already has one. */
@@ -111,7 +120,8 @@ export const startCallCallable = defineCallable({
   response: joinResponseSchema,
   refusals: {
     ...memberRefusals,
-    'pro-required': 'Starting a call needs Pro. Anyone in the troupe can join one.',
+    'pro-required':
+      'Starting a call needs Pro. Anyone in the troupe can join one.',
   },
 });
 

@@ -1,7 +1,20 @@
-import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
-import type { CallMedia, TrackViewProps } from '../../../src/device/callDevices';
+import {
+  useEffect,
+  useRef,
+  type CSSProperties,
+  type ReactElement,
+} from 'react';
+import type {
+  CallMedia,
+  TrackViewProps,
+} from '../../../src/device/callDevices';
 
-const VIDEO_STYLE: CSSProperties = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
+const VIDEO_STYLE: CSSProperties = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+};
 const MIRRORED_STYLE = { ...VIDEO_STYLE, transform: 'scaleX(-1)' };
 
 function TrackView({ track, isMirrored }: TrackViewProps): ReactElement {
@@ -9,16 +22,28 @@ function TrackView({ track, isMirrored }: TrackViewProps): ReactElement {
   useEffect(() => {
     videoRef.current!.srcObject = new MediaStream([track as MediaStreamTrack]);
   }, [track]);
-  return <video ref={videoRef} autoPlay muted playsInline style={isMirrored ? MIRRORED_STYLE : VIDEO_STYLE} />;
+  return (
+    <video
+      ref={videoRef}
+      autoPlay
+      muted
+      playsInline
+      style={isMirrored ? MIRRORED_STYLE : VIDEO_STYLE}
+    />
+  );
 }
 
 export const browserCallMedia: CallMedia = {
   createPeerConnection(iceServers, { onCandidate, onTrack, onStateChange }) {
-    const connection = new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
+    const connection = new RTCPeerConnection({
+      iceServers,
+      bundlePolicy: 'max-bundle',
+    });
     const audio = new Audio();
     audio.autoplay = true;
     connection.onicecandidate = ({ candidate }) => onCandidate(candidate);
-    connection.onconnectionstatechange = () => onStateChange(connection.connectionState);
+    connection.onconnectionstatechange = () =>
+      onStateChange(connection.connectionState);
     connection.ontrack = ({ track }) => {
       if (track.kind === 'audio') {
         audio.srcObject = new MediaStream([track]);
@@ -27,7 +52,8 @@ export const browserCallMedia: CallMedia = {
     };
     return connection;
   },
-  openTrack: async constraints => (await navigator.mediaDevices.getUserMedia(constraints)).getTracks()[0]!,
+  openTrack: async constraints =>
+    (await navigator.mediaDevices.getUserMedia(constraints)).getTracks()[0]!,
   closeTrack: (track: MediaStreamTrack) => track.stop(),
   // A browser has one audio route.
   startAudioSession: async () => () => undefined,

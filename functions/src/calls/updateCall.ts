@@ -2,24 +2,44 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
-import { CALL_LIMITS, callSchema, getCallPaths, getSignalId, type Call } from '../../../src/types/call';
+import {
+  CALL_LIMITS,
+  callSchema,
+  getCallPaths,
+  getSignalId,
+  type Call,
+} from '../../../src/types/call';
 import { troupeSchema } from '../../../src/types/troupe';
 import type { CoreContext } from '../shared/CoreContext';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
 
 /** A call rings until a second participant joins, and ends with its last one. */
-export function setParticipants(call: Call, participants: Call['participants']): Call {
+export function setParticipants(
+  call: Call,
+  participants: Call['participants'],
+): Call {
   const participantCount = Object.keys(participants).length;
   if (participantCount === 0) {
     return { ...call, participants, state: 'ended', startedBy: null };
   }
-  return { ...call, participants, state: participantCount > 1 ? 'active' : call.state };
+  return {
+    ...call,
+    participants,
+    state: participantCount > 1 ? 'active' : call.state,
+  };
 }
 
 /** Reads outside the transaction, whose locks would delay heartbeats. */
-async function readHeartbeatTimes(firestore: Firestore, troupeId: string): Promise<Map<string, number>> {
-  const { docs } = await firestore.collection(getCallPaths(troupeId).presences).get();
-  return new Map(docs.map(presence => [presence.id, presence.get('updatedAt').toMillis()]));
+async function readHeartbeatTimes(
+  firestore: Firestore,
+  troupeId: string,
+): Promise<Map<string, number>> {
+  const { docs } = await firestore
+    .collection(getCallPaths(troupeId).presences)
+    .get();
+  return new Map(
+    docs.map(presence => [presence.id, presence.get('updatedAt').toMillis()]),
+  );
 }
 
 function pruneCall(
@@ -33,17 +53,29 @@ function pruneCall(
     { ...call, startedBy },
     pickBy(call.participants, ({ joinedAt }, userId) => {
       const lastSeenAt = Math.max(joinedAt, heartbeatTimes.get(userId) ?? 0);
-      return memberIds.includes(userId) && now - lastSeenAt <= CALL_LIMITS.heartbeatTimeoutMs;
+      return (
+        memberIds.includes(userId) &&
+        now - lastSeenAt <= CALL_LIMITS.heartbeatTimeoutMs
+      );
     }),
   );
 }
 
 /** The rules admit these documents only for participants, so none can be left behind. */
-function deleteDepartedDocuments(firestore: Firestore, transaction: Transaction, previous: Call, next: Call): void {
+function deleteDepartedDocuments(
+  firestore: Firestore,
+  transaction: Transaction,
+  previous: Call,
+  next: Call,
+): void {
   const { presences, signals } = getCallPaths(previous.troupeId);
   const userIds = Object.keys(previous.participants);
   const paths = userIds
-    .filter(userId => next.participants[userId]?.peerId !== previous.participants[userId]?.peerId)
+    .filter(
+      userId =>
+        next.participants[userId]?.peerId !==
+        previous.participants[userId]?.peerId,
+    )
     .flatMap(departedId => [
       `${presences}/${departedId}`,
       ...userIds.flatMap(otherId => [
@@ -72,10 +104,14 @@ export async function updateCall<Result extends Call | undefined>(
         transaction.get(firestore.doc(`troupes/${troupeId}`)),
         transaction.get(reference),
       ]);
-      const memberIds = parseSnapshot(troupeSnapshot, troupeSchema)?.memberIds ?? [];
+      const memberIds =
+        parseSnapshot(troupeSnapshot, troupeSchema)?.memberIds ?? [];
       const record = parseSnapshot(callSnapshot, callSchema);
       const previous = record && omit(record, 'id', 'updatedAt', 'isDeleted');
-      const next = getNextCall(previous && pruneCall(previous, memberIds, heartbeatTimes, readAt), memberIds);
+      const next = getNextCall(
+        previous && pruneCall(previous, memberIds, heartbeatTimes, readAt),
+        memberIds,
+      );
       if (!next || isEqual(next, previous)) {
         return next;
       }

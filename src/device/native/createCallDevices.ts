@@ -1,5 +1,7 @@
 import type { CallDevices } from '../callDevices';
 
 export function createCallDevices(): CallDevices {
-  return { loadCallMedia: async () => (await import('./calls/callMedia')).callMedia };
+  return {
+    loadCallMedia: async () => (await import('./calls/callMedia')).callMedia,
+  };
 }

@@ -15,6 +15,7 @@ import {
 import { saveCharacterVoice } from '../../services/voices/characterVoices';
 import type { Character, Script } from '../../types/script';
 import { useAudioUsage } from '../rehearsal/useAudioUsage';
+import { useSuppressCalls } from '../calls/useSuppressCalls';
 import { useOnScreenHidden } from '../rehearsal/useOnScreenHidden';
 import { useAction } from '../useAction';
 import { useSession } from '../useServices';
@@ -97,6 +98,7 @@ export function useCueRecorder(
   });
   useAudioUsage('recording');
   useWakeLock(state.phase !== 'idle');
+  useSuppressCalls(state.phase !== 'idle');
 
   return {
     ...state,

@@ -1,3 +1,3 @@
 export type CallParams = {
-  Call: { troupeId: string };
+  Call: { troupeId: string; isAnswering?: boolean };
 };

@@ -1,6 +1,12 @@
 import type { CallMedia } from '../../device/callDevices';
 import {
-  callSchema, joinCallCallable, leaveCallCallable, startCallCallable, type Call, type IceServers,
+  callSchema,
+  joinCallCallable,
+  leaveCallCallable,
+  startCallCallable,
+  type Call,
+  type CallIntent,
+  type IceServers,
 } from '../../types/call';
 import type { Unsubscribe } from '../../types/clock';
 import { getUserMessage, TransientError } from '../../types/errors';
@@ -12,8 +18,6 @@ import { connectPeers } from './connectPeers';
 import { controlCamera } from './controlCamera';
 import { watchDocuments } from './liveDocuments';
 import { sharePresence } from './sharePresence';
-
-export type CallIntent = 'start' | 'join';
 
 /** One user's part in a troupe's call, from `open` to `close`. */
 export class CallEngine {
@@ -36,7 +40,9 @@ export class CallEngine {
     try {
       await this.acquireAudio();
     } catch {
-      this.close("The microphone wouldn't start. End any other call, then try again.");
+      this.close(
+        "The microphone wouldn't start. End any other call, then try again.",
+      );
     }
     if (this.isClosed()) {
       this.releaseAudio();
@@ -72,7 +78,9 @@ export class CallEngine {
   }
 
   flipCamera(): void {
-    this.state.setState(({ facingMode }) => ({ facingMode: facingMode === 'user' ? 'environment' : 'user' }));
+    this.state.setState(({ facingMode }) => ({
+      facingMode: facingMode === 'user' ? 'environment' : 'user',
+    }));
   }
 
   /** The camera stops in the background, and keeps its slot. */
@@ -94,7 +102,9 @@ export class CallEngine {
     const { audioMode } = this.session.devices;
     // The covered screen releases its audio mode, which must not overwrite the call's.
     await audioMode.waitUntilApplied();
-    this.releaseCallbacks.push(await this.media.startAudioSession(), () => audioMode.restore());
+    this.releaseCallbacks.push(await this.media.startAudioSession(), () =>
+      audioMode.restore(),
+    );
     const microphoneTrack = await this.media.openTrack({ audio: true });
     this.releaseCallbacks.unshift(() => this.media.closeTrack(microphoneTrack));
     microphoneTrack.enabled = !this.state.getState().isMuted;
@@ -109,7 +119,10 @@ export class CallEngine {
     this.disconnectCallbacks.splice(0).forEach(disconnect => disconnect());
   }
 
-  private async joinCall(intent: CallIntent, failureCount: number): Promise<void> {
+  private async joinCall(
+    intent: CallIntent,
+    failureCount: number,
+  ): Promise<void> {
     const { session, troupeId, peerId } = this;
     try {
       const request = { troupeId, peerId };
@@ -127,7 +140,10 @@ export class CallEngine {
       if (error instanceof TransientError && !this.isClosed()) {
         this.state.setState({ status: 'retrying' });
         this.disconnectCallbacks.push(
-          session.devices.clock.schedule(() => void this.joinCall(intent, failureCount + 1), getCallRetryDelayMs(failureCount)),
+          session.devices.clock.schedule(
+            () => void this.joinCall(intent, failureCount + 1),
+            getCallRetryDelayMs(failureCount),
+          ),
         );
       } else {
         this.close(getUserMessage(error));
@@ -143,18 +159,26 @@ export class CallEngine {
       connectPeers(scope, peerId, iceServers),
       sharePresence(scope),
       controlCamera(scope, peerId),
-      watchDocuments(this.session, defineCall(this.troupeId).query, callSchema, ([latest]) => {
-        // The first snapshot can predate the join.
-        if (latest && latest.revision > call.revision) {
-          this.handleCallChange(latest);
-        }
-      }),
+      watchDocuments(
+        this.session,
+        defineCall(this.troupeId).query,
+        callSchema,
+        ([latest]) => {
+          // The first snapshot can predate the join.
+          if (latest && latest.revision > call.revision) {
+            this.handleCallChange(latest);
+          }
+        },
+      ),
     );
   }
 
   private handleCallChange(call: Call): void {
     const participant = call.participants[this.session.userId];
-    if (call.state === 'ended' || call.callId !== this.state.getState().call?.callId) {
+    if (
+      call.state === 'ended' ||
+      call.callId !== this.state.getState().call?.callId
+    ) {
       this.close(joinCallCallable.refusals['call-ended']);
     } else if (!participant) {
       // The heartbeat timed out. The server refuses this join if the user was removed instead.
@@ -172,6 +196,8 @@ export class CallEngine {
   /** If this fails, the heartbeat timeout removes the participant. */
   private sendLeave(): void {
     const { session, troupeId, peerId } = this;
-    session.backend.call(leaveCallCallable, { troupeId, peerId }).catch(() => undefined);
+    session.backend
+      .call(leaveCallCallable, { troupeId, peerId })
+      .catch(() => undefined);
   }
 }

@@ -1,5 +1,13 @@
-import type { MediaTrack, PeerConnection, PeerConnectionListeners } from '../../device/callDevices';
-import { CALL_LIMITS, type IceCandidate, type Negotiation } from '../../types/call';
+import type {
+  MediaTrack,
+  PeerConnection,
+  PeerConnectionListeners,
+} from '../../device/callDevices';
+import {
+  CALL_LIMITS,
+  type IceCandidate,
+  type Negotiation,
+} from '../../types/call';
 import type { Clock, Unsubscribe } from '../../types/clock';
 import { getCallRetryDelayMs } from './retryDelay';
 import type { LinkState } from './callState';
@@ -76,7 +84,8 @@ export class PeerLink {
       hasRemoteDescription: false,
       remoteCandidateCount: 0,
       connection: this.options.createConnection({
-        onCandidate: candidate => this.addLocalCandidate(attempt, candidate ?? {}),
+        onCandidate: candidate =>
+          this.addLocalCandidate(attempt, candidate ?? {}),
         onTrack: track => {
           if (attempt === this.attempt && track?.kind === 'video') {
             this.options.onChange({ videoTrack: track });
@@ -105,16 +114,28 @@ export class PeerLink {
   private async sendDescription(attempt: Attempt): Promise<void> {
     const { connection } = attempt;
     await this.attachTracks(connection);
-    const description = await (this.options.isOfferer ? connection.createOffer() : connection.createAnswer());
-    await connection.setLocalDescription(description);
-    this.updateNegotiation(attempt, { sdp: description.sdp });
+    const { isOfferer } = this.options;
+    const { sdp = '' } = await (isOfferer
+      ? connection.createOffer()
+      : connection.createAnswer());
+    await connection.setLocalDescription({
+      type: isOfferer ? 'offer' : 'answer',
+      sdp,
+    });
+    this.updateNegotiation(attempt, { sdp });
   }
 
-  private async applyNegotiation(attempt: Attempt, { sdp, candidates }: Negotiation): Promise<void> {
+  private async applyNegotiation(
+    attempt: Attempt,
+    { sdp, candidates }: Negotiation,
+  ): Promise<void> {
     const { isOfferer } = this.options;
     if (!attempt.hasRemoteDescription) {
       attempt.hasRemoteDescription = true;
-      await attempt.connection.setRemoteDescription({ type: isOfferer ? 'answer' : 'offer', sdp });
+      await attempt.connection.setRemoteDescription({
+        type: isOfferer ? 'answer' : 'offer',
+        sdp,
+      });
       if (!isOfferer) {
         await this.sendDescription(attempt);
       }
@@ -122,25 +143,37 @@ export class PeerLink {
     for (const candidate of candidates.slice(attempt.remoteCandidateCount)) {
       attempt.remoteCandidateCount++;
       // Another candidate can still connect.
-      await attempt.connection.addIceCandidate(candidate).catch(() => undefined);
+      await attempt.connection
+        .addIceCandidate(candidate)
+        .catch(() => undefined);
     }
   }
 
   private async attachTracks(connection: PeerConnection): Promise<void> {
     for (const transceiver of connection.getTransceivers()) {
       transceiver.direction = 'sendrecv';
-      await transceiver.sender.replaceTrack(this.options.getLocalTrack(transceiver.receiver.track?.kind));
+      await transceiver.sender.replaceTrack(
+        this.options.getLocalTrack(transceiver.receiver.track?.kind),
+      );
     }
   }
 
-  private addLocalCandidate(attempt: Attempt, { candidate, sdpMid = null, sdpMLineIndex = null }: Partial<IceCandidate>): void {
+  private addLocalCandidate(
+    attempt: Attempt,
+    { candidate, sdpMid = null, sdpMLineIndex = null }: Partial<IceCandidate>,
+  ): void {
     const { candidates } = attempt.local;
     if (candidate && candidates.length < CALL_LIMITS.candidateCount) {
-      this.updateNegotiation(attempt, { candidates: [...candidates, { candidate, sdpMid, sdpMLineIndex }] });
+      this.updateNegotiation(attempt, {
+        candidates: [...candidates, { candidate, sdpMid, sdpMLineIndex }],
+      });
     }
   }
 
-  private updateNegotiation(attempt: Attempt, change: Partial<Negotiation>): void {
+  private updateNegotiation(
+    attempt: Attempt,
+    change: Partial<Negotiation>,
+  ): void {
     attempt.local = { ...attempt.local, ...change };
     if (attempt === this.attempt && attempt.local.sdp) {
       this.options.sendNegotiation(attempt.local);
@@ -162,7 +195,10 @@ export class PeerLink {
 
   private handleFailure(): void {
     if (this.options.isOfferer) {
-      this.setTimer(() => this.sendOffer(this.getAttemptNumber() + 1), getCallRetryDelayMs(this.failureCount++));
+      this.setTimer(
+        () => this.sendOffer(this.getAttemptNumber() + 1),
+        getCallRetryDelayMs(this.failureCount++),
+      );
     }
     this.options.onChange({ status: 'retrying' });
   }
@@ -180,6 +216,8 @@ export class PeerLink {
     }
     this.lastTask = this.lastTask
       .then(() => (attempt === this.attempt ? task(attempt) : undefined))
-      .catch(() => (attempt === this.attempt ? this.handleFailure() : undefined));
+      .catch(() =>
+        attempt === this.attempt ? this.handleFailure() : undefined,
+      );
   }
 }

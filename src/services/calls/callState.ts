@@ -1,5 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { CallMedia, FacingMode, MediaTrack } from '../../device/callDevices';
+import type {
+  CallMedia,
+  FacingMode,
+  MediaTrack,
+} from '../../device/callDevices';
 import type { Call, CallPosition, Presence } from '../../types/call';
 import type { Session } from '../session/Session';
 

@@ -1,11 +1,20 @@
 import omit from 'lodash/omit';
-import { getCallPaths, getSignalId, signalSchema, type IceServers, type Signal } from '../../types/call';
+import {
+  getCallPaths,
+  getSignalId,
+  signalSchema,
+  type IceServers,
+  type Signal,
+} from '../../types/call';
 import type { Unsubscribe } from '../../types/clock';
 import type { CallScope, LinkState } from './callState';
 import { DocumentPublisher, watchDocuments } from './liveDocuments';
 import { PeerLink } from './PeerLink';
 
-const INITIAL_LINK_STATE: LinkState = { status: 'connecting', videoTrack: null };
+const INITIAL_LINK_STATE: LinkState = {
+  status: 'connecting',
+  videoTrack: null,
+};
 
 interface Peer {
   peerId: string;
@@ -24,12 +33,18 @@ export function connectPeers(
   let signals: Signal[] = [];
 
   function openPeer(userId: string, peerId: string): void {
-    const publisher = new DocumentPublisher(session, path, getSignalId(session.userId, userId));
+    const publisher = new DocumentPublisher(
+      session,
+      path,
+      getSignalId(session.userId, userId),
+    );
     const link = new PeerLink({
       isOfferer: session.userId < userId,
       clock: session.devices.clock,
-      createConnection: listeners => media.createPeerConnection(iceServers, listeners),
-      getLocalTrack: kind => state.getState()[kind === 'audio' ? 'microphoneTrack' : 'cameraTrack'],
+      createConnection: listeners =>
+        media.createPeerConnection(iceServers, listeners),
+      getLocalTrack: kind =>
+        state.getState()[kind === 'audio' ? 'microphoneTrack' : 'cameraTrack'],
       sendNegotiation: negotiation =>
         publisher.publishFields({
           ...negotiation,
@@ -40,7 +55,10 @@ export function connectPeers(
         } satisfies Signal),
       onChange: change =>
         state.setState(({ links }) => ({
-          links: { ...links, [userId]: { ...INITIAL_LINK_STATE, ...links[userId], ...change } },
+          links: {
+            ...links,
+            [userId]: { ...INITIAL_LINK_STATE, ...links[userId], ...change },
+          },
         })),
     });
     peersByUserId.set(userId, { peerId, link, publisher });
@@ -56,7 +74,10 @@ export function connectPeers(
   function deliverSignals(): void {
     for (const signal of signals) {
       const peer = peersByUserId.get(signal.senderId);
-      if (peer?.peerId === signal.senderPeerId && signal.recipientPeerId === localPeerId) {
+      if (
+        peer?.peerId === signal.senderPeerId &&
+        signal.recipientPeerId === localPeerId
+      ) {
         peer.link.receiveNegotiation(signal);
       }
     }

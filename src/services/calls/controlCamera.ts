@@ -8,12 +8,19 @@ import { storeCall, type CallScope, type CallState } from './callState';
 const VIDEO_FORMAT = { width: 480, height: 360, frameRate: 20 };
 const RELEASE_RETRY_DELAY_MS = 3000;
 
-function getRequestedFacingMode({ isCameraRequested, isInForeground, facingMode }: CallState): FacingMode | null {
+function getRequestedFacingMode({
+  isCameraRequested,
+  isInForeground,
+  facingMode,
+}: CallState): FacingMode | null {
   return isCameraRequested && isInForeground ? facingMode : null;
 }
 
 /** Opens the camera while it is requested and the server grants this peer a camera slot. */
-export function controlCamera({ session, media, troupeId, state }: CallScope, peerId: string): Unsubscribe {
+export function controlCamera(
+  { session, media, troupeId, state }: CallScope,
+  peerId: string,
+): Unsubscribe {
   let isStopped = false;
   let lastUpdate = Promise.resolve();
 
@@ -26,23 +33,36 @@ export function controlCamera({ session, media, troupeId, state }: CallScope, pe
   }
 
   function hasSlot(): boolean {
-    return state.getState().call?.participants[session.userId]?.hasCamera ?? false;
+    return (
+      state.getState().call?.participants[session.userId]?.hasCamera ?? false
+    );
   }
 
   async function syncSlot(): Promise<void> {
     const hasCamera = state.getState().isCameraRequested;
     if (!isStopped && hasCamera !== hasSlot()) {
-      const { call } = await session.backend.call(setCallCameraCallable, { troupeId, peerId, hasCamera });
+      const { call } = await session.backend.call(setCallCameraCallable, {
+        troupeId,
+        peerId,
+        hasCamera,
+      });
       storeCall(state, call);
     }
   }
 
   async function openCamera(): Promise<void> {
     const facingMode = getRequestedFacingMode(state.getState());
-    if (isStopped || !facingMode || !hasSlot() || state.getState().cameraTrack) {
+    if (
+      isStopped ||
+      !facingMode ||
+      !hasSlot() ||
+      state.getState().cameraTrack
+    ) {
       return;
     }
-    const cameraTrack = await media.openTrack({ video: { ...VIDEO_FORMAT, facingMode } });
+    const cameraTrack = await media.openTrack({
+      video: { ...VIDEO_FORMAT, facingMode },
+    });
     if (isStopped || facingMode !== getRequestedFacingMode(state.getState())) {
       media.closeTrack(cameraTrack);
     } else {
@@ -64,7 +84,10 @@ export function controlCamera({ session, media, troupeId, state }: CallScope, pe
   }
 
   function enqueueUpdate(): void {
-    lastUpdate = lastUpdate.then(syncSlot).then(openCamera).catch(handleFailure);
+    lastUpdate = lastUpdate
+      .then(syncSlot)
+      .then(openCamera)
+      .catch(handleFailure);
   }
 
   enqueueUpdate();

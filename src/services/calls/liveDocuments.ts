@@ -18,9 +18,15 @@ export function watchDocuments<Value>(
   const startListener = (failureCount: number): void => {
     stopListener = backend.listen(
       query,
-      ({ getAll }) => onChange(getAll().flatMap(document => schema.safeParse(document).data ?? [])),
+      ({ getAll }) =>
+        onChange(
+          getAll().flatMap(document => schema.safeParse(document).data ?? []),
+        ),
       () => {
-        stopListener = devices.clock.schedule(() => startListener(failureCount + 1), getCallRetryDelayMs(failureCount));
+        stopListener = devices.clock.schedule(
+          () => startListener(failureCount + 1),
+          getCallRetryDelayMs(failureCount),
+        );
       },
     );
   };

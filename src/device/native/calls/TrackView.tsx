@@ -1,6 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { MediaStream, RTCView, type MediaStreamTrack } from 'react-native-webrtc';
+import {
+  MediaStream,
+  RTCView,
+  type MediaStreamTrack,
+} from 'react-native-webrtc';
 import type { TrackViewProps } from '../../callDevices';
 
 export function TrackView({ track, isMirrored }: TrackViewProps): ReactElement {
@@ -10,5 +14,12 @@ export function TrackView({ track, isMirrored }: TrackViewProps): ReactElement {
     setStreamUrl(stream.toURL());
     return () => stream.release(false);
   }, [track]);
-  return <RTCView streamURL={streamUrl} mirror={isMirrored} objectFit="cover" style={StyleSheet.absoluteFill} />;
+  return (
+    <RTCView
+      streamURL={streamUrl}
+      mirror={isMirrored}
+      objectFit="cover"
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }

@@ -1,20 +1,33 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-import { mediaDevices, RTCPeerConnection, type MediaStreamTrack } from 'react-native-webrtc';
+import {
+  mediaDevices,
+  RTCPeerConnection,
+  type MediaStreamTrack,
+  type RTCIceCandidate,
+} from 'react-native-webrtc';
 import type { CallMedia } from '../../callDevices';
 import { TrackView } from './TrackView';
 
 const BLUETOOTH_PERMISSION_API_LEVEL = 31;
 
 /** The library documents null as its automatic route, but its types omit that. */
-const audioRouter: { setForceSpeakerphoneOn(flag: boolean | null): void } = InCallManager;
+const audioRouter: { setForceSpeakerphoneOn(flag: boolean | null): void } =
+  InCallManager;
 
 export const callMedia: CallMedia = {
   createPeerConnection(iceServers, { onCandidate, onTrack, onStateChange }) {
-    const connection = new RTCPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
-    connection.addEventListener('icecandidate', event => onCandidate(event.candidate));
-    connection.addEventListener('track', event => onTrack(event.track));
-    connection.addEventListener('connectionstatechange', () => onStateChange(connection.connectionState));
+    const connection = new RTCPeerConnection({
+      iceServers,
+      bundlePolicy: 'max-bundle',
+    });
+    connection.onicecandidate = (event: {
+      candidate: RTCIceCandidate | null;
+    }) => onCandidate(event.candidate);
+    connection.ontrack = (event: { track: MediaStreamTrack | null }) =>
+      onTrack(event.track);
+    connection.onconnectionstatechange = () =>
+      onStateChange(connection.connectionState);
     return connection;
   },
   async openTrack(constraints) {
@@ -32,7 +45,10 @@ export const callMedia: CallMedia = {
     track.release();
   },
   async startAudioSession() {
-    if (Platform.OS === 'android' && Platform.Version >= BLUETOOTH_PERMISSION_API_LEVEL) {
+    if (
+      Platform.OS === 'android' &&
+      Platform.Version >= BLUETOOTH_PERMISSION_API_LEVEL
+    ) {
       // A refusal only excludes Bluetooth headsets.
       await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
     }
