@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCharacterNames, isSpokenBy } from '../../memory/lineText';
 import { usePalette } from '../../theme/appearance';
@@ -9,10 +9,15 @@ import { Touchable } from '../ui';
 import { LineView } from './LineView';
 import type { OpenScript } from './ScriptGate';
 
+/** Keeps the end of the focused line's cue in view. */
+const CUE_HEIGHT = 40;
+
 interface SceneLinesProps extends OpenScript {
   lines: readonly Line[];
   /** The line to outline, and to scroll to on mount. */
   focusedLineId: string | undefined;
+/** Also scrolls whenever `focusedLineId` changes. */
+followsFocus?: boolean;
   renderBadges?(line: Line): ReactNode;
   /** Tells a screen reader's user what pressing a line does. */
   pressHint?: string;
@@ -23,19 +28,19 @@ export function SceneLines({
   content,
   role,
   lines,
-  focusedLineId,
-  renderBadges,
+  focusedLineId, followsFocus, renderBadges,
   pressHint,
   onPressLine,
 }: SceneLinesProps): ReactElement {
   const palette = usePalette();
-  // Starting one line earlier keeps the focused line's cue in view.
-  const [initialScrollIndex] = useState(
-    () => lines.findIndex(({ id }) => id === focusedLineId) - 1,
-  );
+  const listRef = useRef<FlashListRef<Line>>(null);
+const focusedIndex = lines.findIndex(({ id }) => id === focusedLineId);
+// Starting one line earlier keeps the focused line's cue in view.
+  const [initialScrollIndex] = useState(focusedIndex - 1);
+useEffect(() => { if (followsFocus && focusedIndex >= 0) { void listRef.current?.scrollToIndex({ index: focusedIndex, viewOffset: -CUE_HEIGHT, animated: true }); } }, [followsFocus, focusedIndex]);
   return (
     <FlashList
-      data={lines}
+      ref={listRef} data={lines}
       keyExtractor={line => line.id}
       getItemType={line => line.kind}
       initialScrollIndex={

@@ -17,6 +17,7 @@
   <uses-permission android:name="android.permission.BLUETOOTH" android:maxSdkVersion="30" />
   <uses-permission android:name="android.permission.BLUETOOTH_CONNECT" />
   <uses-permission android:name="android.permission.CHANGE_NETWORK_STATE" />
+  <uses-permission android:name="android.permission.FOREGROUND_SERVICE_MICROPHONE" />
   <uses-permission android:name="android.permission.MODIFY_AUDIO_SETTINGS" />
 
   <!-- File libraries declare these for every version; scoped storage needs neither. -->
@@ -101,7 +102,7 @@
     <service
       android:name="app.notifee.core.ForegroundService"
       android:exported="false"
-      android:foregroundServiceType="mediaPlayback"
+      android:foregroundServiceType="mediaPlayback|microphone"
       tools:replace="android:foregroundServiceType" />
 
     <service

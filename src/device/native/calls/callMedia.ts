@@ -1,4 +1,4 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import {  Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {
   mediaDevices,
@@ -7,9 +7,10 @@ import {
   type RTCIceCandidate,
 } from 'react-native-webrtc';
 import type { CallMedia } from '../../callDevices';
+import { startAndroidCall } from './startAndroidCall';
 import { TrackView } from './TrackView';
 
-const BLUETOOTH_PERMISSION_API_LEVEL = 31;
+
 
 /** The library documents null as its automatic route, but its types omit that. */
 const audioRouter: { setForceSpeakerphoneOn(flag: boolean | null): void } =
@@ -45,15 +46,9 @@ export const callMedia: CallMedia = {
     track.release();
   },
   async startAudioSession() {
-    if (
-      Platform.OS === 'android' &&
-      Platform.Version >= BLUETOOTH_PERMISSION_API_LEVEL
-    ) {
-      // A refusal only excludes Bluetooth headsets.
-      await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
-    }
-    InCallManager.start({ media: 'video' });
-    return () => InCallManager.stop();
+const stopAndroidCall = Platform.OS === 'android' ? await startAndroidCall() : null;
+InCallManager.start({ media: 'video' });
+return () => { InCallManager.stop(); stopAndroidCall?.(); };
   },
   // The automatic route of a video call is a connected headset, or else the speaker.
   setSpeakerOn: isOn => audioRouter.setForceSpeakerphoneOn(isOn ? null : false),

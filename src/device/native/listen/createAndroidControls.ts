@@ -13,6 +13,7 @@ import type {
   MediaSession,
   NowPlaying,
 } from '../../listenDevices';
+import { registerForegroundService, stopForegroundService } from '../foregroundService';
 
 type AudioRouteModule = InstanceType<
   typeof NativeModule<{ onBecomingNoisy(): void }>
@@ -79,7 +80,7 @@ async function showNotification({
 export function createAndroidControls(
   onCommand: (command: MediaCommand) => void,
 ): MediaSession {
-  let endServiceTask: (() => void) | undefined;
+  
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let lastChange = Promise.resolve();
   const requestPermission = once(() => notifee.requestPermission());
@@ -96,12 +97,7 @@ export function createAndroidControls(
   };
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
-  notifee.registerForegroundService(
-    () =>
-      new Promise(resolve => {
-        endServiceTask = resolve;
-      }),
-  );
+  registerForegroundService();
   requireNativeModule<AudioRouteModule>('AudioRoute').addListener(
     'onBecomingNoisy',
     () => onCommand('pause'),
@@ -113,10 +109,7 @@ export function createAndroidControls(
     lastChange = lastChange.then(change).catch(() => undefined);
   };
   const close = (): void =>
-    enqueueChange(async () => {
-      await notifee.stopForegroundService();
-      endServiceTask?.();
-    });
+    enqueueChange(stopForegroundService);
 
   return {
     close,
