@@ -12,8 +12,17 @@ import {
   startCall,
   waitForFrames,
 } from './support/calls';
+import { createLaunchOptions } from './support/launchOptions';
 import { getPaywall } from './support/paywall';
 import { openTroupe } from './support/troupes';
+
+// One machine encodes every participant's video, so the camera's frame rate is low.
+test.use({
+  launchOptions: createLaunchOptions([
+    '--use-fake-device-for-media-stream=fps=4',
+  ]),
+});
+test.slow();
 
 function getSwitch(page: Page, name: string) {
   return page.getByRole('switch', { name });

@@ -6,12 +6,22 @@ import { callMedia } from '../../src/device/native/calls/callMedia';
 
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,
-  default: { createChannel: jest.fn(), displayNotification: jest.fn(), stopForegroundService: jest.fn() },
+  default: {
+    createChannel: jest.fn(),
+    displayNotification: jest.fn(),
+    stopForegroundService: jest.fn(),
+  },
   AndroidForegroundServiceType: { FOREGROUND_SERVICE_TYPE_MICROPHONE: 128 },
   AndroidImportance: {},
 }));
-jest.mock('react-native-incall-manager', () => ({ start: jest.fn(), stop: jest.fn(), setForceSpeakerphoneOn: jest.fn() }));
-jest.mock('react-native-webrtc', () => ({ mediaDevices: { getUserMedia: jest.fn() } }));
+jest.mock('react-native-incall-manager', () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+}));
+jest.mock('react-native-webrtc', () => ({
+  mediaDevices: { getUserMedia: jest.fn() },
+}));
 
 afterEach(() => {
   jest.clearAllMocks();
@@ -29,14 +39,23 @@ test('openTrack releases the native stream and keeps its track', async () => {
 test('speaker on selects the automatic route, so a headset takes priority', () => {
   callMedia.setSpeakerOn(false);
   callMedia.setSpeakerOn(true);
-  expect(InCallManager.setForceSpeakerphoneOn.mock.calls).toEqual([[false], [null]]);
+  expect(InCallManager.setForceSpeakerphoneOn.mock.calls).toEqual([
+    [false],
+    [null],
+  ]);
 });
 
-test.each([['android', 1], ['ios', 0]])('a session on %s starts and stops %i foreground service', async (platform, serviceCount) => {
-  jest.replaceProperty(Platform, 'OS', platform);
-  const stopSession = await callMedia.startAudioSession();
-  expect(notifee.displayNotification).toHaveBeenCalledTimes(serviceCount);
-  stopSession();
-  expect(notifee.stopForegroundService).toHaveBeenCalledTimes(serviceCount);
-  expect(InCallManager.stop).toHaveBeenCalledTimes(1);
-});
+test.each([
+  ['android', 1],
+  ['ios', 0],
+])(
+  'a session on %s starts and stops %i foreground service',
+  async (platform, serviceCount) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    const stopSession = await callMedia.startAudioSession();
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(serviceCount);
+    stopSession();
+    expect(notifee.stopForegroundService).toHaveBeenCalledTimes(serviceCount);
+    expect(InCallManager.stop).toHaveBeenCalledTimes(1);
+  },
+);

@@ -1,5 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCharacterNames, isSpokenBy } from '../../memory/lineText';
 import { usePalette } from '../../theme/appearance';
@@ -16,8 +22,8 @@ interface SceneLinesProps extends OpenScript {
   lines: readonly Line[];
   /** The line to outline, and to scroll to on mount. */
   focusedLineId: string | undefined;
-/** Also scrolls whenever `focusedLineId` changes. */
-followsFocus?: boolean;
+  /** Also scrolls whenever `focusedLineId` changes. */
+  followsFocus?: boolean;
   renderBadges?(line: Line): ReactNode;
   /** Tells a screen reader's user what pressing a line does. */
   pressHint?: string;
@@ -28,19 +34,30 @@ export function SceneLines({
   content,
   role,
   lines,
-  focusedLineId, followsFocus, renderBadges,
+  focusedLineId,
+  followsFocus,
+  renderBadges,
   pressHint,
   onPressLine,
 }: SceneLinesProps): ReactElement {
   const palette = usePalette();
   const listRef = useRef<FlashListRef<Line>>(null);
-const focusedIndex = lines.findIndex(({ id }) => id === focusedLineId);
-// Starting one line earlier keeps the focused line's cue in view.
+  const focusedIndex = lines.findIndex(({ id }) => id === focusedLineId);
+  // Starting one line earlier keeps the focused line's cue in view.
   const [initialScrollIndex] = useState(focusedIndex - 1);
-useEffect(() => { if (followsFocus && focusedIndex >= 0) { void listRef.current?.scrollToIndex({ index: focusedIndex, viewOffset: -CUE_HEIGHT, animated: true }); } }, [followsFocus, focusedIndex]);
+  useEffect(() => {
+    if (followsFocus && focusedIndex >= 0) {
+      void listRef.current?.scrollToIndex({
+        index: focusedIndex,
+        viewOffset: -CUE_HEIGHT,
+        animated: true,
+      });
+    }
+  }, [followsFocus, focusedIndex]);
   return (
     <FlashList
-      ref={listRef} data={lines}
+      ref={listRef}
+      data={lines}
       keyExtractor={line => line.id}
       getItemType={line => line.kind}
       initialScrollIndex={

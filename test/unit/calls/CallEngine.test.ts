@@ -1,10 +1,24 @@
 import { listTiles } from '../../../src/services/calls/listTiles';
 import { CALL_LIMITS } from '../../../src/types/call';
 import { AppError, TransientError } from '../../../src/types/errors';
-import { createHarness, createParticipant, flushPromises, openHarness } from './callHarness';
+import {
+  createHarness,
+  createParticipant,
+  flushPromises,
+  openHarness,
+} from './callHarness';
 
-const createCandidate = candidate => ({ candidate, sdpMid: '0', sdpMLineIndex: 0 });
-const presence = { id: 'zoe', isMuted: false, isSendingVideo: true, position: null };
+const createCandidate = candidate => ({
+  candidate,
+  sdpMid: '0',
+  sdpMLineIndex: 0,
+});
+const presence = {
+  id: 'zoe',
+  isMuted: false,
+  isSendingVideo: true,
+  position: null,
+};
 
 describe('negotiation', () => {
   test('a repeated signal applies each candidate once', async () => {
@@ -12,22 +26,31 @@ describe('negotiation', () => {
     const candidates = ['a', 'b'].map(createCandidate);
     await emitSignal({ candidates: candidates.slice(0, 1) });
     await emitSignal({ candidates });
-    expect(connections[0].addIceCandidate.mock.calls.flat()).toEqual(candidates);
+    expect(connections[0].addIceCandidate.mock.calls.flat()).toEqual(
+      candidates,
+    );
   });
 
-  test.each(['senderPeerId', 'recipientPeerId'])('ignores an offer with a stale %s', async field => {
-    const { connections, emitSignal } = await openHarness('ana');
-    await emitSignal({ [field]: 'stale' });
-    expect(connections).toEqual([]);
-  });
+  test.each(['senderPeerId', 'recipientPeerId'])(
+    'ignores an offer with a stale %s',
+    async field => {
+      const { connections, emitSignal } = await openHarness('ana');
+      await emitSignal({ [field]: 'stale' });
+      expect(connections).toEqual([]);
+    },
+  );
 
-  test.each(['failed', 'disconnected', 'connecting'])('offers again when the connection stays %s', async state => {
-    const { engine, connections, listWrites, advanceTime } = await openHarness();
-    connections[0].listeners.onStateChange(state);
-    await advanceTime(20500);
-    expect(engine.state.getState().links.zoe.status).toBe('retrying');
-    expect(listWrites('signals').at(-1).attempt).toBe(2);
-  });
+  test.each(['failed', 'disconnected', 'connecting'])(
+    'offers again when the connection stays %s',
+    async state => {
+      const { engine, connections, listWrites, advanceTime } =
+        await openHarness();
+      connections[0].listeners.onStateChange(state);
+      await advanceTime(20500);
+      expect(engine.state.getState().links.zoe.status).toBe('retrying');
+      expect(listWrites('signals').at(-1).attempt).toBe(2);
+    },
+  );
 
   test('keeps a connection that recovers by itself', async () => {
     const { connections, advanceTime } = await openHarness();
@@ -91,10 +114,16 @@ describe('participation', () => {
 describe('camera', () => {
   test('stays closed when the server has no slot', async () => {
     const { engine, backend } = await openHarness();
-    backend.call.mockRejectedValueOnce(new AppError('cameras-full', '', 'Full'));
+    backend.call.mockRejectedValueOnce(
+      new AppError('cameras-full', '', 'Full'),
+    );
     engine.setCameraOn(true);
     await flushPromises();
-    expect(engine.state.getState()).toMatchObject({ status: 'joined', cameraTrack: null, cameraMessage: 'Full' });
+    expect(engine.state.getState()).toMatchObject({
+      status: 'joined',
+      cameraTrack: null,
+      cameraMessage: 'Full',
+    });
   });
 
   test('releases its slot when it cannot start', async () => {
@@ -102,7 +131,9 @@ describe('camera', () => {
     media.openTrack.mockRejectedValueOnce(new Error('busy'));
     engine.setCameraOn(true);
     await flushPromises();
-    expect(engine.state.getState().call.participants.self.hasCamera).toBe(false);
+    expect(engine.state.getState().call.participants.self.hasCamera).toBe(
+      false,
+    );
   });
 
   test('video from a participant without a slot is not shown', async () => {
@@ -110,18 +141,31 @@ describe('camera', () => {
     connections[0].listeners.onTrack({ kind: 'video' });
     connections[0].listeners.onStateChange('connected');
     await emitDocuments('presences', [presence]);
-    const [tile] = listTiles(engine.state.getState(), 'self', [{ userId: 'zoe', displayName: 'Zoe' }]);
+    const [tile] = listTiles(engine.state.getState(), 'self', [
+      { userId: 'zoe', displayName: 'Zoe' },
+    ]);
     expect(tile).toMatchObject({ userId: 'zoe', videoTrack: null });
   });
 });
 
 describe('current line', () => {
-  test.each([['a', 'b'], ['b', 'a']])('simultaneous moves to %s and %s resolve to one line', async (localId, remoteId) => {
-    const { engine, emitDocuments } = await openHarness();
-    engine.moveToLine('play', localId);
-    await emitDocuments('presences', [{ ...presence, position: { scriptId: 'play', lineId: remoteId, sequence: 1 } }]);
-    expect(engine.state.getState().position.lineId).toBe('a');
-  });
+  test.each([
+    ['a', 'b'],
+    ['b', 'a'],
+  ])(
+    'simultaneous moves to %s and %s resolve to one line',
+    async (localId, remoteId) => {
+      const { engine, emitDocuments } = await openHarness();
+      engine.moveToLine('play', localId);
+      await emitDocuments('presences', [
+        {
+          ...presence,
+          position: { scriptId: 'play', lineId: remoteId, sequence: 1 },
+        },
+      ]);
+      expect(engine.state.getState().position.lineId).toBe('a');
+    },
+  );
 
   test('is published again when the participant who moved it leaves', async () => {
     const { emitDocuments, emitParticipants, listWrites } = await openHarness();

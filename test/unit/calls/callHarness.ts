@@ -29,10 +29,16 @@ export function createHarness(otherId = 'zoe') {
   const openTracks = new Set();
   let idCount = 0;
   let call = {
-    id: 'current', callId: 'call', troupeId: 'troupe', startedBy: otherId, state: 'active', revision: 1,
+    id: 'current',
+    callId: 'call',
+    troupeId: 'troupe',
+    startedBy: otherId,
+    state: 'active',
+    revision: 1,
     participants: { [otherId]: createParticipant('remote') },
   };
-  const reviseCall = participants => (call = { ...call, participants, revision: call.revision + 1 });
+  const reviseCall = participants =>
+    (call = { ...call, participants, revision: call.revision + 1 });
   const emitDocuments = (collection, documents) => {
     listenersByCollection.get(collection)({ getAll: () => documents });
     return flushPromises();
@@ -40,7 +46,10 @@ export function createHarness(otherId = 'zoe') {
   const backend = {
     call: jest.fn(async (_, { peerId, hasCamera = false }) => ({
       iceServers: [],
-      call: reviseCall({ ...call.participants, self: { ...createParticipant(peerId), hasCamera } }),
+      call: reviseCall({
+        ...call.participants,
+        self: { ...createParticipant(peerId), hasCamera },
+      }),
     })),
     write: jest.fn(),
     listen({ path }, onSnapshot) {
@@ -62,22 +71,43 @@ export function createHarness(otherId = 'zoe') {
     closeTrack: track => openTracks.delete(track),
     startAudioSession: async () => jest.fn(),
   };
-  const devices = { clock, createId: () => `peer${++idCount}`, audioMode: { waitUntilApplied: jest.fn(), restore: jest.fn() } };
+  const devices = {
+    clock,
+    createId: () => `peer${++idCount}`,
+    audioMode: { waitUntilApplied: jest.fn(), restore: jest.fn() },
+  };
   return {
-    engine: new CallEngine({ userId: 'self', backend, devices }, media, 'troupe'),
+    engine: new CallEngine(
+      { userId: 'self', backend, devices },
+      media,
+      'troupe',
+    ),
     backend,
     media,
     connections,
     openTracks,
     listenersByCollection,
     emitDocuments,
-    emitParticipants: participants => emitDocuments('calls', [reviseCall(participants)]),
+    emitParticipants: participants =>
+      emitDocuments('calls', [reviseCall(participants)]),
     emitSignal: fields =>
       emitDocuments('signals', [
-        { senderId: otherId, senderPeerId: 'remote', recipientId: 'self', recipientPeerId: 'peer1', attempt: 1, sdp: 'remote', candidates: [], ...fields },
+        {
+          senderId: otherId,
+          senderPeerId: 'remote',
+          recipientId: 'self',
+          recipientPeerId: 'peer1',
+          attempt: 1,
+          sdp: 'remote',
+          candidates: [],
+          ...fields,
+        },
       ]),
     listWrites: collection =>
-      backend.write.mock.calls.flatMap(([writes]) => writes).filter(({ path }) => path.endsWith(collection)).map(({ fields }) => fields),
+      backend.write.mock.calls
+        .flatMap(([writes]) => writes)
+        .filter(({ path }) => path.endsWith(collection))
+        .map(({ fields }) => fields),
     async advanceTime(durationMs) {
       await flushPromises();
       clock.advanceBy(durationMs);

@@ -12,9 +12,14 @@ test('there are no ICE servers by default', () => {
 });
 
 test('reads the configured ICE servers', () => {
-  expect(readIceServers('[{"urls":"stun:127.0.0.1"}]')).toEqual([{ urls: 'stun:127.0.0.1' }]);
+  expect(readIceServers('[{"urls":"stun:127.0.0.1"}]')).toEqual([
+    { urls: 'stun:127.0.0.1' },
+  ]);
 });
 
-test.each(['stun:127.0.0.1', '[{}]'])('rejects the setting %s by name', setting => {
-  expect(() => readIceServers(setting)).toThrow('CALL_ICE_SERVERS');
-});
+test.each(['stun:127.0.0.1', '[{}]'])(
+  'rejects the setting %s by name',
+  setting => {
+    expect(() => readIceServers(setting)).toThrow('CALL_ICE_SERVERS');
+  },
+);

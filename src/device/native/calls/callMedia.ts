@@ -1,4 +1,4 @@
-import {  Platform } from 'react-native';
+import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
 import {
   mediaDevices,
@@ -9,8 +9,6 @@ import {
 import type { CallMedia } from '../../callDevices';
 import { startAndroidCall } from './startAndroidCall';
 import { TrackView } from './TrackView';
-
-
 
 /** The library documents null as its automatic route, but its types omit that. */
 const audioRouter: { setForceSpeakerphoneOn(flag: boolean | null): void } =
@@ -46,9 +44,13 @@ export const callMedia: CallMedia = {
     track.release();
   },
   async startAudioSession() {
-const stopAndroidCall = Platform.OS === 'android' ? await startAndroidCall() : null;
-InCallManager.start({ media: 'video' });
-return () => { InCallManager.stop(); stopAndroidCall?.(); };
+    const stopAndroidCall =
+      Platform.OS === 'android' ? await startAndroidCall() : null;
+    InCallManager.start({ media: 'video' });
+    return () => {
+      InCallManager.stop();
+      stopAndroidCall?.();
+    };
   },
   // The automatic route of a video call is a connected headset, or else the speaker.
   setSpeakerOn: isOn => audioRouter.setForceSpeakerphoneOn(isOn ? null : false),

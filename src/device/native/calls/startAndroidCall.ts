@@ -1,4 +1,7 @@
-import notifee, { AndroidForegroundServiceType, AndroidImportance } from '@notifee/react-native';
+import notifee, {
+  AndroidForegroundServiceType,
+  AndroidImportance,
+} from '@notifee/react-native';
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { Unsubscribe } from '../../../types/clock';
 import { stopForegroundService } from '../foregroundService';
@@ -12,7 +15,11 @@ export async function startAndroidCall(): Promise<Unsubscribe> {
     // A refusal only excludes Bluetooth headsets.
     await PermissionsAndroid.request('android.permission.BLUETOOTH_CONNECT');
   }
-  const channelId = await notifee.createChannel({ id: NOTIFICATION_ID, name: 'Ongoing call', importance: AndroidImportance.LOW });
+  const channelId = await notifee.createChannel({
+    id: NOTIFICATION_ID,
+    name: 'Ongoing call',
+    importance: AndroidImportance.LOW,
+  });
   await notifee.displayNotification({
     id: NOTIFICATION_ID,
     title: 'In a call with your troupe',
@@ -21,7 +28,9 @@ export async function startAndroidCall(): Promise<Unsubscribe> {
       channelId,
       smallIcon: 'ic_notification',
       asForegroundService: true,
-      foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE],
+      foregroundServiceTypes: [
+        AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_MICROPHONE,
+      ],
       ongoing: true,
       autoCancel: false,
       pressAction: { id: 'default' },

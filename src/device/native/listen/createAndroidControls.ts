@@ -13,7 +13,10 @@ import type {
   MediaSession,
   NowPlaying,
 } from '../../listenDevices';
-import { registerForegroundService, stopForegroundService } from '../foregroundService';
+import {
+  registerForegroundService,
+  stopForegroundService,
+} from '../foregroundService';
 
 type AudioRouteModule = InstanceType<
   typeof NativeModule<{ onBecomingNoisy(): void }>
@@ -80,7 +83,6 @@ async function showNotification({
 export function createAndroidControls(
   onCommand: (command: MediaCommand) => void,
 ): MediaSession {
-  
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
   let lastChange = Promise.resolve();
   const requestPermission = once(() => notifee.requestPermission());
@@ -108,8 +110,7 @@ export function createAndroidControls(
     // Without the service, playback still continues while the app is open.
     lastChange = lastChange.then(change).catch(() => undefined);
   };
-  const close = (): void =>
-    enqueueChange(stopForegroundService);
+  const close = (): void => enqueueChange(stopForegroundService);
 
   return {
     close,
