@@ -28,8 +28,8 @@ function NoticeBanner({
         title={title}
         message={
           noticeCount === 1
-            ? 'That change crossed with yours. Your version is kept.'
-            : `${noticeCount} changes crossed with yours. Your versions are kept.`
+            ? 'That change crossed with yours. You can put yours back.'
+            : `${noticeCount} changes crossed with yours. You can put yours back.`
         }
         action={{ label: 'Compare', onPress: onReview }}
       />
