@@ -1,14 +1,15 @@
 import times from 'lodash/times';
-import { deleteSyntheticAudio } from '../../functions/src/voices/deleteSyntheticAudio';
+import { createDeleteScript } from '../../functions/src/scripts/deleteScript';
 import { createSynthesizeCue } from '../../functions/src/voices/synthesizeCue';
 import {
   MAX_SYNTHETIC_TEXT_LENGTH,
+  getSyntheticCueId,
   getSyntheticMediaKey,
   synthesizeCueCallable,
 } from '../../src/types/voices';
 import { grantPro, setQuota } from '../support/plans';
 import { admin, invokeCallable, readServerDocument } from '../support/server';
-import { createTestUser } from '../support/sessions';
+import { createTestUser, uploadTestScript } from '../support/sessions';
 
 const CUE = {
   scriptId: 'script',
@@ -25,7 +26,8 @@ async function readUsedSeconds(userId: string) {
 
 /** Runs the function in this process, on an engine whose every cue lasts CUE_SECONDS. */
 async function createCaller(quota = {}) {
-  const { userId } = await createTestUser();
+  const session = await createTestUser();
+  const { userId } = session;
   await setQuota(userId, quota);
   const synthesizeSpeech = jest.fn(async ({ text }) => ({
     mp3: Buffer.from(text),
@@ -34,7 +36,7 @@ async function createCaller(quota = {}) {
   const callable = createSynthesizeCue({ ...admin, synthesizeSpeech });
   const requestCue = (fields = {}) =>
     invokeCallable(callable, userId, { ...CUE, ...fields });
-  return { userId, synthesizeSpeech, requestCue };
+  return { session, userId, synthesizeSpeech, requestCue };
 }
 
 function expectRefusal(request: Promise<unknown>, refusal: string) {
@@ -189,9 +191,13 @@ test('a caller past the rate limit is refused', async () => {
 describe('after its script is deleted', () => {
   async function createDeletedCue() {
     const caller = await createCaller();
-    const scriptId = `script-of-${caller.userId}`;
+    const scriptId = await uploadTestScript(caller.session);
     await caller.requestCue({ scriptId });
-    await deleteSyntheticAudio(admin, scriptId);
+    await invokeCallable(
+      createDeleteScript({ ...admin, mediaHost: null }),
+      caller.userId,
+      { scriptId },
+    );
     return caller;
   }
 

@@ -9,6 +9,7 @@ import {
   type Callable,
 } from '../shared/createCallable';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
+import { deleteSyntheticAudio } from '../voices/deleteSyntheticAudio';
 
 export function createDeleteScript(
   context: CoreContext & MediaContext,
@@ -38,6 +39,7 @@ export function createDeleteScript(
         }),
       );
       await deleteRecordingMedia(context, script);
+      await deleteSyntheticAudio(context, script.id);
       for (const collection of await reference.listCollections()) {
         await firestore.recursiveDelete(collection);
       }
