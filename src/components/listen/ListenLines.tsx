@@ -10,8 +10,8 @@ import { CountdownBar } from '../rehearsal/CountdownBar';
 import { LineView } from '../script/LineView';
 import { Touchable } from '../ui';
 
-/** Keeps the end of the previous line in view above the current one. */
-const CUE_OFFSET = -92;
+/** The share of the viewport above the current line, which shows the end of its cue. */
+const CUE_HEIGHT_SHARE = 0.18;
 
 /** The transcript. It follows playback, and a tap moves playback to that line. */
 export function ListenLines({
@@ -24,10 +24,11 @@ export function ListenLines({
   const [initialIndex] = useState(stepIndex);
   const [isLaidOut, setIsLaidOut] = useState(false);
   useEffect(() => {
-    if (isLaidOut) {
-      void listRef.current?.scrollToIndex({
+    const list = listRef.current;
+    if (list && isLaidOut) {
+      void list.scrollToIndex({
         index: stepIndex,
-        viewOffset: CUE_OFFSET,
+        viewOffset: -CUE_HEIGHT_SHARE * list.getWindowSize().height,
         animated: true,
       });
     }

@@ -28,7 +28,7 @@ function VoiceBanner({
     return plan.voice.remainingSeconds > 0 ? null : (
       <Banner
         icon={Hourglass}
-        message="Your synthetic voice time is used up. New cues carry on in the neutral voice."
+        message="Synthetic voice time is used up. The neutral voice carries on."
         action={{ label: getOfferLabel(plan), onPress: onOpenOffer }}
       />
     );

@@ -14,6 +14,9 @@ import { useSession } from '../useServices';
 import { useToast } from '../useToast';
 import type { CastVoices } from './useCastVoices';
 
+/** A retry cannot change these refusals, so the neutral voice takes that cue. */
+const UNSPEAKABLE_CODES = ['speech-too-long', 'language-unsupported'];
+
 interface PendingPreparation {
   missingSources: readonly SyntheticSource[];
   estimatedSeconds: number;
@@ -108,7 +111,7 @@ export function useScenePreparation(voices: CastVoices): ScenePreparation {
       if (hasErrorCode(error, 'voice-time-used')) {
         break;
       }
-      if (error && !hasErrorCode(error, 'speech-too-long')) {
+      if (error && !UNSPEAKABLE_CODES.some(code => hasErrorCode(error, code))) {
         setPending({
           ...createPending(
             current.missingSources.slice(index),
