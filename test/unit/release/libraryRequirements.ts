@@ -50,7 +50,6 @@ export const LIBRARY_REQUIREMENTS = {
   'expo-document-picker': {},
   'expo-file-system': { privacyCategories: ['FileTimestamp', 'DiskSpace'] },
   'expo-font': {},
-  'expo-image-loader': {},
   'expo-image-manipulator': { infoKeys: [PHOTO_LIBRARY] },
   'expo-keep-awake': {},
   'expo-linear-gradient': {},
