@@ -23,12 +23,14 @@ import type { TapeTarget } from '../types/take';
 interface TakesScreenProps {
   scriptId: string;
   onRecord(target: TapeTarget): void;
+  onPost(takeId: string): void;
   onBack(): void;
 }
 
 export function TakesScreen({
   scriptId,
   onRecord,
+  onPost,
   onBack,
 }: TakesScreenProps): ReactElement {
   const scriptTakes = useScriptTakes(scriptId);
@@ -68,6 +70,7 @@ export function TakesScreen({
             key={selectedTake.id}
             take={selectedTake}
             onEditNote={() => setSheetName('note')}
+            onPost={() => onPost(selectedTake.id)}
           />
         </TakesLayout>
       )}

@@ -1,5 +1,6 @@
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import Send from 'lucide-react-native/icons/send';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
@@ -17,9 +18,11 @@ import { TrimBar } from './TrimBar';
 export function TakeReview({
   take,
   onEditNote,
+  onPost,
 }: {
   take: Take;
   onEditNote(): void;
+  onPost(): void;
 }): ReactElement {
   const editor = useTakeEditor();
   const playback = useTakePlayback(take);
@@ -51,6 +54,7 @@ export function TakeReview({
           onPress={() => trimAtPlayhead('trimEndMs')}
         />
         <PanelButton icon={StickyNote} label="Note" onPress={onEditNote} />
+        <PanelButton icon={Send} label="Post" onPress={onPost} />
         <PanelButton
           icon={Trash}
           label="Discard"

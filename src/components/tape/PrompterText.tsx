@@ -72,5 +72,11 @@ export function PrompterText({
 }
 
 const styles = StyleSheet.create({
-  text: { position: 'absolute', left: 0, right: 0 },
+  // backfaceVisibility gives the text its own layer in a browser, so a scroll repaints nothing.
+  text: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    backfaceVisibility: 'hidden',
+  },
 });

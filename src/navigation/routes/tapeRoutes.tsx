@@ -22,6 +22,7 @@ export const tapeRoutes = (
       {({ navigation, route: { params } }) => (
         <TakesScreen
           {...params}
+          onPost={takeId => navigation.navigate('NewPost', { takeId })}
           onRecord={target =>
             navigation.navigate('SelfTape', target, { pop: true })
           }
