@@ -64,7 +64,7 @@ function trimExcerpt(text: string): string {
     .replace(/«\s?|\s?»|["“”„_]/g, '')
     .replace(/\s?(?:\.\s?){2,}\./g, '…')
     .replace(/-{2,}/g, '—')
-    .replace(/^[\s,;:.—–-]+|[\s,;:.。，、]+$/g, '');
+    .replace(/^[\s,;:.…—–-]+|[\s,;:.。，、]+$/g, '');
 }
 
 /** Returns `text`, or its first clauses if it is too long to quote. */

@@ -101,7 +101,7 @@ export const ACTIONS_BY_FEATURE: Partial<Record<Feature, ActionChoices>> = {
   question: {
     against: ['corner', 'challenge'],
     towards: ['drawOut', 'tease'],
-    away: ['test'],
+    away: ['test', 'stall'],
   },
   objection: {
     against: ['correct', 'challenge'],

@@ -18,6 +18,7 @@ import type { Speech } from './speech';
 const TOPICS = analysisTopicSchema.options;
 /** A shorter sentence, such as "Oh!", is quoted together with its neighbour. */
 const MIN_QUOTE_LENGTH = 14;
+const MAX_UNQUOTED_QUESTION_COUNT = 2;
 
 export interface Observation {
   feature: Feature;
@@ -76,18 +77,31 @@ function fillForms(
     .map(form => ({ topic, form, text: fillTemplate(form, values) }));
 }
 
-/** Prefers, in order: no repeated quote, the partner's name if it is still missing, and a new quote. */
+function hasLineQuote({ form }: Question): boolean {
+  return /\{(?:opening|ending|phrase|sentence)\}/.test(form);
+}
+
+function hasName({ form }: Question): boolean {
+  return /\{(?:partner|cueSpeaker)\}/.test(form);
+}
+
+function hasNoQuote({ text }: Question): boolean {
+  return listQuotes(text).length === 0;
+}
+
+/** Applies each preference in turn, unless no candidate would remain. */
 function narrowCandidates(
   candidates: Question[],
   chosen: readonly Question[],
-  partner = '',
 ): Question[] {
   const usedQuotes = chosen.flatMap(({ text }) => listQuotes(text));
-  const isPartnerNamed = chosen.some(({ form }) => form.includes('{partner}'));
+  const needsQuote =
+    chosen.filter(hasNoQuote).length >= MAX_UNQUOTED_QUESTION_COUNT;
   const preferences: ((question: Question) => boolean)[] = [
+    question => chosen.some(hasLineQuote) || hasLineQuote(question),
+    question => chosen.some(hasName) || hasName(question),
+    question => !needsQuote || !hasNoQuote(question),
     ({ text }) => listQuotes(text).every(quote => !usedQuotes.includes(quote)),
-    ({ text }) => isPartnerNamed || text.includes(partner),
-    ({ text }) => listQuotes(text).length > 0,
   ];
   return preferences.reduce(
     (remaining, isPreferred) =>
@@ -126,7 +140,7 @@ export function createQuestions(
   }
   for (const topic of listFreeTopics()) {
     const candidates = fillForms(topic, generalForms[topic], sharedValues);
-    chooseQuestion(narrowCandidates(candidates, chosen, context.partner));
+    chooseQuestion(narrowCandidates(candidates, chosen));
   }
   return TOPICS.flatMap(topic =>
     chosen.filter(question => question.topic === topic),

@@ -116,7 +116,10 @@ export const STRUCTURE_DETECTORS: Record<StructureFeature, Detector> = {
   shortAfterLong: ({ cue, speech }) =>
     cue &&
     isLong(cue) &&
-    isShort(speech) && { opening: excerptStart(speech.spokenText) },
+    isShort(speech) &&
+    !isQuestion(speech.lastSentence) && {
+      opening: excerptStart(speech.spokenText),
+    },
   interruption: ({ cue, isAside, lexicon }) =>
     cue && !isAside && isUnfinished(cue, lexicon) && {},
   unfinished: ({ speech, lexicon }) => isUnfinished(speech, lexicon) && {},

@@ -11,6 +11,8 @@ export const ENGLISH_GENERAL_FORMS: GeneralForms = {
     'Who most needs to hear “{phrase}”, and what do you want from that person?',
   ],
   stakes: [
+    'Your line is followed by “{reply}” from {replySpeaker}. Have you gained ground by then, or lost it?',
+    'If you take {cueSpeaker} seriously on “{cue}”, what does that mean for you?',
     'What could {partner} give you, or take from you, that nobody else could?',
     'If this exchange with {partner} goes badly, what will you have to live with tomorrow?',
     'From one to ten, how much does this moment matter to you? What would have to be true for it to be a ten?',
@@ -22,6 +24,7 @@ export const ENGLISH_GENERAL_FORMS: GeneralForms = {
     'What is the best that could come of saying “{ending}”, and what is the worst?',
   ],
   subtext: [
+    'You will hear {replySpeaker} say “{reply}” next. Has your real meaning been caught, or missed?',
     'What do you and {partner} both know here that goes unsaid?',
     'What must {partner} not guess while you say this?',
     'Put the line in your own bluntest words. What did the writer’s version leave out?',
@@ -33,6 +36,8 @@ export const ENGLISH_GENERAL_FORMS: GeneralForms = {
     'What would someone who knew you well hear behind “{phrase}”?',
   ],
   emotion: [
+    'When you hear {cueSpeaker} say “{cue}”, does it sting, please or leave you cold? What do you do with that?',
+    'Imagine someone you trust, then someone you fear, hearing “{ending}”. Which is nearer to how it feels here?',
     'Do you feel above {partner} at this moment, or below? Does the line change that?',
     'Play the moment once with no words at all. What does your body want to do?',
     'Which two feelings are pulling at you here, and which is winning?',
@@ -43,6 +48,10 @@ export const ENGLISH_GENERAL_FORMS: GeneralForms = {
     'What do you want {partner} to think you feel here? What do you really feel?',
   ],
   obstacle: [
+    'What does “{cue}” tell you about what {cueSpeaker} might be after? Is there room for what you want as well?',
+    'Judging by the next line, “{reply}”, what do you still have to overcome in {replySpeaker}?',
+    'You have to start from “{cue}”. What would you rather {cueSpeaker} had said?',
+    'What would have to be different for you not to need “{ending}” at all?',
     'What have you already tried on {partner}, in this scene or before it, and why was it not enough?',
     'What would you do right now if nothing held you back? What does?',
     'What habit of your own gets in your way here?',

@@ -32,9 +32,10 @@ export const ENGLISH_LEXICON: Lexicon = {
     ),
     command: createOpeningPattern(
       "(?:don't|do not)(?! (?:know|care|think so|I|we|they|he|she|it))",
-      '(?:tell|give|show|bring|leave|let|help|answer|follow|ask|call|send) (?:me|him|her|them|it|the|your)',
+      '(?:tell|give|show|bring|leave|help|answer|follow|ask|call|send) (?:me|him|her|them|it|the|your)',
       '(?:come|go|get) (?:here|in|out|away|back|up|down|along|home|on|off|with|to|and)',
       '(?:take|put|keep|hold|open|shut|close|read|fetch|drop) (?:it|this|that|the|your|my|them|him|her|me)',
+      'let (?:me|him|her|them|it) (?:go|be|alone)',
       'sit down|stand (?:up|back|still)|shut up|look at|listen to|stay (?:here|there|with|where)|be (?:quiet|still|careful|silent)',
       `(?:go|stop|wait|listen|speak|stay|hurry|run|stop it|stop that)${CLAUSE_END}`,
     ),
@@ -44,19 +45,19 @@ export const ENGLISH_LEXICON: Lexicon = {
     ),
     apology: createOpeningPattern(
       "(?:I am |I'm )?(?:so |very |really )?sorry(?! (?:for|to say))",
-      'forgive me|I apologi[sz]e',
+      'forgive me|I beg your pardon|I apologi[sz]e',
     ),
     thanks: createOpeningPattern('(?:I )?thank (?:you|thee)|thanks(?! to)'),
     assurance: createOpeningPattern(
       'I (?:promise|swear|vow|assure you|give you my word)|(?:believe|trust) me',
     ),
     desire: createOpeningPattern(
-      "I (?:want|wish(?! you (?:joy|a|good|well))|need(?! (?:not|hardly))|long (?:to|for))|I(?:'d| would| should) like",
+      "I (?:want(?! to say)|wish(?! you (?:joy|a|good|well))|need(?! (?:not|hardly))|long (?:to|for))|I(?:'d| would| should) like",
     ),
   },
   wordClasses: {
     love: createWordPattern(
-      "(?<!my |, |'d |would )love[ds]?|adored?|passion|kiss(?:ed)?",
+      "(?<!my |, |'d |would )love[ds]?(?! to )|adored?|passion|kiss(?:ed)?",
     ),
     marriage: createWordPattern(
       'marry(?!,)|married|marriage|wedding|divorced?|husband|wife',
@@ -100,7 +101,7 @@ export const ENGLISH_LEXICON: Lexicon = {
     from give goes going gone gonna good hast hath have having here herself himself indeed into
     itself just know lady last least less like little look lord madam made make many mean might mine
     miss more most much must myself neither next okay once only other ought ours over perhaps quite
-    rather really said same says seem seems shall shalt should since some somebody someone something
+    rather really right said same says seem seems shall shalt should since some somebody someone something
     sort still such sure take tell than that thee their them themselves then there these they thine
     thing things think this those thou though thought through thus till told under until unto upon
     very want well went were what whatever when where whether which while whom whose will wilt with

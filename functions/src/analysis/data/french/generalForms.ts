@@ -10,6 +10,8 @@ export const FRENCH_GENERAL_FORMS: GeneralForms = {
     'Qui doit absolument entendre « {phrase} », et qu’attendez-vous de cette personne ?',
   ],
   stakes: [
+    'Quand vous entendrez {replySpeaker} dire « {reply} », aurez-vous gagné ou perdu du terrain ?',
+    'Si vous prenez {cueSpeaker} au mot sur « {cue} », qu’est-ce que cela change pour vous ?',
     'Qu’est-ce qui se joue avec {partner}, et avec personne d’autre ?',
     'Si cet échange avec {partner} tourne mal, à quoi ressemblera votre lendemain ?',
     'De un à dix, quelle importance a ce moment pour vous ? Que faudrait-il pour arriver à dix ?',
@@ -21,6 +23,7 @@ export const FRENCH_GENERAL_FORMS: GeneralForms = {
     'Vous dites « {ending} ». Que peut-il en sortir de mieux, et de pire ?',
   ],
   subtext: [
+    'Vous entendrez ensuite {replySpeaker} dire « {reply} ». Votre vraie pensée a-t-elle été comprise ?',
     'Quel non-dit y a-t-il ici entre {partner} et vous ?',
     'Que devez-vous cacher devant {partner} pendant cette réplique ?',
     'Redites la réplique avec vos mots les plus crus. Qu’est-ce que le texte passait sous silence ?',
@@ -32,6 +35,8 @@ export const FRENCH_GENERAL_FORMS: GeneralForms = {
     'Qu’entendrait derrière « {phrase} » une personne qui vous connaît bien ?',
   ],
   emotion: [
+    'Entendre {cueSpeaker} dire « {cue} », est-ce une piqûre, un plaisir, ou rien du tout ? Qu’en faites-vous ?',
+    'Essayez « {ending} » avec confiance, puis avec crainte. Quelle version est la plus proche de ce que vous vivez ici ?',
     'Avez-vous le sentiment de dominer {partner}, ou l’inverse ? La réplique y change-t-elle quelque chose ?',
     'Jouez ce moment une fois sans un mot. Que veut faire votre corps ?',
     'Quels sont les deux sentiments qui vous tiraillent ici, et lequel l’emporte ?',
@@ -42,6 +47,10 @@ export const FRENCH_GENERAL_FORMS: GeneralForms = {
     'Quel sentiment affichez-vous devant {partner} ? Lequel éprouvez-vous vraiment ?',
   ],
   obstacle: [
+    'Derrière « {cue} », quel but devinez-vous chez {cueSpeaker} ? Laisse-t-il une place au vôtre ?',
+    'À en juger par la réplique suivante, « {reply} », que vous reste-t-il à vaincre chez {replySpeaker} ?',
+    'Vous devez faire avec « {cue} ». Qu’auriez-vous préféré entendre ?',
+    'Que faudrait-il changer pour que vous n’ayez pas à dire « {ending} » ?',
     'Qu’avez-vous déjà tenté avec {partner}, dans cette scène ou avant, et pourquoi cela n’a-t-il pas suffi ?',
     'Que feriez-vous à cet instant si rien ne vous retenait ? Qu’est-ce qui vous retient ?',
     'Laquelle de vos habitudes joue ici contre vous ?',

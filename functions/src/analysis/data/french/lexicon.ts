@@ -55,7 +55,7 @@ export const FRENCH_LEXICON: Lexicon = {
       "je (?:vous |te |t')?(?:le |l')?(?:promets|jure|assure)|(?:crois|croyez)-moi",
     ),
     desire: createOpeningPattern(
-      "je (?:veux(?! (?:dire|bien))|voudrais|souhaite|désire)|j'aimerais|j'ai (?:besoin|envie)",
+      "je (?:veux(?! (?:dire|bien|croire))|voudrais|souhaite|désire)|j'aimerais(?! mieux)|j'ai (?:besoin|envie)",
     ),
   },
   wordClasses: {
@@ -96,7 +96,7 @@ export const FRENCH_LEXICON: Lexicon = {
   functionWords: createWordSet(`
     ainsi aller allez allons alors après assez aucun aucune aura aurai aurais aurait aussi autant
     autre autres avais avait avant avec avez avoir avons beaucoup bien ceci cela celle celles celui
-    cette ceux chaque chez chose choses comme comment contre dans depuis déjà devant dire dites dois
+    cette ceux chaque chez chose choses combien comme comment contre dans depuis déjà devant dire dites dois
     doit donc dont elle elles encore enfin entre était étais étaient êtes être faire fais fait
     faites faut font jamais leur leurs lorsque madame mademoiselle mais même mêmes mieux moins
     monsieur notre nous parce pendant peut peux plus point pour pourquoi pouvez puis puisque quand
