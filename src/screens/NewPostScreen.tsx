@@ -39,7 +39,7 @@ const SUBMIT_LABELS = {
 interface NewPostScreenProps {
   takeId?: string;
   onBack(): void;
-  onPosted(): void;
+  onPosted(postId: string): void;
 }
 
 export function NewPostScreen({

@@ -2,6 +2,7 @@ import { collection, getDocs, orderBy, query, where } from 'firebase/firestore';
 import { createMediaContext } from '../../dev/functions/createMediaContext';
 import { createSignMediaUrl } from '../../functions/src/media/signMediaUrl';
 import {
+  createAccount,
   createBlockDocument,
   createFollowDocument,
   createLivePost,
@@ -91,16 +92,6 @@ beforeAll(() => {
   project = openIsolatedProject(getDatabase(null).app.options.projectId);
 });
 afterAll(() => project.close());
-
-function createAccount(status: string) {
-  return {
-    status,
-    plan: 'free',
-    proRenewsAt: null,
-    firstScriptId: null,
-    createdAt: 0,
-  };
-}
 
 function createPost({ id, visibility, status }) {
   if (status === 'unpublished') {

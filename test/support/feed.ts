@@ -2,6 +2,16 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { emulatorEnvironment } from '../../dev/ports';
 
+export function createAccount(status: string) {
+  return {
+    status,
+    plan: 'free',
+    proRenewsAt: null,
+    firstScriptId: null,
+    createdAt: 0,
+  };
+}
+
 /** The fields that an author writes. */
 export function createPostFields(authorId: string, postId: string) {
   return {

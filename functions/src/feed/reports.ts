@@ -63,8 +63,8 @@ function openReport(
 }
 
 /**
- * Sets the status of a post or comment from all of its reports. `reportOutcome`
- * keeps the last result, so a status that differs from it is a moderator's edit.
+ * Sets the status of a post or comment when the outcome of its reports changes, so a
+ * moderator's own edit stands until then. Only such an edit undoes a removal.
  */
 function applyReports(firestore: Firestore, targetPath: string): Promise<void> {
   return firestore.runTransaction(async transaction => {
@@ -75,18 +75,14 @@ function applyReports(firestore: Firestore, targetPath: string): Promise<void> {
     const outcome = getOutcome(
       docs.map(report => reportSchema.parse(report.data())),
     );
-    const previousOutcome = target.get('reportOutcome') ?? 'live';
-    const isTakenDownByModerator = ![previousOutcome, 'live'].includes(
-      target.get('status'),
-    );
-    if (
-      target.exists &&
-      outcome !== previousOutcome &&
-      !isTakenDownByModerator
-    ) {
+    if (target.exists && outcome !== (target.get('reportOutcome') ?? 'live')) {
+      const isRemoved = !['live', 'hidden'].includes(target.get('status'));
       transaction.update(
         target.ref,
-        addTimestamp({ status: outcome, reportOutcome: outcome }),
+        addTimestamp({
+          status: isRemoved ? 'removed' : outcome,
+          reportOutcome: outcome,
+        }),
       );
     }
   });

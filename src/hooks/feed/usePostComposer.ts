@@ -32,7 +32,7 @@ interface PostComposer {
 
 export function usePostComposer(
   initialTakeId: string | undefined,
-  onPosted: () => void,
+  onPosted: (postId: string) => void,
 ): PostComposer {
   const session = useSession();
   const [source, setSource] = useState<PostSource | null>(null);
@@ -40,7 +40,7 @@ export function usePostComposer(
     DEFAULT_CLIP_ASPECT_RATIO,
   );
   const [renderFraction, setRenderFraction] = useState(0);
-  const [isPosted, setIsPosted] = useState(false);
+  const [postId, setPostId] = useState<string | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
   const selection = useAction(async (choice: SourceChoice) =>
@@ -54,12 +54,12 @@ export function usePostComposer(
     if (source) {
       controllerRef.current = new AbortController();
       setRenderFraction(0);
-      await createPost(
+      const newPostId = await createPost(
         session,
         { ...details, source, clipAspectRatio },
         { signal: controllerRef.current.signal, onProgress: setRenderFraction },
       );
-      setIsPosted(true);
+      setPostId(newPostId);
     }
   });
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -76,17 +76,17 @@ export function usePostComposer(
   // Runs after the render that turns the screen's LeaveGuard off.
   const handlePosted = useEffectEvent(onPosted);
   useEffect(() => {
-    if (isPosted) {
-      handlePosted();
+    if (postId !== null) {
+      handlePosted(postId);
     }
-  }, [isPosted]);
+  }, [postId]);
 
   return {
     source,
     selection,
     submission,
     renderFraction,
-    isPosted,
+    isPosted: postId !== null,
     setClipAspectRatio,
     clearSource() {
       setSource(null);

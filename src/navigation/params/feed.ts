@@ -1,7 +1,7 @@
 import type { ConnectionList } from '../../services/feed/feedQueries';
 
 export type FeedParams = {
-  Feed: undefined;
+  Feed: { newPostId: string } | undefined;
   FindPeople: undefined;
   Profile: { userId: string };
   Connections: { initialList: ConnectionList };

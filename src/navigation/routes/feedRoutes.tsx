@@ -9,8 +9,10 @@ import { Stack } from '../Stack';
 export const feedRoutes = (
   <>
     <Stack.Screen name="Feed">
-      {({ navigation }) => (
+      {({ navigation, route }) => (
         <FeedScreen
+          // Remounts a scrolled feed at the top, where the new post is.
+          key={route.params?.newPostId}
           onBack={navigation.goBack}
           onFindPeople={() => navigation.navigate('FindPeople')}
           onNewPost={() => navigation.navigate('NewPost', {})}
@@ -56,7 +58,7 @@ export const feedRoutes = (
         <NewPostScreen
           {...route.params}
           onBack={navigation.goBack}
-          onPosted={() => navigation.popTo('Feed')}
+          onPosted={newPostId => navigation.popTo('Feed', { newPostId })}
         />
       )}
     </Stack.Screen>

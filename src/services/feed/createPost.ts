@@ -93,12 +93,12 @@ async function storeClip(
     .finally(() => fileStore.deleteFile(file.key));
 }
 
-/** Makes the post's own copy of the source, without location data, and queues the post. */
+/** Makes the post's own copy of the source, without location data, and queues the post. Resolves to its id, or to null if aborted. */
 export async function createPost(
   session: Session,
   { source, clipAspectRatio, ...fields }: PostDraft,
   controls: RenderControls,
-): Promise<void> {
+): Promise<string | null> {
   const { kind } = source;
   const id = session.devices.createId();
   const mediaKey = createMediaKey(
@@ -120,7 +120,8 @@ export async function createPost(
   }
   if (controls.signal.aborted) {
     await getFileStore(session).deleteFile(mediaKey);
-  } else {
-    await enqueuePost(session, { ...fields, id, kind, mediaKey, aspectRatio });
+    return null;
   }
+  await enqueuePost(session, { ...fields, id, kind, mediaKey, aspectRatio });
+  return id;
 }
