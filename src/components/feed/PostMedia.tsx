@@ -58,6 +58,7 @@ export function PostMedia({
     return post.kind === 'photo' ? (
       <Image
         accessible
+        role="img"
         aria-label={`Photo by ${authorName}`}
         source={{ uri: media.uri }}
         resizeMode="contain"

@@ -22,6 +22,7 @@ export function SourcePreview({
       {source.kind === 'photo' ? (
         <Image
           accessible
+          role="img"
           aria-label="Your photo"
           source={{ uri: source.uri }}
           resizeMode="contain"
