@@ -21,6 +21,8 @@ import {
 } from './support/tape';
 
 test.use({ permissions: CAPTURE_PERMISSIONS });
+// Chromium encodes the video in software.
+test.describe.configure({ timeout: 240000 });
 
 test.beforeEach(async ({ page }) => {
   await installSpeechProbe(page);

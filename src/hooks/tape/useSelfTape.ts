@@ -20,6 +20,7 @@ import {
   type TapePreferences,
   type TapeTarget,
 } from '../../types/take';
+import { useSuppressCalls } from '../calls/useSuppressCalls';
 import { useOnScreenHidden } from '../rehearsal/useOnScreenHidden';
 import { useLocalValue, type StoredValueBinding } from '../useLocalValue';
 import { useSession } from '../useServices';
@@ -80,6 +81,7 @@ export function useSelfTape(options: SelfTapeOptions): SelfTape {
   });
 
   useWakeLock(isBusy);
+  useSuppressCalls(isBusy);
   usePreventRemove(isBusy, () => recorder.stop('user'));
   useOnScreenHidden(() => recorder.stop('interruption'));
   useEffect(() => () => recorder.stop('interruption'), [recorder, viewfinder]);
