@@ -128,6 +128,10 @@ match /scripts/{scriptId} {
       && isText(getIncoming().text, 1, 20000);
   }
 
+  match /editedLines/{lineId} {
+    allow read: if canReadScript(scriptId);
+  }
+
   match /revisions/{revisionId} {
     allow read: if canReadScript(scriptId);
   }

@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { BackupStatusRow } from '../components/settings/BackupStatusRow';
 import { DisplaySettings } from '../components/settings/DisplaySettings';
+import { ExportDataRow } from '../components/settings/ExportDataRow';
 import { SignOutRow } from '../components/settings/SignOutRow';
 import { Row, RowGroup, Screen } from '../components/ui';
 
@@ -34,6 +35,7 @@ export function SettingsScreen({
           hasChevron
           onPress={onOpenStorage}
         />
+        <ExportDataRow />
         <Row
           icon={Ban}
           title="Blocked people"

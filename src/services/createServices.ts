@@ -1,4 +1,5 @@
 import type { Devices } from '../device/Devices';
+import { AccountEraser } from './account/AccountEraser';
 import { AuthService } from './account/AuthService';
 import { FirebaseBackend } from './backend/FirebaseBackend';
 import type { FirebaseClient } from './backend/firebaseClient';
@@ -16,6 +17,7 @@ export interface Services {
   devices: Devices;
   firebase: FirebaseClient;
   auth: AuthService;
+  accountEraser: AccountEraser;
   sessions: SessionManager;
   displaySettings: StoredValue<DisplaySettings>;
 }
@@ -26,16 +28,18 @@ export function createServices(
 ): Services {
   const deviceStorage = new JsonStorage(devices.storage, 'cuelight/device/');
   const auth = new AuthService(firebase.auth, devices.appleSignIn);
+  const accountEraser = new AccountEraser(auth, devices, deviceStorage);
   return {
     devices,
     firebase,
     auth,
+    accountEraser,
     displaySettings: new StoredValue(deviceStorage, displaySettingsDefinition),
     sessions: new SessionManager({
       auth,
       devices,
       deviceStorage,
-      modules: sessionModules,
+      modules: [...sessionModules, accountEraser.sessionModule],
       createBackend: userId =>
         new FirebaseBackend(firebase, userId, devices.connectivity),
     }),

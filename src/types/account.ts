@@ -18,6 +18,8 @@ export const emailSchema = z
   .trim()
   .pipe(z.email('Enter an email address, like you@example.com.'));
 
+export const currentPasswordSchema = z.string().min(1, 'Enter your password.');
+
 export const newPasswordSchema = z
   .string()
   .min(8, 'Use at least 8 characters.');

@@ -136,14 +136,14 @@ test('a line over the length limit is denied', async () => {
   ).toBe(false);
 });
 
-describe('revisions', () => {
+describe.each(['editedLines', 'revisions'])('%s', name => {
   test.each(READERS)('read by %s is allowed: %s', async (userId, expected) => {
-    expect(await canRead(userId, 'scripts/shared/revisions/x')).toBe(expected);
+    expect(await canRead(userId, `scripts/shared/${name}/x`)).toBe(expected);
   });
 
   test('the owner cannot write one', async () => {
     expect(
-      await canWrite('owner', 'scripts/shared/revisions/x', { text: 'Forged' }),
+      await canWrite('owner', `scripts/shared/${name}/x`, { text: 'Forged' }),
     ).toBe(false);
   });
 });

@@ -32,6 +32,10 @@ export class InMemoryBackend {
           { editorId: this.userId, ownerId: this.userId },
         );
         this.mergeDocument(path, change.id, fields);
+        this.getCollection(`scripts/${scriptId}/editedLines`).set(
+          change.id,
+          this.getCollection(path).get(change.id),
+        );
       }
     }
     return {};

@@ -1,6 +1,5 @@
 import { scriptSchema } from '../../../src/types/script';
 import { deleteScriptCallable } from '../../../src/types/scriptEdits';
-import { deleteRecordingMedia } from '../media/deleteRecordingMedia';
 import type { MediaContext } from '../media/MediaContext';
 import type { CoreContext } from '../shared/CoreContext';
 import {
@@ -9,7 +8,7 @@ import {
   type Callable,
 } from '../shared/createCallable';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
-import { deleteSyntheticAudio } from '../voices/deleteSyntheticAudio';
+import { eraseScriptContent } from './eraseScriptContent';
 
 export function createDeleteScript(
   context: CoreContext & MediaContext,
@@ -38,11 +37,7 @@ export function createDeleteScript(
           memberIds: [],
         }),
       );
-      await deleteRecordingMedia(context, script);
-      await deleteSyntheticAudio(context, script.id);
-      for (const collection of await reference.listCollections()) {
-        await firestore.recursiveDelete(collection);
-      }
+      await eraseScriptContent(context, script);
       return {};
     },
   );

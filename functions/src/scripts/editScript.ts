@@ -1,3 +1,4 @@
+import { lineSchema } from '../../../src/types/script';
 import { editScriptCallable } from '../../../src/types/scriptEdits';
 import type { CoreContext } from '../shared/CoreContext';
 import {
@@ -8,6 +9,8 @@ import {
 import { addTimestamp } from '../shared/documents';
 import { resolveChange } from './resolveChange';
 import { getAccessibleScript } from './scriptAccess';
+
+const editedLineSchema = lineSchema.omit({ id: true, updatedAt: true });
 
 export function createEditScript(context: CoreContext): Callable {
   const { firestore, now } = context;
@@ -61,6 +64,18 @@ export function createEditScript(context: CoreContext): Callable {
             transaction.set(snapshot.ref, addTimestamp(resolution.fields), {
               merge: true,
             });
+          }
+          if (resolution.fields && change.target === 'lines') {
+            // Devices listen to this copy, so a live query never spans a whole play.
+            transaction.set(
+              scriptReference.collection('editedLines').doc(change.id),
+              addTimestamp(
+                editedLineSchema.parse({
+                  ...snapshot.data(),
+                  ...resolution.fields,
+                }),
+              ),
+            );
           }
           if (resolution.revision) {
             transaction.create(

@@ -50,7 +50,7 @@ export function resolveChange(
     ...change.fields,
     version,
     ...(isTextChanged && { textAuthorId: editorId, textVersion: version }),
-    ...(isDeleted && { deletedBy: editorId }),
+    ...(isDeleted && change.target === 'lines' && { deletedBy: editorId }),
   };
 
   if (!stored) {

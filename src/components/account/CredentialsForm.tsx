@@ -6,6 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import {
+  currentPasswordSchema,
   displayNameSchema,
   emailSchema,
   newPasswordSchema,
@@ -19,7 +20,7 @@ const signUpSchema = z.object({
 });
 const signInSchema = signUpSchema.extend({
   displayName: z.string(),
-  password: z.string().min(1, 'Enter your password.'),
+  password: currentPasswordSchema,
 });
 
 export function CredentialsForm({

@@ -4,7 +4,8 @@ import { useEmail } from '../../hooks/useEmail';
 import { useSession } from '../../hooks/useServices';
 import { renameProfile } from '../../services/account/renameProfile';
 import { displayNameSchema } from '../../types/account';
-import { Avatar, PromptSheet, Row } from '../ui';
+import { PersonAvatar } from '../people/PersonAvatar';
+import { PromptSheet, Row } from '../ui';
 
 export function IdentityRow(): ReactElement {
   const session = useSession();
@@ -14,7 +15,7 @@ export function IdentityRow(): ReactElement {
   return (
     <>
       <Row
-        leading={<Avatar name={displayName} />}
+        leading={<PersonAvatar userId={session.userId} />}
         title={displayName || 'Your name'}
         subtitle={email ?? undefined}
         hasChevron

@@ -14,6 +14,7 @@ interface PromptSheetProps {
   initialValue?: string;
   schema: z.ZodType<string, string>;
   submitLabel?: string;
+  isDestructive?: boolean;
   isMultiline?: boolean;
   inputProps?: TextInputProps;
   /** The sheet closes when this resolves, and keeps the text if it rejects. */
@@ -31,6 +32,7 @@ export function PromptSheet({
   initialValue = '',
   schema,
   submitLabel = 'Save',
+  isDestructive = false,
   isMultiline = false,
   inputProps,
   onSubmit,
@@ -63,6 +65,7 @@ export function PromptSheet({
     </>
   ) : (
     <Button
+      variant={isDestructive ? 'danger' : 'primary'}
       label={submitLabel}
       isBusy={submission.isPending}
       onPress={submission.run}

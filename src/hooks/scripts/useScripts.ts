@@ -1,3 +1,4 @@
+import unionBy from 'lodash/unionBy';
 import { useMemo } from 'react';
 import {
   defineOwnedScripts,
@@ -20,7 +21,8 @@ export function useScripts(): {
     () => ({
       isLoaded: owned.isLoaded && shared.isLoaded,
       hasSynced: owned.hasSynced && shared.hasSynced,
-      scripts: [...owned.records, ...shared.records],
+      // A script that has just passed to this user is briefly in both lists.
+      scripts: unionBy(owned.records, shared.records, script => script.id),
     }),
     [owned, shared],
   );

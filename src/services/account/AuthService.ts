@@ -1,12 +1,16 @@
 import {
+  EmailAuthProvider,
   OAuthProvider,
   createUserWithEmailAndPassword,
+  deleteUser,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
   signOut,
   type Auth,
+  type AuthCredential,
   type OAuthCredential,
   type User,
 } from 'firebase/auth';
@@ -14,6 +18,7 @@ import type { AppleCredential, AppleSignIn } from '../../device/coreDevices';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../types/account';
 import type { Unsubscribe } from '../../types/clock';
 import { toAuthError } from './authErrors';
+import { revokeAppleAuthorization } from './revokeAppleAuthorization';
 
 /** Never derived from the email address, because profiles are public. */
 const DEFAULT_DISPLAY_NAME = 'Actor';
@@ -25,7 +30,7 @@ export interface Identity {
   displayName: string;
 }
 
-export function toFirebaseCredential({
+function toFirebaseCredential({
   identityToken,
   rawNonce,
 }: AppleCredential): OAuthCredential {
@@ -63,11 +68,7 @@ export class AuthService {
 
   /** Resolves without signing in if the user cancels. */
   async signInWithApple(): Promise<void> {
-    const credential = await this.appleSignIn
-      .requestCredential()
-      .catch((error: unknown) => {
-        throw toAuthError(error);
-      });
+    const credential = await this.requestAppleCredential();
     if (credential) {
       await this.authenticate(credential.displayName, () =>
         signInWithCredential(this.auth, toFirebaseCredential(credential)),
@@ -89,6 +90,57 @@ export class AuthService {
 
   signOut(): Promise<void> {
     return signOut(this.auth);
+  }
+
+  hasPassword(): boolean {
+    return (this.auth.currentUser?.providerData ?? []).some(
+      ({ providerId }) => providerId === EmailAuthProvider.PROVIDER_ID,
+    );
+  }
+
+  reauthenticateWithPassword(password: string): Promise<void> {
+    return this.reauthenticate(
+      EmailAuthProvider.credential(this.getCurrentUser().email ?? '', password),
+    );
+  }
+
+  /** Resolves to false if the user cancels. */
+  async reauthenticateAndRevokeApple(): Promise<boolean> {
+    const credential = await this.requestAppleCredential();
+    if (!credential) {
+      return false;
+    }
+    await this.reauthenticate(toFirebaseCredential(credential));
+    if (credential.authorizationCode !== null) {
+      await revokeAppleAuthorization(this.auth, credential.authorizationCode);
+    }
+    return true;
+  }
+
+  /** The server's deletion job also deletes the login, so a failure here only needs a sign-out. */
+  async deleteLogin(): Promise<void> {
+    if (this.auth.currentUser) {
+      await deleteUser(this.auth.currentUser).catch(() => this.signOut());
+    }
+  }
+
+  private getCurrentUser(): User {
+    if (!this.auth.currentUser) {
+      throw new Error('auth.currentUser is null');
+    }
+    return this.auth.currentUser;
+  }
+
+  private reauthenticate(credential: AuthCredential): Promise<void> {
+    return this.authenticate(null, () =>
+      reauthenticateWithCredential(this.getCurrentUser(), credential),
+    );
+  }
+
+  private requestAppleCredential(): Promise<AppleCredential | null> {
+    return this.appleSignIn.requestCredential().catch((error: unknown) => {
+      throw toAuthError(error);
+    });
   }
 
   private async authenticate(

@@ -1,3 +1,4 @@
+import type { SharedFile } from '../../device/mediaDevices';
 import { createMediaKey } from '../../types/media';
 import { toSafeFileName } from '../media/fileNames';
 import { getFileStore, getStoredFile } from '../media/mediaStores';
@@ -13,6 +14,7 @@ interface TextFile {
 export async function shareTextFile(
   session: Session,
   { title, extension, mimeType = 'text/plain', text }: TextFile,
+  attachments: readonly SharedFile[] = [],
 ): Promise<void> {
   const { userId, devices } = session;
   const key = createMediaKey(
@@ -25,6 +27,7 @@ export async function shareTextFile(
     const { uri } = await getStoredFile(session, key);
     await devices.shareSheet.shareFiles([
       { uri, mimeType, name: toSafeFileName(title, extension) },
+      ...attachments,
     ]);
   } finally {
     await getFileStore(session).deleteFile(key);

@@ -66,6 +66,10 @@ export function defineScriptContent(scriptId: string): ContentCollections {
   return {
     characters: { ...getLocation('characters'), schema: characterSchema },
     scenes: { ...getLocation('scenes'), schema: sceneSchema },
-    lines: { ...getLocation('lines'), schema: lineSchema },
+    lines: {
+      ...getLocation('lines'),
+      changesPath: `scripts/${scriptId}/editedLines`,
+      schema: lineSchema,
+    },
   };
 }

@@ -1,6 +1,5 @@
 import { accountModule } from '../account/accountRecords';
 import { billingModule } from '../billing/billingModule';
-import { feedModule } from '../feed/feedModule';
 import { mediaModule } from '../media/mediaModule';
 import { scriptsModule } from '../scripts/scriptsModule';
 import { tapeModule } from '../tape/tapeModule';
@@ -16,5 +15,4 @@ export const sessionModules: readonly SessionModule[] = [
   billingModule,
   tapeModule,
   troupesModule,
-  feedModule,
 ];

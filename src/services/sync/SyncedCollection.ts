@@ -82,13 +82,27 @@ export class SyncedCollection<T extends SyncedRecord> {
       ...cache.listDocuments().map(({ id }) => id),
       ...patchedIds,
     ]);
-    cache.onChange = changedIds => this.refreshRecords(changedIds);
+    cache.onChange = changedIds => this.handleCacheChange(changedIds);
     outbox.operations.subscribe(operations => {
       const changedIds = this.indexPatches(operations);
       if (changedIds.length > 0) {
         this.refreshRecords(changedIds);
       }
     });
+  }
+
+  private handleCacheChange(changedIds: readonly string[]): void {
+    const hadSynced = this.state.getState().hasSynced;
+    this.refreshRecords(changedIds);
+    const { hasSynced } = this.state.getState();
+    // A cleared cache needs every document again; after a first sync, only `changesPath` matters.
+    const isListenerOutdated = hadSynced
+      ? !hasSynced
+      : hasSynced && this.definition.changesPath !== undefined;
+    if (isListenerOutdated && this.stopListener) {
+      this.stopListener();
+      this.startListener(0);
+    }
   }
 
   /** Returns the ids whose list of patches changed. */
@@ -131,11 +145,12 @@ export class SyncedCollection<T extends SyncedRecord> {
 
   private startListener(failureCount: number): void {
     const { cache, backend, clock } = this.dependencies;
-    const { query, mode } = this.definition;
+    const { query, mode, changesPath = query.path } = this.definition;
+    const path = cache.cursor === null ? query.path : changesPath;
     this.stopListener = backend.listen(
       mode === 'snapshot'
         ? query
-        : { ...query, updatedAfter: cache.cursor ?? 0 },
+        : { ...query, path, updatedAfter: cache.cursor ?? 0 },
       snapshot => this.storeSnapshot(snapshot),
       () => {
         this.stopListener = clock.schedule(

@@ -8,6 +8,8 @@ export interface CollectionDefinition<T extends SyncedRecord> {
   /** Names the mirror in storage; unique to the query, and never renamed. */
   key: string;
   query: DocumentQuery;
+  /** A collection with a copy of each changed document, followed instead after the first sync. */
+  changesPath?: string;
   schema: z.ZodType<T>;
   /**
    * `incremental` (the default) reads only what changed, and relies on tombstones.

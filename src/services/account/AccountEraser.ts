@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import type { Devices } from '../../device/Devices';
+import { getAccountStorage } from '../session/openSession';
+import type { SessionModule } from '../session/Session';
+import type { JsonStorage } from '../storage/JsonStorage';
+import { defineAccountCollection } from './accountRecords';
+import type { AuthService } from './AuthService';
+
+const PENDING_ERASURE_KEY = 'pendingErasureUserId';
+
+/** Removes a deleted account from this phone. */
+export class AccountEraser {
+  /** Erases the account when the server reports that another device deleted it. */
+  readonly sessionModule: SessionModule = {
+    start: session =>
+      session.store
+        .getCollection(defineAccountCollection(session.userId))
+        .state.subscribe(({ records: [account] }) => {
+          if (account?.status === 'deleting') {
+            this.eraseAccount(session).catch(() => undefined);
+          }
+        }),
+  };
+
+  constructor(
+    private readonly auth: AuthService,
+    private readonly devices: Devices,
+    private readonly deviceStorage: JsonStorage,
+  ) {
+    this.repeatPendingErasure().catch(() => undefined);
+  }
+
+  async eraseAccount(session: {
+    userId: string;
+    close(): void;
+  }): Promise<void> {
+    session.close();
+    // The marker makes the next start erase again, after a crash or a late write. A full disk must not stop the rest.
+    await this.deviceStorage
+      .write(PENDING_ERASURE_KEY, session.userId)
+      .catch(() => undefined);
+    await this.auth.deleteLogin();
+    await this.eraseData(session.userId);
+  }
+
+  private async repeatPendingErasure(): Promise<void> {
+    const userId = await this.deviceStorage.read(
+      PENDING_ERASURE_KEY,
+      z.string(),
+    );
+    if (userId !== undefined) {
+      await this.eraseData(userId);
+      await this.deviceStorage.removeMany([PENDING_ERASURE_KEY]);
+    }
+  }
+
+  private async eraseData(userId: string): Promise<void> {
+    await this.devices.openFileStore(userId).clear();
+    await getAccountStorage(this.devices, userId).clear();
+  }
+}

@@ -1,3 +1,0 @@
-import type { SessionModule } from '../session/Session';
-
-export const feedModule: SessionModule = {};
