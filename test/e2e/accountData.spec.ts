@@ -38,7 +38,7 @@ test('deleting an account wipes the phone and leaves the shared script with the 
   const memberPage = await openDevice();
   const { users } = await startAsTroupe({ Olga: page, Masha: memberPage });
 
-  await submitDeletion(page, users.Olga.password);
+  await submitDeletion(page, users[0].password);
 
   await expect(getButton(page, 'Create account')).toBeVisible();
   await expect

@@ -5,6 +5,7 @@ import { mediaModule } from '../../src/services/media/mediaModule';
 import { setRecordingsShared } from '../../src/services/recording/recordings';
 import { postComment } from '../../src/services/troupes/comments';
 import { troupesModule } from '../../src/services/troupes/troupesModule';
+import { getCallPaths, getSignalId } from '../../src/types/call';
 import { editScriptCallable } from '../../src/types/scriptEdits';
 import {
   createBlockDocument,
@@ -106,18 +107,21 @@ function createSocialDocuments(userId, memberId, strangerId) {
     },
     [`users/${strangerId}/hides/${userId}`]: { profileId: userId },
     [`reports/${userId}.${strangerId}`]: {
+      kind: 'profile',
       reporterId: userId,
       profileId: strangerId,
       reason: 'spam',
       createdAt: 1,
     },
     [`reports/${strangerId}.${userId}`]: {
+      kind: 'profile',
       reporterId: strangerId,
       profileId: userId,
       reason: 'spam',
       createdAt: 1,
     },
     [`reports/${memberId}.post`]: {
+      kind: 'post',
       reporterId: memberId,
       postId: `post-for-${memberId}`,
       authorId: userId,
@@ -126,6 +130,31 @@ function createSocialDocuments(userId, memberId, strangerId) {
     },
     [`purchases/hash-${memberId}`]: { userId },
     [`spentReceipts/hash-${memberId}`]: {},
+  };
+}
+
+function createCallDocuments(troupeId, userId, memberId) {
+  const paths = getCallPaths(troupeId);
+  const participant = { peerId: 'peer', hasCamera: true, joinedAt: Date.now() };
+  return {
+    [paths.call]: {
+      callId: 'call',
+      troupeId,
+      startedBy: userId,
+      state: 'active',
+      participants: { [userId]: participant, [memberId]: participant },
+      revision: 1,
+    },
+    [`${paths.presences}/${userId}`]: {
+      isMuted: false,
+      isSendingVideo: true,
+      position: null,
+      updatedAt: new Date(),
+    },
+    [`${paths.signals}/${getSignalId(memberId, userId)}`]: {
+      senderId: memberId,
+      recipientId: userId,
+    },
   };
 }
 
@@ -159,11 +188,10 @@ export async function populateAccount(mediaHost) {
     );
   }
 
-  const documents = createSocialDocuments(
-    user.userId,
-    member.userId,
-    stranger.userId,
-  );
+  const documents = {
+    ...createSocialDocuments(user.userId, member.userId, stranger.userId),
+    ...createCallDocuments(troupeId, user.userId, member.userId),
+  };
   await Promise.all(
     Object.entries(documents).map(([path, fields]) =>
       admin.firestore.doc(path).set(fields),

@@ -1,4 +1,5 @@
 import { troupeSchema } from '../../../src/types/troupe';
+import { updateCall } from '../calls/updateCall';
 import type { CoreContext } from '../shared/CoreContext';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
 import {
@@ -56,5 +57,7 @@ export async function leaveTroupes(
       await transferSharedScripts(context, troupeId, userId);
     }
     await removeUserFromTroupe(context, troupeId, userId);
+    // Any update drops former members from a running call.
+    await updateCall(context, troupeId, call => call);
   }
 }

@@ -6,9 +6,9 @@ import { defineLineProgress } from '../../services/learning/progressCollections'
 import { refreshTotals } from '../../services/learning/refreshTotals';
 import { progressSummarySchema } from '../../types/progress';
 import type { Role, ScriptContent } from '../../types/script';
+import { useCollection } from '../useCollection';
 import { useSession } from '../useServices';
 import { useToast } from '../useToast';
-import { useFocusedCollection } from './useFocusedCollection';
 import { useSummaries } from './useSummaries';
 
 const REFRESH_DELAY_MS = 600;
@@ -55,9 +55,7 @@ function useTotalsRefresh(part: Part | null): void {
 export function usePart(content: ScriptContent, role: Role): Part | null {
   const { id } = content.script;
   const summaries = useSummaries();
-  const progress = useFocusedCollection(
-    defineLineProgress(useSession().userId, id),
-  );
+  const progress = useCollection(defineLineProgress(useSession().userId, id));
   const isLoaded = summaries.isLoaded && progress.isLoaded;
   const storedSummary = summaries.recordsById.get(id);
   const progressByLineId = progress.recordsById;

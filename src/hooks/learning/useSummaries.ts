@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 import { defineSummaries } from '../../services/learning/progressCollections';
 import type { CollectionState } from '../../services/sync/SyncedCollection';
 import type { ProgressSummary } from '../../types/progress';
+import { useCollection } from '../useCollection';
 import { useSession } from '../useServices';
-import { useFocusedCollection } from './useFocusedCollection';
 
 export function useSummaries(): CollectionState<ProgressSummary> {
-  return useFocusedCollection(defineSummaries(useSession().userId));
+  return useCollection(defineSummaries(useSession().userId));
 }
 
 /** Memorization from 0 to 100, by script id. Loads no script's lines. */
