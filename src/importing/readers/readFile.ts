@@ -1,12 +1,13 @@
 import { TextDecoder, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { createImportError } from '../importErrors';
 import type { ImportTask } from '../ImportTask';
+import { decodeText } from './decodeText';
 import { readDocx } from './readDocx';
 import { readFdx } from './readFdx';
 import { convertOcrPage, layOutRecognizedPages } from './readOcrPages';
 import { readOdt } from './readOdt';
 import { readRtf } from './readRtf';
-import { decodeText, readText } from './readText';
+import { readText } from './readText';
 import type { SourceDocument } from './sourceDocument';
 import { listZipEntries, readZipEntries } from './zipArchive';
 
@@ -96,8 +97,8 @@ function readTextFile(
   bytes: Uint8Array,
   task: ImportTask,
 ): Promise<SourceDocument> {
-  const text = decodeText(bytes);
-  const sample = text.slice(0, HEADER_LENGTH);
+  // Only the header is decoded first, so that a large binary file is refused quickly.
+  const sample = legacyHookDecode(bytes.subarray(0, HEADER_LENGTH), 'latin1');
   const binaryCount = sample.match(BINARY_CHARACTER_PATTERN)?.length ?? 0;
   if (binaryCount > sample.length * 0.03 || MARKUP_PATTERN.test(sample)) {
     throw createImportError(
@@ -107,7 +108,7 @@ function readTextFile(
       'bytes match no supported format',
     );
   }
-  return readText(text, name, task);
+  return readText(decodeText(bytes), name, task);
 }
 
 /** Identifies the format from `bytes`, and runs its reader. */

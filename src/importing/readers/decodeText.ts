@@ -1,0 +1,26 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { latin1toString } from '@exodus/bytes/single-byte.js';
+import { detect } from 'jschardet';
+
+/** The encodings that editors save without a byte-order mark. Rarer ones only add wrong guesses. */
+const ENCODINGS = [
+  'UTF-8',
+  'windows-1251',
+  'windows-1252',
+  'windows-1253',
+  'windows-1255',
+  'ISO-8859-7',
+  'KOI8-R',
+  'Big5',
+  'EUC-KR',
+  'GB2312',
+  'SHIFT_JIS',
+];
+
+export function decodeText(bytes: Uint8Array): string {
+  const { encoding } = detect(latin1toString(bytes), {
+    detectEncodings: ENCODINGS,
+  });
+  // `encoding` is null for ASCII.
+  return legacyHookDecode(bytes, encoding ?? undefined);
+}
