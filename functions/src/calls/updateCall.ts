@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pickBy from 'lodash/pickBy';
@@ -12,6 +12,7 @@ import {
 import { troupeSchema } from '../../../src/types/troupe';
 import type { CoreContext } from '../shared/CoreContext';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
+import { tryCommit } from '../shared/tryCommit';
 
 /** A call rings until a second participant joins, and ends with its last one. */
 export function setParticipants(
@@ -29,7 +30,6 @@ export function setParticipants(
   };
 }
 
-/** Reads outside the transaction, whose locks would delay heartbeats. */
 async function readHeartbeatTimes(
   firestore: Firestore,
   troupeId: string,
@@ -64,7 +64,7 @@ function pruneCall(
 /** The rules admit these documents only for participants, so none can be left behind. */
 function deleteDepartedDocuments(
   firestore: Firestore,
-  transaction: Transaction,
+  batch: WriteBatch,
   previous: Call,
   next: Call,
 ): void {
@@ -83,46 +83,51 @@ function deleteDepartedDocuments(
         `${signals}/${getSignalId(otherId, departedId)}`,
       ]),
     ]);
-  new Set(paths).forEach(path => transaction.delete(firestore.doc(path)));
+  new Set(paths).forEach(path => batch.delete(firestore.doc(path)));
 }
 
 /**
  * Drops former members and participants whose heartbeat has timed out, then stores the
  * result of `getNextCall`, which throws to refuse. `call` is undefined before a troupe's first call.
+ *
+ * It uses a precondition because a transaction's read locks deadlock when a troupe answers at once.
  */
 export async function updateCall<Result extends Call | undefined>(
-  { firestore, now }: CoreContext,
+  context: CoreContext,
   troupeId: string,
   getNextCall: (call: Call | undefined, memberIds: readonly string[]) => Result,
 ): Promise<Result> {
+  const { firestore, now } = context;
   const reference = firestore.doc(getCallPaths(troupeId).call);
-  const heartbeatTimes = await readHeartbeatTimes(firestore, troupeId);
-  const readAt = now();
-  return firestore.runTransaction(
-    async transaction => {
-      const [troupeSnapshot, callSnapshot] = await Promise.all([
-        transaction.get(firestore.doc(`troupes/${troupeId}`)),
-        transaction.get(reference),
-      ]);
-      const memberIds =
-        parseSnapshot(troupeSnapshot, troupeSchema)?.memberIds ?? [];
-      const record = parseSnapshot(callSnapshot, callSchema);
-      const previous = record && omit(record, 'id', 'updatedAt', 'isDeleted');
-      const next = getNextCall(
-        previous && pruneCall(previous, memberIds, heartbeatTimes, readAt),
-        memberIds,
-      );
-      if (!next || isEqual(next, previous)) {
-        return next;
-      }
-      const revised = { ...next, revision: (previous?.revision ?? 0) + 1 };
-      transaction.set(reference, addTimestamp<Call>(revised));
-      if (previous) {
-        deleteDepartedDocuments(firestore, transaction, previous, next);
-      }
-      return revised;
-    },
-    // A whole troupe can answer at once.
-    { maxAttempts: 20 },
+  const [troupeSnapshot, callSnapshot, heartbeatTimes] = await Promise.all([
+    firestore.doc(`troupes/${troupeId}`).get(),
+    reference.get(),
+    readHeartbeatTimes(firestore, troupeId),
+  ]);
+  const memberIds =
+    parseSnapshot(troupeSnapshot, troupeSchema)?.memberIds ?? [];
+  const record = parseSnapshot(callSnapshot, callSchema);
+  const previous = record && omit(record, 'id', 'updatedAt', 'isDeleted');
+  const next = getNextCall(
+    previous && pruneCall(previous, memberIds, heartbeatTimes, now()),
+    memberIds,
   );
+  if (!next || isEqual(next, previous)) {
+    return next;
+  }
+
+  const revised = { ...next, revision: (previous?.revision ?? 0) + 1 };
+  const fields = addTimestamp<Call>(revised);
+  const batch = firestore.batch();
+  if (previous) {
+    batch.update(reference, fields, {
+      lastUpdateTime: callSnapshot.updateTime,
+    });
+    deleteDepartedDocuments(firestore, batch, previous, next);
+  } else {
+    batch.create(reference, fields);
+  }
+  return (await tryCommit(batch))
+    ? revised
+    : updateCall(context, troupeId, getNextCall);
 }

@@ -1,26 +1,17 @@
 import {
-  GrpcStatus,
   type DocumentReference,
   type Firestore,
   type WriteBatch,
 } from 'firebase-admin/firestore';
 import difference from 'lodash/difference';
 import without from 'lodash/without';
-import { z } from 'zod';
 import type { RecordFields } from '../../../src/types/records';
 import type { Script } from '../../../src/types/script';
 import { troupeSchema, type Troupe } from '../../../src/types/troupe';
 import type { CoreContext } from '../shared/CoreContext';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
+import { tryCommit } from '../shared/tryCommit';
 import { refreshCommentAudiences } from './commentAudience';
-
-const writeConflictSchema = z.object({
-  code: z.literal([
-    GrpcStatus.FAILED_PRECONDITION,
-    GrpcStatus.NOT_FOUND,
-    GrpcStatus.ABORTED,
-  ]),
-});
 
 /** Empty `memberIds` disband the troupe. */
 export type TroupeChange = Partial<RecordFields<Troupe>>;
@@ -59,19 +50,6 @@ function writeMemberships(
         merge: true,
       });
     }
-  }
-}
-
-/** Resolves to false if a precondition failed because of a concurrent write. */
-async function tryCommit(batch: WriteBatch): Promise<boolean> {
-  try {
-    await batch.commit();
-    return true;
-  } catch (error) {
-    if (writeConflictSchema.safeParse(error).success) {
-      return false;
-    }
-    throw error;
   }
 }
 
