@@ -15,8 +15,12 @@ import {
   createRefusal,
   type Callable,
 } from '../shared/createCallable';
+import { enforceRateLimit } from '../shared/rateLimit';
 import type { CallContext } from './CallContext';
 import { setParticipants, updateCall } from './updateCall';
+
+/** Each start rings the whole troupe. */
+const START_RATE_LIMIT = { maxCount: 10, windowMs: 5 * 60 * 1000 };
 
 /** Idempotent for one `peerId`. A new `peerId` replaces the user's earlier join. */
 function addParticipant(
@@ -38,37 +42,45 @@ export function createStartCall(context: CoreContext & CallContext): Callable {
   return createCallable(
     context,
     startCallCallable,
-    async ({ troupeId, peerId }, account) => ({
-      iceServers,
-      call: await updateCall(context, troupeId, (call, memberIds) => {
-        if (!memberIds.includes(account.id)) {
-          throw createRefusal(
-            startCallCallable,
-            'not-member',
-            `caller is not in troupeId ${troupeId}`,
-          );
-        }
-        if (call && call.state !== 'ended') {
-          return addParticipant(call, account.id, peerId, now());
-        }
-        if (!isProAt(account, now())) {
-          throw createRefusal(
-            startCallCallable,
-            'pro-required',
-            `users/${account.id} is not Pro`,
-          );
-        }
-        const newCall: Call = {
-          callId: randomUUID(),
-          troupeId,
-          startedBy: account.id,
-          state: 'ringing',
-          participants: {},
-          revision: 0,
-        };
-        return addParticipant(newCall, account.id, peerId, now());
-      }),
-    }),
+    async ({ troupeId, peerId }, account) => {
+      await enforceRateLimit(
+        context,
+        startCallCallable,
+        account.id,
+        START_RATE_LIMIT,
+      );
+      return {
+        iceServers,
+        call: await updateCall(context, troupeId, (call, memberIds) => {
+          if (!memberIds.includes(account.id)) {
+            throw createRefusal(
+              startCallCallable,
+              'not-member',
+              `caller is not in troupeId ${troupeId}`,
+            );
+          }
+          if (call && call.state !== 'ended') {
+            return addParticipant(call, account.id, peerId, now());
+          }
+          if (!isProAt(account, now())) {
+            throw createRefusal(
+              startCallCallable,
+              'pro-required',
+              `users/${account.id} is not Pro`,
+            );
+          }
+          const newCall: Call = {
+            callId: randomUUID(),
+            troupeId,
+            startedBy: account.id,
+            state: 'ringing',
+            participants: {},
+            revision: 0,
+          };
+          return addParticipant(newCall, account.id, peerId, now());
+        }),
+      };
+    },
   );
 }
 
