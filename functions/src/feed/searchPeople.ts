@@ -4,9 +4,11 @@ import { toSearchText } from '../../../src/types/account';
 import { searchPeopleCallable } from '../../../src/types/people';
 import type { CoreContext } from '../shared/CoreContext';
 import { createCallable, type Callable } from '../shared/createCallable';
+import { enforceRateLimit } from '../shared/rateLimit';
 import { readRelationships } from './relationships';
 
 const MAX_RESULT_COUNT = 30;
+const RATE_LIMIT = { maxCount: 200, windowMs: 5 * 60 * 1000 };
 
 function splitWords(text: string): string[] {
   return toSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
@@ -46,6 +48,12 @@ export function createSearchPeople(context: CoreContext): Callable {
     context,
     searchPeopleCallable,
     async ({ text }, account) => {
+      await enforceRateLimit(
+        context,
+        searchPeopleCallable,
+        account.id,
+        RATE_LIMIT,
+      );
       const { docs } = await firestore
         .collection('nameIndex')
         .where('searchKeys', 'array-contains', splitWords(text).join(''))

@@ -1,31 +1,21 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMemberName } from '../../hooks/troupes/useTroupeMembers';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { MODERATION_NOTES } from '../../constants/moderationNotes';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRelativeTime } from '../../hooks/useRelativeTime';
 import { space } from '../../theme/tokens';
 import type { Comment } from '../../types/comment';
-import { AppText, Avatar } from '../ui';
-
-const STATUS_NOTES = {
-  hidden: 'Hidden while a moderator reviews it. Only you can see it.',
-  removed: 'Removed by a moderator. Only you can see it.',
-};
+import { PersonAvatar } from '../people/PersonAvatar';
+import { AppText } from '../ui';
 
 function CommentTime({ publishedAt }: Pick<Comment, 'publishedAt'>): string {
   const isOnline = useIsOnline();
-  const now = useCurrentTime(
-    time =>
-      (Math.floor(time / millisecondsInMinute) + 1) * millisecondsInMinute,
-  );
+  const time = useRelativeTime(publishedAt ?? 0);
   if (publishedAt === null) {
     return isOnline ? 'Sending' : 'Waiting to send';
   }
-  return now - publishedAt < millisecondsInMinute
-    ? 'Just now'
-    : formatDistanceStrict(publishedAt, now, { addSuffix: true });
+  return time;
 }
 
 export function CommentView({
@@ -38,7 +28,7 @@ export function CommentView({
   const authorName = useMemberName(comment.authorId);
   return (
     <View style={styles.comment}>
-      <Avatar name={authorName} />
+      <PersonAvatar userId={comment.authorId} />
       <View style={styles.texts}>
         <View style={styles.byline}>
           <AppText variant="label">{authorName}</AppText>
@@ -49,7 +39,7 @@ export function CommentView({
         <AppText>{comment.body}</AppText>
         {comment.status !== 'live' && (
           <AppText variant="caption" tone="warning">
-            {STATUS_NOTES[comment.status]}
+            {MODERATION_NOTES[comment.status]}
           </AppText>
         )}
       </View>

@@ -8,7 +8,6 @@ import { space } from '../../theme/tokens';
 import { RolePickerSheet } from '../script/RolePickerSheet';
 import type { OpenScript } from '../script/ScriptGate';
 import {
-  Avatar,
   Button,
   GroupItem,
   GroupTitle,
@@ -18,6 +17,7 @@ import {
   RowGroup,
   Screen,
 } from '../ui';
+import { PersonAvatar } from '../people/PersonAvatar';
 import { CastPartRow } from './CastPartRow';
 import { PartScenesSheet } from './PartScenesSheet';
 
@@ -85,7 +85,7 @@ export function CastBoard({
               {uncastMembers.map(({ userId, displayName }) => (
                 <Row
                   key={userId}
-                  leading={<Avatar name={displayName} />}
+                  leading={<PersonAvatar userId={userId} />}
                   title={displayName}
                 />
               ))}

@@ -9,7 +9,8 @@ import { useCollection } from '../../hooks/useCollection';
 import { useSession } from '../../hooks/useServices';
 import { defineMemberships } from '../../services/troupes/troupeCollections';
 import { TROUPE_LIMITS, type Troupe } from '../../types/troupe';
-import { Avatar, IconButton, Row, RowGroup } from '../ui';
+import { PersonAvatar } from '../people/PersonAvatar';
+import { IconButton, Row, RowGroup } from '../ui';
 import { MemberMenu } from './MemberMenu';
 
 export function MemberList({ troupe }: { troupe: Troupe }): ReactElement {
@@ -34,7 +35,7 @@ export function MemberList({ troupe }: { troupe: Troupe }): ReactElement {
         {members.map(member => (
           <Row
             key={member.userId}
-            leading={<Avatar name={member.displayName} />}
+            leading={<PersonAvatar userId={member.userId} />}
             title={
               member.userId === userId
                 ? `${member.displayName} (you)`
