@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { FeedHeader } from '../components/feed/FeedHeader';
 import { PostList } from '../components/feed/PostList';
 import { SuggestedPeople } from '../components/people/SuggestedPeople';
@@ -13,6 +14,7 @@ import {
   StatusView,
 } from '../components/ui';
 import { useFeed } from '../hooks/feed/usePosts';
+import { space } from '../theme/tokens';
 
 interface FeedScreenProps {
   onBack(): void;
@@ -66,7 +68,12 @@ export function FeedScreen({
                 <Button label="Find people" onPress={onFindPeople} />
               </StatusView>
             ) : (
-              <AppText variant="caption" tone="quiet" isCentered>
+              <AppText
+                variant="caption"
+                tone="quiet"
+                isCentered
+                style={styles.endNote}
+              >
                 You're all caught up.
               </AppText>
             )}
@@ -77,3 +84,5 @@ export function FeedScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ endNote: { paddingBottom: space.md } });

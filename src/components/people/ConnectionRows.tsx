@@ -8,7 +8,7 @@ import { space } from '../../theme/tokens';
 import { ListFooter } from '../feed/ListFooter';
 import { AppText, Button, GroupItem, StatusView } from '../ui';
 import { FollowButton } from './FollowButton';
-import { FollowerActions } from './FollowerActions';
+import { FollowerRow } from './FollowerRow';
 import { PersonRow } from './PersonRow';
 
 const LIST_TEXTS = {
@@ -49,26 +49,25 @@ export function ConnectionRows({
       contentContainerStyle={styles.content}
       onEndReached={people.loadMore}
       renderItem={({ item: userId, index }) => (
+        // Keyed, so that a recycled row never confirms for another person.
         <GroupItem
+          key={userId}
           isFirst={index === 0}
           isLast={index === people.items.length - 1}
         >
-          <PersonRow
-            userId={userId}
-            onOpenProfile={onOpenProfile}
-            trailing={
-              // Keyed, so that a recycled row never confirms for another person.
-              list === 'following' ? (
-                <FollowButton key={userId} userId={userId} />
-              ) : (
-                <FollowerActions
-                  key={userId}
-                  followerId={userId}
-                  isRequest={list === 'requests'}
-                />
-              )
-            }
-          />
+          {list === 'following' ? (
+            <PersonRow
+              userId={userId}
+              trailing={<FollowButton userId={userId} />}
+              onOpenProfile={onOpenProfile}
+            />
+          ) : (
+            <FollowerRow
+              followerId={userId}
+              isRequest={list === 'requests'}
+              onOpenProfile={onOpenProfile}
+            />
+          )}
         </GroupItem>
       )}
       ListFooterComponent={

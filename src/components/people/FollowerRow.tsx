@@ -1,24 +1,31 @@
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDisplayName } from '../../hooks/feed/usePeople';
 import { useAction } from '../../hooks/useAction';
 import { useSession } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
+import { space } from '../../theme/tokens';
 import {
   acceptFollowerCallable,
   removeFollowerCallable,
 } from '../../types/people';
-import { Chip, ConfirmSheet, IconButton } from '../ui';
+import { Chip, ChipGroup, ConfirmSheet } from '../ui';
+import { PersonRow } from './PersonRow';
 
-interface FollowerActionsProps {
+/** Where a row's title starts, after its avatar. */
+const TITLE_OFFSET = 64;
+
+interface FollowerRowProps {
   followerId: string;
   isRequest: boolean;
+  onOpenProfile(userId: string): void;
 }
 
-export function FollowerActions({
+export function FollowerRow({
   followerId,
   isRequest,
-}: FollowerActionsProps): ReactElement {
+  onOpenProfile,
+}: FollowerRowProps): ReactElement {
   const { backend } = useSession();
   const { showToast, showError } = useToast();
   const name = useDisplayName(followerId);
@@ -28,31 +35,35 @@ export function FollowerActions({
       .call(acceptFollowerCallable, { followerId })
       .then(() => showToast(`${name} is now a contact.`), showError),
   );
+
   const removalLabel = isRequest ? 'Decline' : 'Remove';
+  const removalChip = (
+    <Chip
+      label={removalLabel}
+      accessibilityLabel={`${removalLabel} ${name}`}
+      onPress={() => setIsConfirming(true)}
+    />
+  );
   return (
     <>
-      {isRequest ? (
-        <>
-          <Chip
-            label="Accept"
-            accessibilityLabel={`Accept ${name}`}
-            isAccented
-            isDisabled={acceptance.isPending}
-            onPress={acceptance.run}
-          />
-          <IconButton
-            icon={X}
-            label={`Decline ${name}`}
-            tone="quiet"
-            onPress={() => setIsConfirming(true)}
-          />
-        </>
-      ) : (
-        <Chip
-          label="Remove"
-          accessibilityLabel={`Remove ${name}`}
-          onPress={() => setIsConfirming(true)}
-        />
+      <PersonRow
+        userId={followerId}
+        trailing={!isRequest && removalChip}
+        onOpenProfile={onOpenProfile}
+      />
+      {isRequest && (
+        <View style={styles.answers}>
+          <ChipGroup>
+            <Chip
+              label="Accept"
+              accessibilityLabel={`Accept ${name}`}
+              isAccented
+              isDisabled={acceptance.isPending}
+              onPress={acceptance.run}
+            />
+            {removalChip}
+          </ChipGroup>
+        </View>
       )}
       {isConfirming && (
         <ConfirmSheet
@@ -66,3 +77,11 @@ export function FollowerActions({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: {
+    paddingLeft: TITLE_OFFSET,
+    paddingBottom: space.sm,
+    marginTop: -space.sm,
+  },
+});
