@@ -3,8 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../constants/format';
 import type { PreviewCharacter } from '../../importing/preview/importPreview';
 import { space } from '../../theme/tokens';
-import { AppText, Avatar, Row, SearchField } from '../ui';
-import { ListSheet, MAX_SHORT_LIST_LENGTH } from './ListSheet';
+import {
+  AppText,
+  Avatar,
+  ListSheet,
+  MAX_SHORT_LIST_LENGTH,
+  Row,
+  SearchField,
+} from '../ui';
 
 interface CharacterPickerSheetProps {
   title: string;

@@ -13,8 +13,14 @@ import {
 import { createPageRangeSchema } from '../../importing/preview/pageRangeSchema';
 import { space } from '../../theme/tokens';
 import type { ParsedScene } from '../../types/parsedScript';
-import { Button, Chip, ChipGroup, Row } from '../ui';
-import { ListSheet, MAX_SHORT_LIST_LENGTH } from './ListSheet';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  ListSheet,
+  MAX_SHORT_LIST_LENGTH,
+  Row,
+} from '../ui';
 import { PageRangeFields } from './PageRangeFields';
 
 function countSpeeches({ lines }: ParsedScene): number {

@@ -13,7 +13,7 @@ import { useWakeLock } from '../../hooks/useWakeLock';
 import { getStableScope } from '../../services/learning/scopes';
 import { space } from '../../theme/tokens';
 import type { Scope } from '../../types/progress';
-import { HideMethodSegments } from '../rehearsal/HidingControls';
+import { HideMethodSegments } from '../practice/HidingControls';
 import { IconButton, MenuSheet, Screen } from '../ui';
 import { PassageView } from './PassageView';
 import { EmptyPass, PassSummary } from './PassSummary';

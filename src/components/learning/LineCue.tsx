@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { CuedLine } from '../../memory/fingerprint';
 import { formatCharacterNames } from '../../memory/lineText';
 import type { ScriptContent } from '../../types/script';
-import { CueLine } from '../rehearsal/CueLine';
+import { CueLine } from '../practice/CueLine';
 
 /** The cue for a line, or its scene when the line opens it. */
 export function LineCue({

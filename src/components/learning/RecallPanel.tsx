@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Learning } from '../../hooks/learning/useLearning';
 import type { Recall } from '../../hooks/learning/useRecall';
 import { space } from '../../theme/tokens';
-import { HideLevelSlider } from '../rehearsal/HidingControls';
+import { HideLevelSlider } from '../practice/HidingControls';
 import { Banner, Button, Chip, ControlPanel, IconButton } from '../ui';
 
 export function RecallPanel({

@@ -13,7 +13,7 @@ import {
   filterWeakLineIds,
   type LineChoice,
 } from '../../services/learning/scopes';
-import { LineRangeSheet } from '../rehearsal/LineRangeSheet';
+import { LineRangeSheet } from '../practice/LineRangeSheet';
 import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import { Chip, ChipGroup, MenuSheet } from '../ui';
 

@@ -6,7 +6,7 @@ import { formatCharacterNames } from '../../memory/lineText';
 import type { Step } from '../../rehearsal/runningOrder';
 import { usePalette } from '../../theme/appearance';
 import { corner, space } from '../../theme/tokens';
-import { CountdownBar } from '../rehearsal/CountdownBar';
+import { CountdownBar } from '../practice/CountdownBar';
 import { LineView } from '../script/LineView';
 import { Touchable } from '../ui';
 

@@ -2,8 +2,7 @@ import round from 'lodash/round';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactElement, ReactNode } from 'react';
 import type { Listening } from '../../hooks/listen/useListening';
-import { OptionSection } from '../rehearsal/options/OptionSection';
-import { AppText, Row, Sheet, SliderField } from '../ui';
+import { AppText, OptionSection, Row, Sheet, SliderField } from '../ui';
 
 interface ListenOptionsSheetProps {
   listening: Listening;

@@ -7,7 +7,7 @@ import {
   type ListeningOptions,
 } from '../../hooks/listen/useListening';
 import type { ListenPosition } from '../../types/listen';
-import { RunProgress } from '../rehearsal/RunProgress';
+import { RunProgress } from '../practice/RunProgress';
 import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import { Banner, Button, IconButton, Screen, StatusView } from '../ui';
 import { PreparationSheet } from '../voices/PreparationSheet';

@@ -6,7 +6,7 @@ import {
   isWholeScene,
   type SceneSelection,
 } from '../../rehearsal/runningOrder';
-import { LineRangeSheet } from '../rehearsal/LineRangeSheet';
+import { LineRangeSheet } from '../practice/LineRangeSheet';
 import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import type { OpenScript } from '../script/ScriptGate';
 import { Row } from '../ui';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import type { CueRecording } from '../../hooks/recording/useCueRecorder';
 import { formatCharacterNames } from '../../memory/lineText';
 import type { ScriptContent } from '../../types/script';
-import { CueLine } from '../rehearsal/CueLine';
-import { CurrentLineCard } from '../rehearsal/CurrentLineCard';
-import { FollowingScrollView } from '../rehearsal/FollowingScrollView';
+import { CueLine } from '../practice/CueLine';
+import { CurrentLineCard } from '../practice/CurrentLineCard';
+import { FollowingScrollView } from '../practice/FollowingScrollView';
 
 interface RecorderLineProps {
   content: ScriptContent;

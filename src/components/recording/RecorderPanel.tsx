@@ -9,8 +9,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CueRecording } from '../../hooks/recording/useCueRecorder';
+import { LevelMeter } from '../audio/LevelMeter';
 import { ControlPanel, CueLamp, PanelButton, PanelMainButton } from '../ui';
-import { LevelMeter } from './LevelMeter';
 import { describeStatus } from './statusLabels';
 
 const LAMP_STATES = {

@@ -6,13 +6,13 @@ import {
   useRehearsal,
   type RehearsalOptions,
 } from '../../hooks/rehearsal/useRehearsal';
+import { RunProgress } from '../practice/RunProgress';
 import { Button, IconButton, LoadingView, Screen, StatusView } from '../ui';
 import { VoiceNotice } from '../voices/VoiceNotice';
 import { RunChips } from './RunChips';
 import { RunLines } from './RunLines';
 import { RunNotices } from './RunNotices';
 import { RunPanel } from './RunPanel';
-import { RunProgress } from './RunProgress';
 import { RunSheets, type RunSheetsProps, type SheetName } from './RunSheets';
 import { RunSummary } from './RunSummary';
 

@@ -4,11 +4,11 @@ import { formatCharacterNames } from '../../memory/lineText';
 import { tokenizeWords } from '../../memory/words';
 import type { Step } from '../../rehearsal/runningOrder';
 import { ChosenAction } from '../analysis/ChosenAction';
+import { CountdownBar } from '../practice/CountdownBar';
+import { CueLine } from '../practice/CueLine';
+import { CurrentLineCard } from '../practice/CurrentLineCard';
+import { FollowingScrollView } from '../practice/FollowingScrollView';
 import { LineView } from '../script/LineView';
-import { CountdownBar } from './CountdownBar';
-import { CueLine } from './CueLine';
-import { CurrentLineCard } from './CurrentLineCard';
-import { FollowingScrollView } from './FollowingScrollView';
 
 const MAX_LEAD_IN_LINE_COUNT = 2;
 const MAX_LEAD_IN_ROW_COUNT = 4;

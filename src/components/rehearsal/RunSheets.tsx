@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { Rehearsal } from '../../hooks/rehearsal/useRehearsal';
+import { MicrophoneSheet } from '../audio/MicrophoneSheet';
+import { LineRangeSheet } from '../practice/LineRangeSheet';
 import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import { VoicesSheet } from '../voices/VoicesSheet';
-import { LineRangeSheet } from './LineRangeSheet';
-import { MicrophoneSheet } from './MicrophoneSheet';
 import { OptionsSheet } from './options/OptionsSheet';
 
 export type SheetName = 'options' | 'voices' | 'scenes' | 'range';

@@ -4,11 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../constants/format';
 import { isSpokenBy } from '../../memory/lineText';
 import { space } from '../../theme/tokens';
-import { Row, Segments, Sheet } from '../ui';
+import { MAX_SHORT_LIST_LENGTH, Row, Segments, Sheet } from '../ui';
 import type { OpenScript } from './ScriptGate';
-
-/** Up to this many scenes fit in a plain sheet, with no filter. */
-const MAX_SHORT_LIST_LENGTH = 8;
 
 const FILTERS = [
   { value: 'all', label: 'All scenes' },

@@ -16,8 +16,7 @@ import {
   isSlate,
 } from '../../services/tape/takes';
 import { space } from '../../theme/tokens';
-import { OptionSection } from '../rehearsal/options/OptionSection';
-import { Banner, Row, Segments, TextField } from '../ui';
+import { Banner, OptionSection, Row, Segments, TextField } from '../ui';
 import { describeTakeWithScene } from './takeText';
 
 const LAYOUTS = [

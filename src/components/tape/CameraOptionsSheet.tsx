@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { SelfTape } from '../../hooks/tape/useSelfTape';
-import { OptionSection } from '../rehearsal/options/OptionSection';
-import { Row, Segments, Sheet, ToggleRow } from '../ui';
+import { OptionSection, Row, Segments, Sheet, ToggleRow } from '../ui';
 
 const FACINGS = [
   { value: 'front', label: 'Front' },

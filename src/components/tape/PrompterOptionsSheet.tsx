@@ -2,8 +2,7 @@ import round from 'lodash/round';
 import type { ReactElement } from 'react';
 import type { SelfTape } from '../../hooks/tape/useSelfTape';
 import { PROMPTER_SPEED_RANGE } from '../../rehearsal/tape/pacing';
-import { OptionSection } from '../rehearsal/options/OptionSection';
-import { Segments, Sheet, SliderField, ToggleRow } from '../ui';
+import { OptionSection, Segments, Sheet, SliderField, ToggleRow } from '../ui';
 import { OptionHint } from './OptionHint';
 
 const POSITION_LABELS = {

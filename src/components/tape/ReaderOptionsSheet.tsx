@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import type { SelfTape } from '../../hooks/tape/useSelfTape';
-import { OptionSection } from '../rehearsal/options/OptionSection';
-import { Row, Segments, Sheet, SliderField, ToggleRow } from '../ui';
+import {
+  OptionSection,
+  Row,
+  Segments,
+  Sheet,
+  SliderField,
+  ToggleRow,
+} from '../ui';
 import { VoiceNotice } from '../voices/VoiceNotice';
 import { OptionHint } from './OptionHint';
 import { ReaderVolumeSlider } from './ReaderVolumeSlider';

@@ -6,7 +6,7 @@ import type { SelfTape } from '../../hooks/tape/useSelfTape';
 import { useSoundCheck } from '../../hooks/tape/useSoundCheck';
 import type { LevelVerdict } from '../../rehearsal/tape/soundCheck';
 import { space } from '../../theme/tokens';
-import { LevelMeter } from '../recording/LevelMeter';
+import { LevelMeter } from '../audio/LevelMeter';
 import {
   AppText,
   Banner,

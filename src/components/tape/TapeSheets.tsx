@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { SelfTape } from '../../hooks/tape/useSelfTape';
+import { MicrophoneSheet } from '../audio/MicrophoneSheet';
 import { PaywallSheet } from '../billing/PaywallSheet';
-import { MicrophoneSheet } from '../rehearsal/MicrophoneSheet';
 import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import { PreparationSheet } from '../voices/PreparationSheet';
 import { VoicesSheet } from '../voices/VoicesSheet';

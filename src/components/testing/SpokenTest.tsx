@@ -7,8 +7,8 @@ import type { ReactElement } from 'react';
 import { useSpokenTest } from '../../hooks/learning/useSpokenTest';
 import { formatCharacterNames } from '../../memory/lineText';
 import { getCuedLine } from '../../services/learning/part';
+import { MicrophoneSheet } from '../audio/MicrophoneSheet';
 import { LineCue } from '../learning/LineCue';
-import { MicrophoneSheet } from '../rehearsal/MicrophoneSheet';
 import {
   AppText,
   Banner,

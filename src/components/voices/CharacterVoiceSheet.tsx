@@ -13,8 +13,7 @@ import { saveCharacterVoice } from '../../services/voices/characterVoices';
 import { space } from '../../theme/tokens';
 import type { Character } from '../../types/script';
 import { syntheticVoiceIdSchema, type VoiceChoice } from '../../types/voices';
-import { OptionSection } from '../rehearsal/options/OptionSection';
-import { AppText, Banner, Button, Row, Sheet } from '../ui';
+import { AppText, Banner, Button, OptionSection, Row, Sheet } from '../ui';
 import {
   MemberOptionRow,
   VoiceOptionRow,

@@ -5,11 +5,11 @@ import { getCuedLine } from '../../services/learning/part';
 import { defineHolds } from '../../services/rehearsal/rehearsalValues';
 import { getUserMessage } from '../../types/errors';
 import type { MicrophoneError } from '../../types/speech';
+import { useMicrophone, type Microphone } from '../audio/useMicrophone';
+import { useNeutralVoice } from '../audio/useNeutralVoice';
 import { useAudioUsage } from '../rehearsal/useAudioUsage';
-import { useMicrophone, type Microphone } from '../rehearsal/useMicrophone';
-import { useNeutralVoice } from '../rehearsal/useNeutralVoice';
-import { useOnScreenHidden } from '../rehearsal/useOnScreenHidden';
 import { useLocalValue } from '../useLocalValue';
+import { useOnScreenHidden } from '../useOnScreenHidden';
 import { useWakeLock } from '../useWakeLock';
 import type { TestRun } from './useTestRun';
 

@@ -16,8 +16,8 @@ import { saveCharacterVoice } from '../../services/voices/characterVoices';
 import type { Character, Script } from '../../types/script';
 import { useAudioUsage } from '../rehearsal/useAudioUsage';
 import { useSuppressCalls } from '../calls/useSuppressCalls';
-import { useOnScreenHidden } from '../rehearsal/useOnScreenHidden';
 import { useAction } from '../useAction';
+import { useOnScreenHidden } from '../useOnScreenHidden';
 import { useSession } from '../useServices';
 import { useWakeLock } from '../useWakeLock';
 import {

@@ -9,13 +9,13 @@ import {
 } from '../../rehearsal/runnerTypes';
 import type { Step } from '../../rehearsal/runningOrder';
 import type { ScriptContent } from '../../types/script';
+import { useMicrophone, type Microphone } from '../audio/useMicrophone';
+import { useNeutralVoice } from '../audio/useNeutralVoice';
 import { useIsScreenFocused } from '../useIsScreenFocused';
+import { useOnScreenHidden } from '../useOnScreenHidden';
 import { useDevices } from '../useServices';
 import { useWakeLock } from '../useWakeLock';
 import { useAudioUsage } from './useAudioUsage';
-import { useMicrophone, type Microphone } from './useMicrophone';
-import { useNeutralVoice } from './useNeutralVoice';
-import { useOnScreenHidden } from './useOnScreenHidden';
 
 /** `steps` and `voice` must be memoized. */
 interface RunnerOptions extends Pick<

@@ -4,7 +4,7 @@ import type { Step } from '../../rehearsal/runningOrder';
 import { defineLineTimings } from '../../services/rehearsal/rehearsalValues';
 import type { LineTimings } from '../../types/rehearsal';
 import { useLocalValue } from '../useLocalValue';
-import { useOnScreenHidden } from './useOnScreenHidden';
+import { useOnScreenHidden } from '../useOnScreenHidden';
 
 const SAVE_INTERVAL_MS = 30000;
 

@@ -21,8 +21,8 @@ import {
   type TapeTarget,
 } from '../../types/take';
 import { useSuppressCalls } from '../calls/useSuppressCalls';
-import { useOnScreenHidden } from '../rehearsal/useOnScreenHidden';
 import { useLocalValue, type StoredValueBinding } from '../useLocalValue';
+import { useOnScreenHidden } from '../useOnScreenHidden';
 import { useSession } from '../useServices';
 import { useToast } from '../useToast';
 import { useWakeLock } from '../useWakeLock';

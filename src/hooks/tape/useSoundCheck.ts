@@ -7,10 +7,10 @@ import {
   type ReaderBalance,
 } from '../../rehearsal/tape/soundCheck';
 import { measureReaderBalance } from '../../services/tape/measureReaderBalance';
-import { useInputLevel } from '../recording/useInputLevel';
+import { useInputLevel } from '../audio/useInputLevel';
 import { useAudioUsage } from '../rehearsal/useAudioUsage';
-import { useOnScreenHidden } from '../rehearsal/useOnScreenHidden';
 import { useIsScreenFocused } from '../useIsScreenFocused';
+import { useOnScreenHidden } from '../useOnScreenHidden';
 import { useDevices } from '../useServices';
 import { useToast } from '../useToast';
 import type { SelfTape } from './useSelfTape';

@@ -3,7 +3,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { VideoPlayerHandle } from '../../device/mediaDevices';
 import type { Trim } from '../../types/take';
 import { useAudioUsage } from '../rehearsal/useAudioUsage';
-import { useOnScreenHidden } from '../rehearsal/useOnScreenHidden';
+import { useOnScreenHidden } from '../useOnScreenHidden';
 
 /** Play starts again from the top when this little is left. */
 const END_MARGIN_MS = 100;

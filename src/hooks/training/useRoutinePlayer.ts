@@ -13,9 +13,9 @@ import {
 import { getLocalDay } from '../../services/training/trainingDays';
 import type { Routine } from '../../types/training';
 import { useAudioUsage } from '../rehearsal/useAudioUsage';
-import { useOnScreenHidden } from '../rehearsal/useOnScreenHidden';
 import { useAction, type Action } from '../useAction';
 import { useLocalValue } from '../useLocalValue';
+import { useOnScreenHidden } from '../useOnScreenHidden';
 import { useSession } from '../useServices';
 import { useWakeLock } from '../useWakeLock';
 

@@ -3,11 +3,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { watchPlayback } from '../../rehearsal/createPlayback';
 import { getCueExcerpt } from '../../rehearsal/cueExcerpt';
 import type { Step } from '../../rehearsal/runningOrder';
-import { playClipOnce } from '../../services/voices/playClipOnce';
+import { playClipOnce } from '../../services/media/playClipOnce';
 import type { Unsubscribe } from '../../types/clock';
 import { getUserMessage } from '../../types/errors';
 import type { VoiceChoice } from '../../types/voices';
-import { useNeutralVoice } from '../rehearsal/useNeutralVoice';
+import { useNeutralVoice } from '../audio/useNeutralVoice';
 import type { CastVoices } from './useCastVoices';
 
 /** Long enough to judge a voice, and about three seconds of voice time. */

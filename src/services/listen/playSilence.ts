@@ -2,7 +2,7 @@ import type { Devices } from '../../device/Devices';
 import { SILENCE_DURATION_MS } from '../../device/listen/silentWav';
 import { createPlayback, watchPlayback } from '../../rehearsal/createPlayback';
 import type { Playback } from '../../types/speech';
-import { playClipOnce } from '../voices/playClipOnce';
+import { playClipOnce } from '../media/playClipOnce';
 
 type SilenceDevices = Pick<Devices, 'clipPlayer' | 'getSilenceUri'>;
 

@@ -3,8 +3,7 @@ import type { Rehearsal } from '../../../hooks/rehearsal/useRehearsal';
 import { useLocalValue } from '../../../hooks/useLocalValue';
 import { getHoldScope, setHoldScope } from '../../../rehearsal/holds';
 import { onlineRecognitionConsentDefinition } from '../../../services/rehearsal/rehearsalValues';
-import { Segments, SliderField, ToggleRow } from '../../ui';
-import { OptionSection } from './OptionSection';
+import { OptionSection, Segments, SliderField, ToggleRow } from '../../ui';
 
 const ADVANCE_MODES = [
   { value: 'speech', label: 'Speech' },

@@ -7,10 +7,12 @@ import type { ReactElement } from 'react';
 import { formatCount } from '../../../constants/format';
 import type { Rehearsal } from '../../../hooks/rehearsal/useRehearsal';
 import { isWholeScene } from '../../../rehearsal/runningOrder';
-import { Row, Sheet, SliderField, ToggleRow } from '../../ui';
-import { HideLevelSlider, HideMethodSegments } from '../HidingControls';
+import {
+  HideLevelSlider,
+  HideMethodSegments,
+} from '../../practice/HidingControls';
+import { OptionSection, Row, Sheet, SliderField, ToggleRow } from '../../ui';
 import { AdvanceOptions } from './AdvanceOptions';
-import { OptionSection } from './OptionSection';
 
 interface OptionsSheetProps {
   rehearsal: Rehearsal;

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { useIsScreenFocused } from '../useIsScreenFocused';
+import { useIsScreenFocused } from './useIsScreenFocused';
 
 /** Calls `onHidden` when another screen covers this one or the app leaves the foreground. */
 export function useOnScreenHidden(onHidden: () => void): void {

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement } from 'react';
-import { GroupItem, Sheet } from '../ui';
+import { GroupItem } from './RowGroup';
+import { Sheet } from './Sheet';
 
 export const MAX_SHORT_LIST_LENGTH = 8;
 

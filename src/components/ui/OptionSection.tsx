@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../../theme/tokens';
-import { GroupTitle } from '../../ui';
+import { space } from '../../theme/tokens';
+import { GroupTitle } from './RowGroup';
 
 /** A heading with padded controls. Rows pad themselves, so they follow as siblings. */
 export function OptionSection({

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Microphone } from '../../hooks/rehearsal/useMicrophone';
+import type { Microphone } from '../../hooks/audio/useMicrophone';
 import { useDevices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { AppText, Button, Sheet } from '../ui';
