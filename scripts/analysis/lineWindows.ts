@@ -1,9 +1,9 @@
-import {
-  WINDOW_RADIUS,
-  type LineWindow,
-  type WindowLine,
+import type {
+  LineWindow,
+  WindowLine,
 } from '../../functions/src/analysis/engine/LineWindow';
 import { getSpokenText } from '../../src/memory/lineText';
+import { WINDOW_RADIUS } from '../../src/types/analysis';
 
 function removePunctuation(text: string): string {
   return text.replace(/[^\p{L}\p{N}]/gu, '');

@@ -42,9 +42,17 @@ export const discardedReadingsSchema = syncedRecordSchema.extend({
 });
 export type DiscardedReadings = z.infer<typeof discardedReadingsSchema>;
 
+/** The most lines that an analysis reads on each side of its line. */
+export const WINDOW_RADIUS = 6;
+
 export const analyzeLineCallable = defineCallable({
   name: 'analyzeLine',
-  request: z.object({ scriptId: idSchema, lineId: idSchema }),
+  request: z.object({
+    scriptId: idSchema,
+    lineId: idSchema,
+    /** The nearest lines in the scene, so that the server reads by id and needs no query. */
+    neighborLineIds: z.array(idSchema).max(2 * WINDOW_RADIUS),
+  }),
   response: z.object({}),
   refusals: {
     'analyses-used': 'You have no analyses left.',
@@ -54,3 +62,4 @@ export const analyzeLineCallable = defineCallable({
     'not-spoken': 'This line has no spoken words to analyse.',
   },
 });
+export type AnalysisRequest = z.infer<typeof analyzeLineCallable.request>;

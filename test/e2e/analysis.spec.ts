@@ -66,6 +66,7 @@ test('offline, a stored analysis keeps its answers and a new one is unavailable'
 }) => {
   await openNewScript(page);
   await runAnalysis(page, FIRST_LINE);
+  await expect(page.getByTestId('analysis-question')).toContainText('Ana');
   await expectAccessible(page);
   await context.setOffline(true);
 

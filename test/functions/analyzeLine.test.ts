@@ -25,6 +25,7 @@ async function createActor(script = SHORT_SCRIPT) {
     analyzeLine: (lineId: string, targetScriptId = scriptId) =>
       invokeCallable(callable, userId, {
         scriptId: targetScriptId,
+        neighborLineIds: [],
         lineId,
       }).then(
         () => 'ok',
@@ -102,6 +103,7 @@ test('a failure after the charge rolls the charge back', async () => {
     invokeCallable(createAnalyzeLine({ ...admin, now }), userId, {
       scriptId,
       lineId: 'l3',
+      neighborLineIds: [],
     }),
   ).rejects.toThrow('clock failure');
   expect(await readUsedCount()).toBe(0);
@@ -142,6 +144,7 @@ test('the window skips cut lines, and stays inside the scene', async () => {
   const { before, after } = await readLineWindow(
     admin.firestore.doc(`scripts/${scriptId}`),
     await readServerDocument(`scripts/${scriptId}/lines/l5`),
+    ['l6', 'l2', 'l4', 'l1', 'l3', 'l99'],
   );
 
   expect(before.map(({ speakers }) => speakers)).toEqual([
@@ -156,7 +159,11 @@ test('runAnalysis waits for a script that is still uploading', async () => {
   const session = await createTestUser();
   const scriptId = await createScript(session, SHORT_SCRIPT, ['Ben']);
 
-  await runAnalysis(session, scriptId, 'l3');
+  await runAnalysis(session, {
+    scriptId,
+    lineId: 'l3',
+    neighborLineIds: ['l2'],
+  });
 
   const { records } = await session.store.loadCollection(
     defineAnalyses(session.userId, scriptId),

@@ -22,7 +22,7 @@ export function createAnalyzeLine(context: CoreContext): Callable {
   return createCallable(
     context,
     analyzeLineCallable,
-    async ({ scriptId, lineId }, account) => {
+    async ({ scriptId, lineId, neighborLineIds }, account) => {
       const scriptReference = firestore.doc(`scripts/${scriptId}`);
       const [scriptSnapshot, lineSnapshot] = await Promise.all([
         scriptReference.get(),
@@ -49,7 +49,7 @@ export function createAnalyzeLine(context: CoreContext): Callable {
       }
 
       const { language, questions, readings } = generateAnalysis(
-        await readLineWindow(scriptReference, line),
+        await readLineWindow(scriptReference, line, neighborLineIds),
         script.language,
       );
 

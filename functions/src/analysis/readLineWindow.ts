@@ -1,42 +1,34 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
+import sortBy from 'lodash/sortBy';
 import {
   characterSchema,
   lineSchema,
   type Line,
 } from '../../../src/types/script';
 import { parseSnapshot } from '../shared/documents';
-import {
-  WINDOW_RADIUS,
-  type LineWindow,
-  type WindowLine,
-} from './engine/LineWindow';
+import type { LineWindow, WindowLine } from './engine/LineWindow';
 
-/** Returns the nearest line first. */
-async function readNeighbors(
-  scriptReference: DocumentReference,
-  { sceneId, order }: Line,
-  direction: 'asc' | 'desc',
-): Promise<Line[]> {
-  const { docs } = await scriptReference
-    .collection('lines')
-    .where('sceneId', '==', sceneId)
-    .where('isDeleted', '==', false)
-    .orderBy('order', direction)
-    .startAfter(order)
-    .limit(WINDOW_RADIUS)
-    .get();
-  return docs.flatMap(snapshot => parseSnapshot(snapshot, lineSchema) ?? []);
-}
-
-/** Reads a bounded number of documents, whatever the length of the script. */
+/** Reads only the named lines and their speakers, whatever the length of the script. */
 export async function readLineWindow(
   scriptReference: DocumentReference,
   line: Line,
+  neighborLineIds: readonly string[],
 ): Promise<LineWindow> {
-  const [before, after] = await Promise.all([
-    readNeighbors(scriptReference, line, 'desc'),
-    readNeighbors(scriptReference, line, 'asc'),
-  ]);
+  const lineSnapshots = await Promise.all(
+    [...new Set(neighborLineIds)].map(id =>
+      scriptReference.collection('lines').doc(id).get(),
+    ),
+  );
+  const neighbors = sortBy(
+    lineSnapshots
+      .flatMap(snapshot => parseSnapshot(snapshot, lineSchema) ?? [])
+      .filter(
+        ({ sceneId, isDeleted }) => sceneId === line.sceneId && !isDeleted,
+      ),
+    ({ order }) => order,
+  );
+  const before = neighbors.filter(({ order }) => order < line.order).reverse();
+  const after = neighbors.filter(({ order }) => order > line.order);
   const characterIds = new Set(
     [...before, line, ...after].flatMap(each => each.characterIds),
   );

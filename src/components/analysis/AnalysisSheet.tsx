@@ -8,7 +8,7 @@ import { AnalysisResultSheet } from './AnalysisResultSheet';
 /** Shows the line's stored analysis; without one, the offer to run it or the paywall. */
 export function AnalysisSheet(props: LineSheetProps): ReactElement | null {
   const { isLoaded, analysis, paywallReason, request, isUploading } =
-    useLineAnalysis(props.content.script, props.line.id);
+    useLineAnalysis(props.content, props.line);
   const [isPaywallRequested, setIsPaywallRequested] = useState(false);
 
   if (!isLoaded) {

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 import {
+  createAnalysisRequest,
   hasUnsentScriptChanges,
   runAnalysis,
 } from '../../services/analysis/analyses';
@@ -7,7 +8,7 @@ import { defineAnalyses } from '../../services/analysis/analysisCollections';
 import type { CollectionState } from '../../services/sync/SyncedCollection';
 import type { Analysis } from '../../types/analysis';
 import { getAnalysisRefusal, type PaywallReason } from '../../types/plans';
-import type { Script } from '../../types/script';
+import type { Line, ScriptContent } from '../../types/script';
 import { usePlan } from '../billing/usePlan';
 import { useAction, type Action } from '../useAction';
 import { useCollection } from '../useCollection';
@@ -26,11 +27,17 @@ export function useAnalyses(scriptId: string): CollectionState<Analysis> {
   return useCollection(defineAnalyses(useSession().userId, scriptId));
 }
 
-export function useLineAnalysis(script: Script, lineId: string): LineAnalysis {
+export function useLineAnalysis(
+  content: ScriptContent,
+  line: Line,
+): LineAnalysis {
+  const { script } = content;
   const session = useSession();
   const plan = usePlan();
   const { isLoaded, recordsById } = useAnalyses(script.id);
-  const request = useAction(() => runAnalysis(session, script.id, lineId));
+  const request = useAction(() =>
+    runAnalysis(session, createAnalysisRequest(content, line)),
+  );
   const isUploading = useStore(session.outbox.operations, operations =>
     hasUnsentScriptChanges(operations, script.id),
   );
@@ -44,7 +51,7 @@ export function useLineAnalysis(script: Script, lineId: string): LineAnalysis {
     plan.isLoaded && !mayBeFirstScript && !request.isPending;
   return {
     isLoaded,
-    analysis: recordsById.get(lineId),
+    analysis: recordsById.get(line.id),
     paywallReason: isPlanSettled ? getAnalysisRefusal(plan, script.id) : null,
     request,
     isUploading,

@@ -1,4 +1,9 @@
-import { analyzeLineCallable } from '../../types/analysis';
+import {
+  WINDOW_RADIUS,
+  analyzeLineCallable,
+  type AnalysisRequest,
+} from '../../types/analysis';
+import type { Line, ScriptContent } from '../../types/script';
 import type { Session } from '../session/Session';
 import {
   createPatch,
@@ -37,14 +42,29 @@ function waitForScriptSync(
   });
 }
 
+export function createAnalysisRequest(
+  { script, linesBySceneId }: ScriptContent,
+  line: Line,
+): AnalysisRequest {
+  const lineIds = (linesBySceneId.get(line.sceneId) ?? []).map(({ id }) => id);
+  const index = lineIds.indexOf(line.id);
+  return {
+    scriptId: script.id,
+    lineId: line.id,
+    neighborLineIds: lineIds
+      .slice(Math.max(0, index - WINDOW_RADIUS), index + WINDOW_RADIUS + 1)
+      .filter(id => id !== line.id),
+  };
+}
+
 /** Analyses the line once the server has it, and resolves when the result is on the phone. */
 export async function runAnalysis(
   session: Session,
-  scriptId: string,
-  lineId: string,
+  request: AnalysisRequest,
 ): Promise<void> {
+  const { scriptId, lineId } = request;
   await waitForScriptSync(session, scriptId);
-  await session.backend.call(analyzeLineCallable, { scriptId, lineId });
+  await session.backend.call(analyzeLineCallable, request);
   await session.store.refreshDocuments([
     createPatch(defineAnalyses(session.userId, scriptId), lineId, {}),
   ]);

@@ -1,8 +1,5 @@
 import type { ParsedLine } from '../../../../src/types/parsedScript';
 
-/** The most lines that an analysis reads on each side of its line. */
-export const WINDOW_RADIUS = 6;
-
 export type WindowLine = Pick<ParsedLine, 'kind' | 'speakers' | 'text'>;
 
 /** A line with its neighbours in the same scene. Both lists start with the nearest line. */

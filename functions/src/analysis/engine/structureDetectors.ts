@@ -1,9 +1,10 @@
 import intersectionBy from 'lodash/intersectionBy';
+import { WINDOW_RADIUS } from '../../../../src/types/analysis';
 import type { StructureFeature } from '../data/types';
 import { excerptEnd, excerptStart, splitSentences } from '../excerpts';
 import type { TemplateValues } from '../templates';
 import { hasDirection, type LineContext } from './lineContext';
-import { WINDOW_RADIUS, type WindowLine } from './LineWindow';
+import type { WindowLine } from './LineWindow';
 import {
   hasFinalEllipsis,
   isExclamation,
