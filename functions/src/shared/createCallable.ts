@@ -11,6 +11,7 @@ import type {
   CommonRefusal,
 } from '../../../src/types/callable';
 import type { CoreContext } from './CoreContext';
+import { createThrottle } from './createThrottle';
 import { parseSnapshot } from './documents';
 
 export type Callable = CallableFunction<unknown, Promise<unknown>>;
@@ -41,6 +42,7 @@ export function createSignedInCallable<
   ) => Promise<z.input<Response>>,
   options: CallableOptions = {},
 ): Callable {
+  const throttleUser = createThrottle(definition.name);
   return onCall<unknown, Promise<unknown>>(options, async ({ auth, data }) => {
     if (!auth) {
       throw new HttpsError(
@@ -48,6 +50,7 @@ export function createSignedInCallable<
         `${definition.name}: request.auth is missing`,
       );
     }
+    throttleUser(auth.uid);
     const request = definition.request.safeParse(data);
     if (!request.success) {
       throw createRefusal(definition, 'invalid-request', request.error.message);
