@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   Pressable,
   ScrollView,
@@ -15,6 +14,7 @@ import { usePalette } from '../../theme/appearance';
 import { MAX_CONTENT_WIDTH, corner, space } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { QueuedModal } from './QueuedModal';
 
 const ENTRANCE_OFFSET = 48;
 
@@ -54,7 +54,7 @@ export function Sheet({
   }, [translateY]);
 
   return (
-    <Modal
+    <QueuedModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -115,7 +115,7 @@ export function Sheet({
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </QueuedModal>
   );
 }
 
