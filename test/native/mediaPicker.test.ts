@@ -15,6 +15,7 @@ const PHOTO_OPTIONS = { maxPhotoSize: 3000 };
 const requestPermission = Camera.requestCameraPermissionsAsync as jest.Mock;
 
 beforeEach(() => {
+  jest.useRealTimers();
   jest.resetAllMocks();
   requestPermission.mockResolvedValue({ granted: true });
 });
@@ -54,4 +55,17 @@ test('a gallery video is reported as a clip', async () => {
   ).toEqual([
     { kind: 'clip', uri: 'file:///a.mp4', mimeType: 'video/mp4', sizeBytes: 9 },
   ]);
+});
+
+test('iOS returns a selection only after the gallery has slid away', async () => {
+  jest.useFakeTimers();
+  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [] });
+  const onResult = jest.fn();
+  void mediaPicker
+    .pickFromGallery({ ...PHOTO_OPTIONS, kind: 'photo', maxCount: 1 })
+    .then(onResult);
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onResult).not.toHaveBeenCalled();
+  await jest.runAllTimersAsync();
+  expect(onResult).toHaveBeenCalledWith([]);
 });

@@ -18,6 +18,7 @@ import {
   findRecognitionSupport,
   requestRecognitionPermission,
 } from './recognitionSupport';
+import { RECORDING_CATEGORY } from './recordingCategory';
 
 const ANDROID_13_API_LEVEL = 33;
 /** Apple's limit for contextualStrings. */
@@ -59,12 +60,7 @@ function buildNativeOptions(
         ? { EXTRA_MASK_OFFENSIVE_WORDS: false }
         : undefined,
     iosTaskHint: 'dictation',
-    // The library's default mode, `measurement`, lowers the playback volume.
-    iosCategory: {
-      category: 'playAndRecord',
-      categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
-      mode: 'default',
-    },
+    iosCategory: RECORDING_CATEGORY,
   };
 }
 

@@ -8,6 +8,7 @@ import Share, { type ShareOptions } from 'react-native-share';
 import { createFileWriteError } from '../media/mediaErrors';
 import type { SharedFile, ShareResult, ShareSheet } from '../mediaDevices';
 import { deletePath, toFilePath, toFileUri } from './filePaths';
+import { waitForDismissal } from './waitForDismissal';
 
 /** react-native-share's Android FileProvider exposes the cache, and no other private directory. */
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared`;
@@ -44,6 +45,7 @@ async function createNamedCopies(
 
 async function openSheet(options: ShareOptions): Promise<ShareResult> {
   const { success } = await Share.open({ ...options, failOnCancel: false });
+  await waitForDismissal();
   return success ? 'shared' : 'cancelled';
 }
 

@@ -12,6 +12,7 @@ import {
   type MediaPicker,
   type PickedMedia,
 } from '../mediaPicker';
+import { waitForDismissal } from './waitForDismissal';
 
 const MEDIA_TYPES = { photo: 'photo', clip: 'video', any: 'mixed' } as const;
 
@@ -67,6 +68,7 @@ export const mediaPicker: MediaPicker = {
       ...createPickerOptions(kind, maxPhotoSize),
       selectionLimit: maxCount,
     });
+    await waitForDismissal();
     return parseResponse(response);
   },
 };
