@@ -27,6 +27,8 @@ export function CharacterList({
       <FlashList
         data={characters}
         keyExtractor={({ name }) => name}
+        // Otherwise the list takes the first tap on the title sheet in its header.
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
