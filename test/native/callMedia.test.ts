@@ -1,7 +1,7 @@
 import notifee from '@notifee/react-native';
 import { Platform } from 'react-native';
 import InCallManager from 'react-native-incall-manager';
-import { mediaDevices } from 'react-native-webrtc';
+import { mediaDevices, MediaStream } from 'react-native-webrtc';
 import { callMedia } from '../../src/device/native/calls/callMedia';
 
 jest.mock('@notifee/react-native', () => ({
@@ -21,6 +21,8 @@ jest.mock('react-native-incall-manager', () => ({
 }));
 jest.mock('react-native-webrtc', () => ({
   mediaDevices: { getUserMedia: jest.fn() },
+  MediaStream: jest.fn(() => ({ release: jest.fn() })),
+  RTCPeerConnection: jest.fn(),
 }));
 
 afterEach(() => {
@@ -34,6 +36,28 @@ test('openTrack releases the native stream and keeps its track', async () => {
   mediaDevices.getUserMedia.mockResolvedValue(stream);
   expect(await callMedia.openTrack({ audio: true })).toBe(track);
   expect(stream.release).toHaveBeenCalledWith(false);
+});
+
+test("closeTrack releases the view's stream before its track", async () => {
+  const track = { stop: jest.fn(), release: jest.fn() };
+  mediaDevices.getUserMedia.mockResolvedValue({
+    getTracks: () => [track],
+    release: jest.fn(),
+  });
+  callMedia.closeTrack(await callMedia.openTrack({ audio: true }));
+  const viewStream = MediaStream.mock.results[0].value;
+  expect(viewStream.release.mock.invocationCallOrder[0]).toBeLessThan(
+    track.release.mock.invocationCallOrder[0],
+  );
+});
+
+test('a closed connection releases the stream of its remote track', () => {
+  const connection = callMedia.createPeerConnection([], { onTrack: jest.fn() });
+  connection.ontrack({ track: { kind: 'video' } });
+  connection.signalingState = 'closed';
+  connection.onsignalingstatechange();
+  const viewStream = MediaStream.mock.results[0].value;
+  expect(viewStream.release).toHaveBeenCalledWith(false);
 });
 
 test('speaker on selects the automatic route, so a headset takes priority', () => {

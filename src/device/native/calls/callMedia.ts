@@ -8,6 +8,7 @@ import {
 } from 'react-native-webrtc';
 import type { CallMedia } from '../../callDevices';
 import { startAndroidCall } from './startAndroidCall';
+import { createTrackStream, releaseTrackStream } from './trackStreams';
 import { TrackView } from './TrackView';
 
 /** The library documents null as its automatic route, but its types omit that. */
@@ -23,8 +24,20 @@ export const callMedia: CallMedia = {
     connection.onicecandidate = (event: {
       candidate: RTCIceCandidate | null;
     }) => onCandidate(event.candidate);
-    connection.ontrack = (event: { track: MediaStreamTrack | null }) =>
-      onTrack(event.track);
+    const remoteTracks = new Set<MediaStreamTrack>();
+    connection.ontrack = ({ track }: { track: MediaStreamTrack | null }) => {
+      if (track && !remoteTracks.has(track)) {
+        remoteTracks.add(track);
+        createTrackStream(track);
+      }
+      onTrack(track);
+    };
+    connection.onsignalingstatechange = () => {
+      // The library disposes of the remote tracks right after this event.
+      if (connection.signalingState === 'closed') {
+        remoteTracks.forEach(releaseTrackStream);
+      }
+    };
     connection.onconnectionstatechange = () =>
       onStateChange(connection.connectionState);
     return connection;
@@ -37,10 +50,12 @@ export const callMedia: CallMedia = {
     if (!track) {
       throw new Error('getUserMedia returned a stream with no track');
     }
+    createTrackStream(track);
     return track;
   },
   closeTrack(track: MediaStreamTrack) {
     track.stop();
+    releaseTrackStream(track);
     track.release();
   },
   async startAudioSession() {
