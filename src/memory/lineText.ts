@@ -7,6 +7,7 @@ export interface TextSegment {
 }
 
 const DIRECTION_PATTERN = /\[([^[\]]*)\]/;
+const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 
 export function splitLineText(text: string): TextSegment[] {
   return text
@@ -26,6 +27,13 @@ export function getSpokenText(text: string): string {
     .join(' ')
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+export function hasSpokenWords({ kind, text }: Line): boolean {
+  return (
+    kind === 'dialogue' &&
+    WORD_CHARACTER_PATTERN.test(text.includes('[') ? getSpokenText(text) : text)
+  );
 }
 
 export function isSpokenBy(

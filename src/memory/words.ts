@@ -73,3 +73,15 @@ export function tokenizeWords(text: string, language: string): Word[] {
     };
   });
 }
+
+/** Replaces all but the last `wordCount` words of `text` with an ellipsis. */
+export function truncateToLastWords(
+  text: string,
+  language: string,
+  wordCount: number,
+): string {
+  const words = tokenizeWords(text, language);
+  return words.length > wordCount
+    ? `…${text.slice(words.at(-wordCount)?.start)}`
+    : text;
+}

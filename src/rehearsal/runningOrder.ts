@@ -1,6 +1,7 @@
 import {
   formatCharacterNames,
   getSpokenText,
+  hasSpokenWords,
   isSpokenBy,
 } from '../memory/lineText';
 import type { Line, Scene, ScriptContent } from '../types/script';
@@ -33,12 +34,6 @@ export interface Step {
 
 export function isWholeScene(selection: Selection): boolean {
   return 'sceneId' in selection && selection.firstLineId === undefined;
-}
-
-export function hasSpokenWords(line: Line): boolean {
-  return (
-    line.kind === 'dialogue' && /[\p{L}\p{N}]/u.test(getSpokenText(line.text))
-  );
 }
 
 /** An id that is undefined, or was cut from the script, leaves that end open. */

@@ -5,7 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { useSession } from '../../hooks/useServices';
 import { PASS_SCORE } from '../../memory/lineResults';
 import { scoreLine } from '../../memory/scoring';
-import { tokenizeWords } from '../../memory/words';
+import { tokenizeWords, truncateToLastWords } from '../../memory/words';
 import { canOverrule, overruleAnswer } from '../../services/learning/attempts';
 import type { Part } from '../../services/learning/part';
 import { space } from '../../theme/tokens';
@@ -16,13 +16,9 @@ import { AppText, Banner, Card, Chip, ChipGroup } from '../ui';
 const CUE_WORD_COUNT = 3;
 
 function describeCue(cueText: string, language: string): string {
-  const words = tokenizeWords(cueText, language);
-  if (words.length === 0) {
-    return 'Top of the scene';
-  }
-  return words.length > CUE_WORD_COUNT
-    ? `After “…${cueText.slice(words.at(-CUE_WORD_COUNT)?.start)}”`
-    : `After “${cueText}”`;
+  return tokenizeWords(cueText, language).length === 0
+    ? 'Top of the scene'
+    : `After “${truncateToLastWords(cueText, language, CUE_WORD_COUNT)}”`;
 }
 
 interface AnswerCardProps {

@@ -9,6 +9,7 @@ import {
   defineFollow,
   type ConnectionList,
 } from '../../services/feed/feedQueries';
+import { waitForDelay } from '../../services/timing';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../types/account';
 import {
   followSchema,
@@ -74,9 +75,7 @@ export function usePeopleSearch(text: string): UseQueryResult<string[]> {
     queryKey: ['peopleSearch', text],
     async queryFn({ signal }) {
       // The next keystroke aborts `signal`, which debounces the call.
-      await new Promise<void>(resolve =>
-        devices.clock.schedule(resolve, SEARCH_DEBOUNCE_MS),
-      );
+      await waitForDelay(devices.clock, SEARCH_DEBOUNCE_MS);
       return signal.aborted
         ? { userIds: [] }
         : backend.call(searchPeopleCallable, {

@@ -1,3 +1,5 @@
+import { getPercentile } from '../percentile';
+
 /** A stretch of speech without a pause. */
 interface VoiceSpan {
   startMs: number;
@@ -168,8 +170,11 @@ export class VoiceDetector {
     return this.readings.filter(reading => reading.timeMs > sinceMs);
   }
 
-  private getPercentileDb(share: number, sinceMs: number): number | undefined {
+  private getPercentileDb(
+    fraction: number,
+    sinceMs: number,
+  ): number | undefined {
     const levels = this.getReadings(sinceMs).map(reading => reading.levelDb);
-    return levels.sort((a, b) => a - b)[Math.floor(levels.length * share)];
+    return getPercentile(levels, fraction);
   }
 }

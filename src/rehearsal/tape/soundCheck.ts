@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import sortBy from 'lodash/sortBy';
+import { getPercentile } from '../percentile';
 
 const QUIET_LEVEL_DB = -42;
 const CLIPPING_PEAK_DB = -0.5;
@@ -23,12 +23,8 @@ interface Reading {
   peakDb: number;
 }
 
-function getPercentileDb(levelsDb: readonly number[], share: number): number {
-  return sortBy(levelsDb)[Math.floor(share * levelsDb.length)] ?? -Infinity;
-}
-
 function getSpeechLevelDb(levelsDb: readonly number[]): number {
-  return getPercentileDb(levelsDb, 0.9);
+  return getPercentile(levelsDb, 0.9) ?? -Infinity;
 }
 
 /** Judges the latest speech, so that the verdict holds through a pause. */
@@ -42,7 +38,7 @@ export class LevelAnalyzer {
     );
     const noiseFloorDb = Math.max(
       MIN_NOISE_FLOOR_DB,
-      getPercentileDb(this.recentLevelsDb, 0.2),
+      getPercentile(this.recentLevelsDb, 0.2) ?? -Infinity,
     );
     if (
       reading.rmsDb > Math.min(QUIET_LEVEL_DB, noiseFloorDb + SPEECH_MARGIN_DB)

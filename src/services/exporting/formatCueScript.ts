@@ -3,18 +3,17 @@ import {
   getSpokenText,
   isSpokenBy,
 } from '../../memory/lineText';
-import { tokenizeWords } from '../../memory/words';
+import { truncateToLastWords } from '../../memory/words';
 import type { Line, ScriptContent } from '../../types/script';
 
 const CUE_WORD_COUNT = 10;
 
 function formatCue(content: ScriptContent, line: Line): string {
-  const spokenText = getSpokenText(line.text);
-  const words = tokenizeWords(spokenText, content.script.language);
-  const ending =
-    words.length > CUE_WORD_COUNT
-      ? `…${spokenText.slice(words.at(-CUE_WORD_COUNT)?.start)}`
-      : spokenText;
+  const ending = truncateToLastWords(
+    getSpokenText(line.text),
+    content.script.language,
+    CUE_WORD_COUNT,
+  );
   return line.kind === 'action'
     ? `    [${ending}]`
     : `    ${formatCharacterNames(content, line.characterIds)}: ${ending}`;

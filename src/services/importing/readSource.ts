@@ -7,9 +7,9 @@ import type {
   ImportProgress,
 } from '../../importing/importOptions';
 import type { OcrPage } from '../../importing/ocrPage';
-import type { Clock } from '../../types/clock';
 import { AppError } from '../../types/errors';
 import type { ParsedScript } from '../../types/parsedScript';
+import { createTimeSlicer } from '../timing';
 
 /** Short enough for Cancel to feel immediate, long enough that the timer's one-frame delay costs little. */
 const TIME_SLICE_MS = 50;
@@ -32,16 +32,6 @@ interface ReadOptions {
 type ReadDevices = Pick<Devices, 'scriptFiles' | 'pageRecognizer' | 'clock'>;
 
 const loadImporter = () => import('../../importing/importScript');
-
-function createTimeSlicer(clock: Clock): () => Promise<void> {
-  let sliceStartedAt = clock.now();
-  return async () => {
-    if (clock.now() - sliceStartedAt >= TIME_SLICE_MS) {
-      await new Promise<void>(resolve => clock.schedule(resolve, 0));
-      sliceStartedAt = clock.now();
-    }
-  };
-}
 
 function throwFileError(cause: unknown): never {
   throw new AppError(
@@ -155,7 +145,7 @@ export async function readSource(
 ): Promise<ReadResult> {
   const options = {
     ...readOptions,
-    yieldToEventLoop: createTimeSlicer(devices.clock),
+    yieldToEventLoop: createTimeSlicer(devices.clock, TIME_SLICE_MS),
   };
   switch (source.kind) {
     case 'file':

@@ -2,8 +2,7 @@ import findLast from 'lodash/findLast';
 import memoize from 'lodash/memoize';
 import type { CuedLine } from '../../memory/fingerprint';
 import { getLineStatus, type LineStatus } from '../../memory/lineStatus';
-import { isSpokenBy } from '../../memory/lineText';
-import { hasSpokenWords } from '../../rehearsal/runningOrder';
+import { hasSpokenWords, isSpokenBy } from '../../memory/lineText';
 import type { LineProgress, ProgressSummary } from '../../types/progress';
 import type { Line, Role, ScriptContent } from '../../types/script';
 

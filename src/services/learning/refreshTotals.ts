@@ -6,6 +6,7 @@ import type { Clock } from '../../types/clock';
 import type { LineProgress } from '../../types/progress';
 import type { Session } from '../session/Session';
 import { createPatch } from '../sync/operations';
+import { createTimeSlicer } from '../timing';
 import { listCuedLines, listLineStatuses, type Part } from './part';
 import { defineSummaries } from './progressCollections';
 import { enqueueProgress } from './saveProgress';
@@ -14,13 +15,10 @@ const MAX_BLOCKING_MS = 8;
 
 /** Fills the fingerprint cache in slices, so that a long part never delays a touch. */
 async function cacheFingerprints(clock: Clock, part: Part): Promise<void> {
-  let lastYieldTime = clock.now();
+  const yieldToEventLoop = createTimeSlicer(clock, MAX_BLOCKING_MS);
   for (const cuedLine of listCuedLines(part)) {
     getFingerprint(cuedLine, part.content.script.language);
-    if (clock.now() - lastYieldTime >= MAX_BLOCKING_MS) {
-      await new Promise<void>(resolve => clock.schedule(resolve, 0));
-      lastYieldTime = clock.now();
-    }
+    await yieldToEventLoop();
   }
 }
 

@@ -1,4 +1,4 @@
-import { getSpokenText } from '../../memory/lineText';
+import { hasSpokenWords } from '../../memory/lineText';
 import type { Recording } from '../../types/recording';
 import type { Line } from '../../types/script';
 import { isRecordingOutdated, isRecordingUploaded } from './recordings';
@@ -13,14 +13,6 @@ export interface RecordableLine {
   cue: Line | undefined;
   recording: Recording | undefined;
   status: RecordingStatus;
-}
-
-const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
-
-function hasSpokenWords({ text }: Line): boolean {
-  return WORD_CHARACTER_PATTERN.test(
-    text.includes('[') ? getSpokenText(text) : text,
-  );
 }
 
 function getStatus(

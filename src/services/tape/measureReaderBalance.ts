@@ -6,6 +6,7 @@ import {
   compareReaderLevel,
   type ReaderBalance,
 } from '../../rehearsal/tape/soundCheck';
+import { waitForDelay } from '../timing';
 
 const TURN_DURATION_MS = 4000;
 
@@ -25,14 +26,11 @@ export async function measureReaderBalance(
   { voice, cue, volume, signal, onLevel, onActorTurn }: MeasureOptions,
 ): Promise<ReaderBalance> {
   const levelsDb: number[] = [];
-  const abortion = new Promise(resolve =>
+  const abortPromise = new Promise(resolve =>
     signal.addEventListener('abort', resolve),
   );
   const waitForTurnEnd = (): Promise<unknown> =>
-    Promise.race([
-      abortion,
-      new Promise<void>(resolve => clock.schedule(resolve, TURN_DURATION_MS)),
-    ]);
+    Promise.race([abortPromise, waitForDelay(clock, TURN_DURATION_MS)]);
 
   await audioMode.waitUntilApplied();
   const recording = await recorder.start({
