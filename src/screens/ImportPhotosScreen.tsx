@@ -1,7 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
-import { LeaveGuard } from '../components/importing/LeaveGuard';
 import { PhotoGrid } from '../components/importing/PhotoGrid';
 import {
   AppText,
@@ -9,6 +8,7 @@ import {
   Button,
   Chip,
   ChipGroup,
+  LeaveGuard,
   Screen,
   StatusView,
 } from '../components/ui';

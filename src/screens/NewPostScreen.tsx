@@ -9,12 +9,12 @@ import {
   ConfidentialityReminder,
   VisibilityPicker,
 } from '../components/feed/VisibilityPicker';
-import { LeaveGuard } from '../components/importing/LeaveGuard';
 import {
   Banner,
   Button,
   FormField,
   IconButton,
+  LeaveGuard,
   OfflineBanner,
   ProgressBar,
   Screen,

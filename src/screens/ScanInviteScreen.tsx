@@ -8,7 +8,7 @@ import {
   Screen,
   StatusView,
 } from '../components/ui';
-import { useCameraPermission } from '../hooks/useCameraPermission';
+import { useCameraPermission } from '../hooks/usePermissions';
 import { useDevices } from '../hooks/useServices';
 import { useToast } from '../hooks/useToast';
 

@@ -2,7 +2,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import { use, type ReactElement } from 'react';
 import type { CallMedia } from '../../device/callDevices';
 import { useCallEngine } from '../../hooks/calls/useCallEngine';
-import { useCapturePermissions } from '../../hooks/tape/useCapturePermissions';
+import { useCapturePermissions } from '../../hooks/usePermissions';
 import { useDevices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import type { CallIntent } from '../../types/call';

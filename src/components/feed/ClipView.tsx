@@ -5,7 +5,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../constants/format';
 import type { VideoPlayerHandle } from '../../device/mediaDevices';
-import { useAudioUsage } from '../../hooks/rehearsal/useAudioUsage';
+import { useAudioUsage } from '../../hooks/audio/useAudioUsage';
 import { useDevices } from '../../hooks/useServices';
 import { darkPalette } from '../../theme/palettes';
 import { corner, space } from '../../theme/tokens';

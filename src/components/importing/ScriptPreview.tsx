@@ -7,8 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import type { ReadResult } from '../../services/importing/readSource';
 import type { ParsedScript } from '../../types/parsedScript';
 import { useToast } from '../../hooks/useToast';
-import { Banner, Button, IconButton, Screen } from '../ui';
-import { LeaveGuard } from './LeaveGuard';
+import { Banner, Button, IconButton, LeaveGuard, Screen } from '../ui';
 import { PreviewTabs } from './PreviewTabs';
 import { SelectionSheet } from './SelectionSheet';
 

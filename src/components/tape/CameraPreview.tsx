@@ -2,7 +2,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ViewfinderHandle } from '../../device/tapeDevices';
-import { useAudioUsage } from '../../hooks/rehearsal/useAudioUsage';
+import { useAudioUsage } from '../../hooks/audio/useAudioUsage';
 import type { SelfTape } from '../../hooks/tape/useSelfTape';
 import { useDevices } from '../../hooks/useServices';
 import { Button, StatusView } from '../ui';

@@ -1,7 +1,7 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import type { ReactElement } from 'react';
-import { useCapturePermissions } from '../../hooks/tape/useCapturePermissions';
+import { useCapturePermissions } from '../../hooks/usePermissions';
 import { useDevices } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { Button, LoadingView, Screen, StatusView } from '../ui';

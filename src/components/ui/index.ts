@@ -9,6 +9,7 @@ export { ControlPanel, PanelButton, PanelMainButton } from './ControlPanel';
 export { CueLamp } from './CueLamp';
 export { FormField } from './FormField';
 export { IconButton } from './IconButton';
+export { LeaveGuard } from './LeaveGuard';
 export { ListSheet, MAX_SHORT_LIST_LENGTH } from './ListSheet';
 export { MenuSheet, type MenuItem } from './MenuSheet';
 export { OptionSection } from './OptionSection';

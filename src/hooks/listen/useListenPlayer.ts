@@ -8,7 +8,7 @@ import type { Step } from '../../rehearsal/runningOrder';
 import { connectMediaSession } from '../../services/listen/connectMediaSession';
 import { playSilence } from '../../services/listen/playSilence';
 import type { ScriptContent } from '../../types/script';
-import { useAudioUsage } from '../rehearsal/useAudioUsage';
+import { useAudioUsage } from '../audio/useAudioUsage';
 import { useIsScreenFocused } from '../useIsScreenFocused';
 import { useDevices } from '../useServices';
 

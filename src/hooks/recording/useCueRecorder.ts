@@ -14,7 +14,7 @@ import {
 } from '../../services/recording/recordingStatus';
 import { saveCharacterVoice } from '../../services/voices/characterVoices';
 import type { Character, Script } from '../../types/script';
-import { useAudioUsage } from '../rehearsal/useAudioUsage';
+import { useAudioUsage } from '../audio/useAudioUsage';
 import { useSuppressCalls } from '../calls/useSuppressCalls';
 import { useAction } from '../useAction';
 import { useOnScreenHidden } from '../useOnScreenHidden';

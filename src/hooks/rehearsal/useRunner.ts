@@ -9,13 +9,13 @@ import {
 } from '../../rehearsal/runnerTypes';
 import type { Step } from '../../rehearsal/runningOrder';
 import type { ScriptContent } from '../../types/script';
+import { useAudioUsage } from '../audio/useAudioUsage';
 import { useMicrophone, type Microphone } from '../audio/useMicrophone';
 import { useNeutralVoice } from '../audio/useNeutralVoice';
 import { useIsScreenFocused } from '../useIsScreenFocused';
 import { useOnScreenHidden } from '../useOnScreenHidden';
 import { useDevices } from '../useServices';
 import { useWakeLock } from '../useWakeLock';
-import { useAudioUsage } from './useAudioUsage';
 
 /** `steps` and `voice` must be memoized. */
 interface RunnerOptions extends Pick<

@@ -7,8 +7,8 @@ import {
   type ReaderBalance,
 } from '../../rehearsal/tape/soundCheck';
 import { measureReaderBalance } from '../../services/tape/measureReaderBalance';
+import { useAudioUsage } from '../audio/useAudioUsage';
 import { useInputLevel } from '../audio/useInputLevel';
-import { useAudioUsage } from '../rehearsal/useAudioUsage';
 import { useIsScreenFocused } from '../useIsScreenFocused';
 import { useOnScreenHidden } from '../useOnScreenHidden';
 import { useDevices } from '../useServices';

@@ -2,7 +2,7 @@ import { useRef, useState, type RefObject } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { VideoPlayerHandle } from '../../device/mediaDevices';
 import type { Trim } from '../../types/take';
-import { useAudioUsage } from '../rehearsal/useAudioUsage';
+import { useAudioUsage } from '../audio/useAudioUsage';
 import { useOnScreenHidden } from '../useOnScreenHidden';
 
 /** Play starts again from the top when this little is left. */

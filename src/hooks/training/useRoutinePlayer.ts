@@ -12,7 +12,7 @@ import {
 } from '../../services/training/RoutineTimer';
 import { getLocalDay } from '../../services/training/trainingDays';
 import type { Routine } from '../../types/training';
-import { useAudioUsage } from '../rehearsal/useAudioUsage';
+import { useAudioUsage } from '../audio/useAudioUsage';
 import { useAction, type Action } from '../useAction';
 import { useLocalValue } from '../useLocalValue';
 import { useOnScreenHidden } from '../useOnScreenHidden';

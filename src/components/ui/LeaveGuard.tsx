@@ -5,7 +5,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { ConfirmSheet } from '../ui';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface LeaveGuardProps {
   isActive: boolean;
