@@ -12,7 +12,7 @@ import { HOST, PROJECT_ID, ports } from '../../dev/ports';
 import firebaseConfig from '../../test/firebase.json';
 import { startService } from './processes';
 
-async function buildFunctions(outputDirectory: string): Promise<void> {
+async function watchFunctions(outputDirectory: string): Promise<void> {
   const build = await createBuildContext({
     entryPoints: ['dev/functions/index.ts'],
     outfile: join(outputDirectory, 'index.js'),
@@ -65,7 +65,7 @@ export async function startEmulators(
   runDirectory: string,
   dataDirectory?: string,
 ): Promise<void> {
-  await buildFunctions(join(runDirectory, 'functions'));
+  await watchFunctions(join(runDirectory, 'functions'));
   writeConfig(runDirectory);
 
   // With the inspector on, all functions share one process instead of starting one each.

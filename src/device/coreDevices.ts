@@ -1,11 +1,11 @@
 import type { ComponentType } from 'react';
 import type { Clock, Unsubscribe } from '../types/clock';
 
-export type StorageEntry = readonly [key: string, value: string];
+export type KeyValuePair = readonly [key: string, value: string];
 
 export interface KeyValueStorage {
   getMany(keys: readonly string[]): Promise<(string | null)[]>;
-  setMany(entries: readonly StorageEntry[]): Promise<void>;
+  setMany(entries: readonly KeyValuePair[]): Promise<void>;
   removeMany(keys: readonly string[]): Promise<void>;
   listKeys(prefix: string): Promise<string[]>;
 }

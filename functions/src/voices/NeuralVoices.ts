@@ -23,12 +23,12 @@ const modelSchema = z.object({
   }),
   speakerIds: z.record(syntheticVoiceIdSchema, z.int().min(0)),
 });
-type Model = z.infer<typeof modelSchema>;
+type VoiceModel = z.infer<typeof modelSchema>;
 
 /** The models that a directory's `voices.json` lists by language. Each loads on first use. */
 export class NeuralVoices {
-  private readonly modelsByLanguage: ReadonlyMap<string, Model>;
-  private readonly engines = new Map<Model, Promise<OfflineTts>>();
+  private readonly modelsByLanguage: ReadonlyMap<string, VoiceModel>;
+  private readonly engines = new Map<VoiceModel, Promise<OfflineTts>>();
 
   constructor(private readonly directory: string) {
     const manifest = z
@@ -55,7 +55,7 @@ export class NeuralVoices {
     return (await engine).generateAsync({ text, sid, speed: 1 });
   }
 
-  private async loadEngine({ type, files }: Model): Promise<OfflineTts> {
+  private async loadEngine({ type, files }: VoiceModel): Promise<OfflineTts> {
     const { default: sherpaOnnx } = await import('sherpa-onnx-node');
     return sherpaOnnx.OfflineTts.createAsync({
       model: {

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import type { PlanStatus } from '../../types/plans';
 
-function formatDate(time: number): string {
+function formatPlanDate(time: number): string {
   return format(time, 'd MMMM yyyy');
 }
 
@@ -17,7 +17,7 @@ export function describePlan({ proExpiresAt, subscription }: PlanStatus): {
         : 'No time limit and no ads',
     };
   }
-  const date = formatDate(proExpiresAt);
+  const date = formatPlanDate(proExpiresAt);
   if (!subscription) {
     return { title: 'Pro', subtitle: `Until ${date}` };
   }
@@ -42,6 +42,6 @@ export function describeReset({
     return null;
   }
   return subscription?.willRenew === false && proExpiresAt <= period.end
-    ? `Ends with Pro on ${formatDate(proExpiresAt)}.`
-    : `Resets on ${formatDate(period.end)}.`;
+    ? `Ends with Pro on ${formatPlanDate(proExpiresAt)}.`
+    : `Resets on ${formatPlanDate(period.end)}.`;
 }

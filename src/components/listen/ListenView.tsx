@@ -13,11 +13,11 @@ import { Banner, Button, IconButton, Screen, StatusView } from '../ui';
 import { PreparationSheet } from '../voices/PreparationSheet';
 import { VoiceNotice } from '../voices/VoiceNotice';
 import { VoicesSheet } from '../voices/VoicesSheet';
+import { BookmarkChip } from './BookmarkChip';
 import { ListenLines } from './ListenLines';
 import { ListenOptionsSheet } from './ListenOptionsSheet';
 import { ListenPanel } from './ListenPanel';
 import { MyLinesControl } from './MyLinesControl';
-import { ResumeChip } from './ResumeChip';
 import { SceneRangeRows } from './SceneRangeRows';
 
 const ERROR_MESSAGES = {
@@ -81,7 +81,7 @@ export function ListenView({
         hasSteps && (
           <>
             {savedPosition && (
-              <ResumeChip listening={listening} position={savedPosition} />
+              <BookmarkChip listening={listening} position={savedPosition} />
             )}
             {error ? (
               <Banner message={ERROR_MESSAGES[error]} />

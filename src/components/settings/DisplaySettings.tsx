@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { LineView } from '../script/LineView';
 import { Card, GroupTitle, Segments, SliderField } from '../ui';
 
-const THEMES = [
+const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
   { value: 'dark', label: 'Dark' },
   { value: 'light', label: 'Light' },
@@ -24,7 +24,7 @@ export function DisplaySettings(): ReactElement {
         <GroupTitle>Theme</GroupTitle>
         <Segments
           label="Theme"
-          options={THEMES}
+          options={THEME_OPTIONS}
           value={value.theme}
           onChange={theme => update({ theme })}
         />

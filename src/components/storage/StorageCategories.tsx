@@ -6,7 +6,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import Mic from 'lucide-react-native/icons/mic';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { formatBytes } from '../../constants/bytes';
+import { formatFileSize } from '../../constants/format';
 import type { StorageUsage } from '../../hooks/tape/useStorageUsage';
 import { useTakes } from '../../hooks/tape/useTakes';
 import type { ClearableCategory } from '../../services/tape/storageUsage';
@@ -67,7 +67,7 @@ export function StorageCategories({
             key={row.category}
             icon={row.icon}
             title={row.title}
-            subtitle={formatBytes(bytesByCategory[row.category] ?? 0)}
+            subtitle={formatFileSize(bytesByCategory[row.category] ?? 0)}
             trailing={
               bytesByCategory[row.category] && (
                 <Chip
@@ -89,7 +89,7 @@ export function StorageCategories({
             <Row
               key={category}
               {...row}
-              subtitle={formatBytes(bytesByCategory[category] ?? 0)}
+              subtitle={formatFileSize(bytesByCategory[category] ?? 0)}
             />
           ))}
         </RowGroup>

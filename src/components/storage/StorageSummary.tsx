@@ -1,6 +1,6 @@
 import sum from 'lodash/sum';
 import type { ReactElement } from 'react';
-import { formatBytes } from '../../constants/bytes';
+import { formatFileSize } from '../../constants/format';
 import type { StorageUsage } from '../../hooks/tape/useStorageUsage';
 import { AppText, Card } from '../ui';
 
@@ -12,10 +12,10 @@ export function StorageSummary({
   return (
     <Card>
       <AppText variant="display">
-        {formatBytes(sum(Object.values(bytesByCategory)))}
+        {formatFileSize(sum(Object.values(bytesByCategory)))}
       </AppText>
       <AppText tone="quiet">
-        Used by your video and audio. This phone has {formatBytes(freeBytes)}{' '}
+        Used by your video and audio. This phone has {formatFileSize(freeBytes)}{' '}
         free.
       </AppText>
     </Card>

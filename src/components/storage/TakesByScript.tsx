@@ -3,8 +3,7 @@ import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import Film from 'lucide-react-native/icons/film';
 import type { ReactElement } from 'react';
-import { formatBytes } from '../../constants/bytes';
-import { formatCount } from '../../constants/format';
+import { formatCount, formatFileSize } from '../../constants/format';
 import { useScripts } from '../../hooks/scripts/useScripts';
 import { useTakes } from '../../hooks/tape/useTakes';
 import { Row, RowGroup } from '../ui';
@@ -34,7 +33,7 @@ export function TakesByScript({
             title={script?.title ?? group[0]?.scriptTitle ?? ''}
             subtitle={compact([
               formatCount(group.length, 'take'),
-              formatBytes(sumBy(group, 'sizeBytes')),
+              formatFileSize(sumBy(group, 'sizeBytes')),
               !script && hasSynced && 'no longer in your library',
             ]).join(' · ')}
             hasChevron

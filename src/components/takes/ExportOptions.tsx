@@ -3,8 +3,7 @@ import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatBytes } from '../../constants/bytes';
-import { formatDuration } from '../../constants/format';
+import { formatDuration, formatFileSize } from '../../constants/format';
 import type { TakeExport } from '../../hooks/tape/useTakeExport';
 import {
   estimateExportBytes,
@@ -105,7 +104,7 @@ export function ExportOptions({
             value={file.name}
             hint={compact([
               formatDuration(sumBy(file.takes, getTrimmedDurationMs) / 1000),
-              `about ${formatBytes(Math.min(maxSizeBytes, estimateExportBytes(file)))}`,
+              `about ${formatFileSize(Math.min(maxSizeBytes, estimateExportBytes(file)))}`,
               safeNames[index] !== file.name && `sent as ${safeNames[index]}`,
             ]).join(' · ')}
             autoCapitalize="none"

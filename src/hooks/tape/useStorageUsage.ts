@@ -7,13 +7,13 @@ import {
   clearCategory,
   listFilesByCategory,
   type ClearableCategory,
-  type StorageCategory,
+  type FileCategory,
 } from '../../services/tape/storageUsage';
 import { useSession } from '../useServices';
 import { useTakes } from './useTakes';
 
 export interface StorageUsage {
-  bytesByCategory: Partial<Record<StorageCategory, number>>;
+  bytesByCategory: Partial<Record<FileCategory, number>>;
   freeBytes: number;
 }
 

@@ -1,6 +1,6 @@
 import xor from 'lodash/xor';
 import { useEffect, useRef, useState } from 'react';
-import { MEGABYTE } from '../../constants/bytes';
+import { MEGABYTE } from '../../constants/format';
 import { planExport, type ExportFile } from '../../services/tape/exportPlan';
 import { exportTakes } from '../../services/tape/exportTakes';
 import { getUserMessage } from '../../types/errors';

@@ -25,7 +25,7 @@ interface TrainingLog {
 }
 
 /** Follows midnight and a change of time zone. */
-function useToday(): LocalDay {
+function useLocalDay(): LocalDay {
   const now = useCurrentTime(time => endOfDay(time).getTime() + 1);
   const { date, utcOffsetMinutes } = getLocalDay(now);
   return useMemo(() => ({ date, utcOffsetMinutes }), [date, utcOffsetMinutes]);
@@ -34,7 +34,7 @@ function useToday(): LocalDay {
 export function useTrainingLog(): TrainingLog {
   const session = useSession();
   const { showError } = useToast();
-  const today = useToday();
+  const today = useLocalDay();
   const { isLoaded, records, recordsById } = useCollection(
     defineRoutineLogs(session.userId),
   );
@@ -55,5 +55,5 @@ export function useStreakDayCount(): number {
 
 /** Today's voice routine, so that a warm-up also ticks it in Train. */
 export function useWarmUpRoutine(): Routine {
-  return getDailyRoutine('voice', useToday());
+  return getDailyRoutine('voice', useLocalDay());
 }

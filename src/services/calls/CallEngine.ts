@@ -11,8 +11,8 @@ import {
 import type { Unsubscribe } from '../../types/clock';
 import { getUserMessage, TransientError } from '../../types/errors';
 import type { Session } from '../session/Session';
-import { getCallRetryDelayMs } from './retryDelay';
 import { defineCall } from './callCollections';
+import { getCallRetryDelayMs } from './callRetryDelay';
 import { createCallState, storeCall, type CallScope } from './callState';
 import { connectPeers } from './connectPeers';
 import { controlCamera } from './controlCamera';

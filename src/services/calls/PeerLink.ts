@@ -9,7 +9,7 @@ import {
   type Negotiation,
 } from '../../types/call';
 import type { Clock, Unsubscribe } from '../../types/clock';
-import { getCallRetryDelayMs } from './retryDelay';
+import { getCallRetryDelayMs } from './callRetryDelay';
 import type { LinkState } from './callState';
 
 const CONNECT_TIMEOUT_MS = 20000;

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../../types/clock';
 import type { DocumentFields } from '../../types/firestoreData';
 import type { DocumentQuery } from '../backend/Backend';
 import type { Session } from '../session/Session';
-import { getCallRetryDelayMs } from './retryDelay';
+import { getCallRetryDelayMs } from './callRetryDelay';
 
 // Signals and presences bypass the cache and the outbox: they must not outlive the call.
 

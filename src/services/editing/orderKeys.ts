@@ -18,7 +18,7 @@ export function fillOrderKeys(
   existingKeys: readonly (string | undefined)[],
 ): string[] {
   const keys: string[] = [];
-  const fillUpTo = (index: number, upperKey: string | null): void => {
+  const fillKeysUpTo = (index: number, upperKey: string | null): void => {
     for (const key of generateNKeysBetween(
       keys.at(-1) ?? null,
       upperKey,
@@ -29,10 +29,10 @@ export function fillOrderKeys(
   };
   existingKeys.forEach((key, index) => {
     if (key !== undefined && key > (keys.at(-1) ?? '')) {
-      fillUpTo(index, key);
+      fillKeysUpTo(index, key);
       keys.push(key);
     }
   });
-  fillUpTo(existingKeys.length, null);
+  fillKeysUpTo(existingKeys.length, null);
   return keys;
 }

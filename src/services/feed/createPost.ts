@@ -1,6 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { MEGABYTE } from '../../constants/bytes';
-import { formatDuration } from '../../constants/format';
+import { formatDuration, MEGABYTE } from '../../constants/format';
 import type { RenderOptions, VideoClip } from '../../device/tapeDevices';
 import { AppError } from '../../types/errors';
 import { createMediaKey } from '../../types/media';

@@ -37,13 +37,13 @@ export class ScriptDownloader {
 
   start(): Unsubscribe {
     // After a storage failure the same work is found again at the next change.
-    const reconcile = (): void =>
+    const reconcileLibrary = (): void =>
       void this.reconcileCopies().catch(() => undefined);
     const stopCallbacks = [this.owned, this.shared].flatMap(collection => [
       collection.retain(),
-      collection.state.subscribe(reconcile),
+      collection.state.subscribe(reconcileLibrary),
     ]);
-    stopCallbacks.push(this.downloaded.state.subscribe(reconcile));
+    stopCallbacks.push(this.downloaded.state.subscribe(reconcileLibrary));
     return () => {
       this.isStopped = true;
       [...stopCallbacks, ...this.activeDownloads.values()].forEach(stop =>

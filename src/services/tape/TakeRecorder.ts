@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { MEGABYTE } from '../../constants/bytes';
+import { MEGABYTE } from '../../constants/format';
 import type { ViewfinderHandle } from '../../device/tapeDevices';
 import { AppError } from '../../types/errors';
 import {

@@ -1,4 +1,4 @@
-import { formatBytes, MEGABYTE } from '../../constants/bytes';
+import { formatFileSize, MEGABYTE } from '../../constants/format';
 import { AppError } from '../../types/errors';
 import { getFileStore } from '../media/mediaStores';
 import type { Session } from '../session/Session';
@@ -17,7 +17,7 @@ export async function requireFreeSpace(
     throw new AppError(
       'low-space',
       `usableBytes ${usableBytes} is under requiredBytes ${requiredBytes}`,
-      `There isn't enough space on this phone. Free up about ${formatBytes(requiredBytes - usableBytes)} first.`,
+      `There isn't enough space on this phone. Free up about ${formatFileSize(requiredBytes - usableBytes)} first.`,
     );
   }
   return usableBytes;

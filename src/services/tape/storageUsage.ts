@@ -10,14 +10,14 @@ import { defineTakes, isDiscarded } from './takes';
 /** Files that can be fetched again at no cost. */
 export type ClearableCategory = 'uploadedTakes' | 'synthetic' | 'downloads';
 
-export type StorageCategory =
+export type FileCategory =
   ClearableCategory | 'localTakes' | 'discardedTakes' | 'recordings' | 'other';
 
 function getCategory(
   userId: string,
   key: string,
   take: Take | undefined,
-): StorageCategory {
+): FileCategory {
   if (!mediaKeySchema.safeParse(key).success) {
     return 'other';
   }
@@ -36,7 +36,7 @@ function getCategory(
 
 export async function listFilesByCategory(
   session: Session,
-): Promise<Partial<Record<StorageCategory, StoredFile[]>>> {
+): Promise<Partial<Record<FileCategory, StoredFile[]>>> {
   const { userId, store } = session;
   const { records } = await store.loadCollection(defineTakes(userId));
   const takesByKey = keyBy(records, 'mediaKey');

@@ -1,7 +1,7 @@
 import type { MediaKeyParts } from '../../../../src/types/media';
 import type { CoreContext } from '../../shared/CoreContext';
 
-export const MEGABYTE = 1024 * 1024;
+export const MEBIBYTE = 1024 * 1024;
 
 export interface MediaAccess extends MediaKeyParts {
   key: string;

@@ -1,7 +1,7 @@
-import { MEGABYTE, type MediaPolicy } from './MediaPolicy';
+import { MEBIBYTE, type MediaPolicy } from './MediaPolicy';
 
 export const avatarsPolicy: MediaPolicy = {
-  maxSizeBytes: 10 * MEGABYTE,
+  maxSizeBytes: 10 * MEBIBYTE,
 
   async canRead({ firestore }, { key, ownerId }) {
     const [account, profile] = await firestore.getAll(

@@ -1,10 +1,10 @@
 import { MAX_POST_MEGABYTES, postSchema } from '../../../../src/types/post';
 import { isPostAudience, readRelationships } from '../../feed/relationships';
 import { parseSnapshot } from '../../shared/documents';
-import { MEGABYTE, type MediaPolicy } from './MediaPolicy';
+import { MEBIBYTE, type MediaPolicy } from './MediaPolicy';
 
 export const postsPolicy: MediaPolicy = {
-  maxSizeBytes: MAX_POST_MEGABYTES * MEGABYTE,
+  maxSizeBytes: MAX_POST_MEGABYTES * MEBIBYTE,
 
   async canRead({ firestore }, { key, name, ownerId, userId }) {
     const [postId] = name.split('.');

@@ -1,9 +1,9 @@
 import { findRecordingScriptId } from '../../../../src/types/recording';
 import { getAccessibleScript } from '../../scripts/scriptAccess';
-import { MEGABYTE, type MediaPolicy } from './MediaPolicy';
+import { MEBIBYTE, type MediaPolicy } from './MediaPolicy';
 
 export const recordingsPolicy: MediaPolicy = {
-  maxSizeBytes: 20 * MEGABYTE,
+  maxSizeBytes: 20 * MEBIBYTE,
 
   async canRead({ firestore }, { name, ownerId, userId }) {
     const scriptId = findRecordingScriptId(name);

@@ -1,6 +1,6 @@
-import { MEGABYTE, type MediaPolicy } from './MediaPolicy';
+import { MEBIBYTE, type MediaPolicy } from './MediaPolicy';
 
 export const takesPolicy: MediaPolicy = {
-  maxSizeBytes: 2000 * MEGABYTE,
+  maxSizeBytes: 2000 * MEBIBYTE,
   canRead: async () => false,
 };

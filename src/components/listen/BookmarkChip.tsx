@@ -5,7 +5,7 @@ import type { ListenPosition } from '../../types/listen';
 import { Chip, ChipGroup } from '../ui';
 
 /** Before playback starts, offers a saved position that is in another scene. */
-export function ResumeChip({
+export function BookmarkChip({
   listening: { content, phase, steps, stepIndex, changePosition },
   position,
 }: {
