@@ -1,8 +1,10 @@
 import { distance } from 'fastest-levenshtein';
+import escapeRegExp from 'lodash/escapeRegExp';
 import maxBy from 'lodash/maxBy';
 import type { ParsedScript } from '../types/parsedScript';
 import { formatName, getNameKey } from './detector/names';
 import { splitWords, startsInLowerCase } from './detector/textPatterns';
+import { NUMBER_WORDS } from './detector/vocabulary';
 import { countValues } from './statistics';
 
 interface MergeSuggestion {
@@ -23,8 +25,11 @@ interface Speaker {
 const MAX_SPEAKER_COUNT = 200;
 const MAX_DIRECTIONS_LENGTH = 60000;
 /** Words that make a different character of the same name: Mrs. Tesman, Young Will, Cop 2. */
-const DISTINGUISHING_WORD_PATTERN =
-  /^(?:mrs|miss|ms|lady|madame?|mme|mlle|frau|señora|young(?:er)?|old(?:er)?|little|adult|teen|jr|junior|an?|other|another|first|second|third|fourth|\d+|[ivx]+|.)$/;
+const DISTINGUISHING_WORD_PATTERN = new RegExp(
+  `^(?:mrs|miss|ms|lady|madame?|mme|mlle|frau|senora|young(?:er)?|old(?:er)?|little|adult|teen|jr|junior|an?|other|another|${NUMBER_WORDS}|.)$`,
+);
+/** Below this number of lines, a part is too small for a similar word to be a slip of its name. */
+const MIN_LEAD_LINE_COUNT = 10;
 
 function listSpeakers(turns: readonly string[][]): Speaker[] {
   return [...countValues(turns.flat())]
@@ -150,6 +155,20 @@ function findFullNames(
     : new Map();
 }
 
+/** Whether `name` is a whole word in some line, as an abbreviation or a slip would not be. */
+function isUsedInText(
+  { scenes }: Pick<ParsedScript, 'scenes'>,
+  name: string,
+): boolean {
+  const pattern = new RegExp(
+    `(?:^|\\s)${escapeRegExp(name)}(?:$|[\\s.,;:!?])`,
+    'i',
+  );
+  return scenes.some(({ lines }) =>
+    lines.some(line => pattern.test(line.text)),
+  );
+}
+
 /** Finds names that are probably another spelling of one character. */
 export function suggestMerges(
   script: Pick<ParsedScript, 'scenes'>,
@@ -176,7 +195,10 @@ export function suggestMerges(
     }
     const suggestions = speakers.flatMap(target => {
       const reason = source === target ? undefined : getReason(source, target);
-      return reason && !areConversing(source, target)
+      return reason &&
+        !areConversing(source, target) &&
+        (target.lineCount >= MIN_LEAD_LINE_COUNT ||
+          !isUsedInText(script, source.name))
         ? { sourceName: source.name, targetName: target.name, reason }
         : [];
     });

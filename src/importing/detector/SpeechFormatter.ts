@@ -67,7 +67,10 @@ export class SpeechFormatter {
   formatSpeech(blocks: readonly ClassifiedBlock[]): string {
     let speech = '';
     for (const block of blocks) {
-      const text = this.formatBlock(block);
+      // A speech that a page break divides has a dash on both sides of the break.
+      const text = speech.endsWith('--')
+        ? this.formatBlock(block).replace(DIALOGUE_DASH_PATTERN, '')
+        : this.formatBlock(block);
       const keepsBreak =
         block.firstLine.role !== undefined ||
         ((this.profile.isVerse || !this.profile.isWrapped) &&

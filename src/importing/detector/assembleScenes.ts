@@ -5,8 +5,12 @@ import type { ClassifiedBlock } from './classifyBlocks';
 import { formatTitleCase } from './names';
 import { unwrapLines, type SpeechFormatter } from './SpeechFormatter';
 import { isBracketed, removeEnclosingBrackets } from './textPatterns';
+import { TABLEAU_WORDS } from './vocabulary';
 
-const MONOLOGUE_SPEAKER = 'Speaker';
+const TABLEAU_PATTERN = new RegExp(
+  `^${TABLEAU_WORDS} \\S+$|^\\S+ ${TABLEAU_WORDS}$`,
+  'i',
+);
 const MAX_SUBTITLE_LENGTH = 60;
 
 /** A heading, a paragraph of action, or the blocks of one uninterrupted speech. */
@@ -70,6 +74,7 @@ function createLine(
 class SceneList {
   readonly scenes: ParsedScene[] = [{ heading: '', lines: [] }];
   private act: string | undefined;
+  private tableau: string | undefined;
   private hasSceneHeading = false;
 
   addLine(line: ParsedLine): void {
@@ -77,16 +82,22 @@ class SceneList {
   }
 
   addHeading(block: ClassifiedBlock): void {
-    const { act, scene } = block.firstLine.heading!;
+    const { act, scene: division = '' } = block.firstLine.heading!;
+    const isTableau = TABLEAU_PATTERN.test(division);
+    const scene = isTableau ? '' : division;
+    const startsNewPart = act ?? (isTableau && this.tableau);
     const previous = this.scenes.at(-1)!;
     // An act's opening directions go into its first scene.
     const isLeadIn =
       !this.hasSceneHeading &&
-      (previous.lines.length === 0 || !act || !previous.heading) &&
+      (previous.lines.length === 0 || !startsNewPart || !previous.heading) &&
       previous.lines.every(line => line.kind === 'action');
     const lines = isLeadIn ? this.scenes.pop()!.lines : [];
     this.act = act ?? this.act;
-    this.hasSceneHeading = scene !== undefined;
+    if (act || isTableau) {
+      this.tableau = isTableau ? division : undefined;
+    }
+    this.hasSceneHeading = scene !== '';
 
     const description = unwrapLines(block.text);
     const isSubtitle =
@@ -97,7 +108,7 @@ class SceneList {
       ? formatTitleCase(description.replace(/[.\s=*-]+$/, ''))
       : '';
     const heading =
-      [this.act, scene].filter(Boolean).join(', ') +
+      [this.act, this.tableau, scene].filter(Boolean).join(', ') +
       (subtitle && `: ${subtitle}`);
     this.scenes.push({ heading, lines });
     if (!isSubtitle) {
@@ -115,7 +126,7 @@ export async function assembleScenes(
   task: ImportTask,
 ): Promise<ParsedScene[]> {
   const sceneList = new SceneList();
-  let speakers = [MONOLOGUE_SPEAKER];
+  let speakers = [cast.monologueSpeaker];
   await task.forEach(await groupBlocks(blocks, task), group => {
     const [{ kind, text, firstLine }] = group;
     if (kind === 'heading') {

@@ -72,6 +72,16 @@ function scoreContext(
   );
 }
 
+/** Away from a page break, a screenplay marks a cue (CONT'D) only after action. */
+function scoreNextCue(
+  next: Block | undefined,
+  { isScreenplay, hasGaps, hasActionColumn }: LayoutProfile,
+): number {
+  const isResumed =
+    next?.firstLine.label?.isContinued && !next.firstLine.isPageStart;
+  return isResumed && isScreenplay && !hasGaps && !hasActionColumn ? 6 : 0;
+}
+
 function getStatedKind(
   { firstLine: { heading, label, role } }: Block,
   context: Context,
@@ -149,6 +159,7 @@ export async function classifyBlocks(
     const score = certainKind
       ? Infinity
       : scores[index]! +
+        scoreNextCue(blocks[index + 1], profile) +
         scoreContext(block, blocks[index - 1]!, context, profile);
     const classifiedBlock = {
       kind: certainKind ?? (score > 0 ? 'action' : 'speech'),

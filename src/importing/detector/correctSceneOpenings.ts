@@ -3,7 +3,7 @@ import type { DirectionModel } from './DirectionModel';
 import type { AcceptedLabel } from './findLabels';
 import { getNameKey } from './names';
 import type { Block } from './segmentBlocks';
-import { splitWords } from './textPatterns';
+import { isUpperCase, splitWords } from './textPatterns';
 import { CONJUNCTION_PATTERN } from './vocabulary';
 
 /** Whether a labelled block is a setting or a list of who is on stage, as "Conti. The Prince." is. */
@@ -78,7 +78,12 @@ export function correctSceneOpenings(
     );
   return blocks.map((block, index) => {
     const { firstLine } = block;
-    if (isUnderHeading(index) && isSceneDescription(block, cast, model)) {
+    const canBeDescription =
+      isUnderHeading(index) ||
+      (isUnderHeading(index - 1) &&
+        !blocks[index - 1]!.firstLine.label &&
+        isUpperCase(block.text.split('.', 1)[0]!));
+    if (canBeDescription && isSceneDescription(block, cast, model)) {
       return {
         ...block,
         firstLine: { ...firstLine, label: undefined },

@@ -10,7 +10,10 @@ import { detectLanguage } from './detectLanguage';
 import { DirectionModel } from './DirectionModel';
 import { measureLayout } from './layoutProfile';
 import { markLines, type MarkedLine } from './markLines';
-import { findLicenceBounds, findPlayBounds } from './playBounds';
+import { markNumberedScenes } from './markNumberedScenes';
+import { markPlaceHeadings } from './markPlaceHeadings';
+import { markTitleBlock } from './markTitleBlock';
+import { findLicenceBounds, splitPlay } from './playBounds';
 import { removeArtifacts } from './removeArtifacts';
 import { segmentBlocks } from './segmentBlocks';
 import { SpeechFormatter } from './SpeechFormatter';
@@ -26,12 +29,12 @@ interface DetectedScript {
 
 async function detectScenes(
   lines: readonly MarkedLine[],
+  cast: Cast,
   document: LayoutDocument,
   language: string,
   task: ImportTask,
 ): Promise<ParsedScene[]> {
   const profile = measureLayout(lines, document);
-  const cast = new Cast(lines);
   const segments = await segmentBlocks(lines, profile, task);
   const model = new DirectionModel(cast.spellings, language);
   if (!profile.hasActionColumn) {
@@ -61,18 +64,21 @@ export async function detectScript(
   task: ImportTask,
 ): Promise<DetectedScript> {
   const licence = findLicenceBounds(document.lines);
+  const bodyLines = markNumberedScenes(
+    markTitleBlock(document.lines.slice(licence.start, licence.end)),
+  );
   const cleanLines = await splitDualDialogue(
-    await removeArtifacts(
-      document.lines.slice(licence.start, licence.end),
-      task,
-    ),
+    await removeArtifacts(bodyLines, task),
     task,
   );
-  const lines = await markLines({ ...document, lines: cleanLines }, task);
-  const { start, end } = findPlayBounds(lines);
+  const lines = await markPlaceHeadings(
+    await markLines({ ...document, lines: cleanLines }, task),
+    task,
+  );
+  const sections = splitPlay(lines);
   await task.yieldControl();
   const playLines = await bracketItalicDirections(
-    lines.slice(start, end),
+    sections.play,
     document.isWrapped,
     task,
   );
@@ -80,10 +86,11 @@ export async function detectScript(
   const { title, frontLines } = extractTitle(
     document,
     headerLines,
-    lines.slice(0, start),
+    sections.front,
   );
-  const backLines = [...lines.slice(end), ...document.lines.slice(licence.end)];
+  const backLines = [...sections.back, ...document.lines.slice(licence.end)];
   const language = detectLanguage(playLines);
+  const cast = new Cast(playLines, sections.front);
   return {
     title,
     language,
@@ -94,7 +101,7 @@ export async function detectScript(
         document.isWrapped,
         task,
       )),
-      ...(await detectScenes(playLines, document, language, task)),
+      ...(await detectScenes(playLines, cast, document, language, task)),
       ...(await createSupplementaryScenes(
         'End notes',
         backLines,

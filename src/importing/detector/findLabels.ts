@@ -14,6 +14,7 @@ import {
   matchCandidates,
   type LabelMatch,
 } from './labelMatches';
+import { isStanzaOpening } from './labelPosition';
 import { getNameKey } from './names';
 import { CONJUNCTION_PATTERN, JOINT_SPEAKER_PATTERN } from './vocabulary';
 import { WordUsage } from './WordUsage';
@@ -51,7 +52,7 @@ function isPlausibleMixedCaseName(
 ): boolean {
   const { name, lineIndex, placement } = label;
   const { text, gapBefore, indent } = lines[lineIndex]!;
-  const wordCount = name.split(' ').length;
+  const wordCount = name.split(' & ', 1)[0]!.split(' ').length;
   if (
     canBeVocative(label) ||
     name.includes(',') ||
@@ -99,12 +100,13 @@ function isAcceptable(
   }
   const isUnmistakable =
     label.separator === 'colon' &&
-    label.letterCase === 'upper' &&
-    convention.model.separator === 'colon';
+    (nameCounts.has(label.key) ||
+      (label.letterCase === 'upper' && convention.model.separator === 'colon'));
   if (
     !(isRegular || isUnmistakable) ||
     !convention.hasSpeech(label) ||
-    isInterjection(label)
+    isInterjection(label) ||
+    isStanzaOpening(label, lines)
   ) {
     return false;
   }
@@ -138,14 +140,17 @@ function appendLabel(
     const hasSameGap =
       lines[lineIndex]!.gapBefore >=
       Math.max(1, lines[previous.lineIndex]!.gapBefore);
+    const isRepeatedCue =
+      previous.key === match.label.key && lines[lineIndex]!.isPageStart;
     const isSpeech =
+      !isRepeatedCue &&
       placement !== 'run-in' &&
       previous.isEstablished &&
       !(isKnown && hasSameGap);
     if (!match.isRegular || isSpeech) {
       return;
     }
-    if (previous.speech === '') {
+    if (previous.speech === '' && !isRepeatedCue) {
       labels.pop();
     }
   }
@@ -169,7 +174,7 @@ async function applyConvention(
     convention,
     task,
   );
-  const nameCounts = await countNames(matchesByLine, convention, task);
+  const nameCounts = await countNames(matchesByLine, convention, lines, task);
   const commaRatio = getMatchRatio(
     matchesByLine.flat(),
     ({ label, isRegular }) =>

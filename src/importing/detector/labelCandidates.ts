@@ -41,7 +41,7 @@ type LabelTail = Pick<
 const MAX_LABEL_LENGTH = 70;
 const MAX_NAME_WORD_COUNT = 5;
 const MAX_CANDIDATE_COUNT = 4;
-const BOUNDARY_PATTERN = /[.:：](?<!\d.(?=\d))|[,([（\t—–]|--| - | {2}|$/g;
+const BOUNDARY_PATTERN = /[.:：](?<!\d.(?=\d))|[,([（\t—–]|--| ?- | {2}|$/g;
 const SEPARATOR_PATTERN =
   /^\s*(?:(\.?\s?[:：])|(\.?\s*(?:[—–]|--+)|\.-|\.? ?-(?= |$))|(\.(?!\.)))?\s*/;
 const NON_NAME_PATTERN =

@@ -1,7 +1,9 @@
 import type { ImportTask } from '../ImportTask';
+import type { LayoutLine } from '../layout/layoutDocument';
 import { countValues, incrementCount } from '../statistics';
 import type { Label } from './labelCandidates';
 import { isInterjection, type LabelConvention } from './labelConvention';
+import { isStanzaOpening } from './labelPosition';
 import { INTERJECTION_PATTERN } from './vocabulary';
 
 /** A candidate that follows the convention, or departs from it in one way. */
@@ -71,6 +73,7 @@ export async function matchCandidates(
 export async function countNames(
   matchesByLine: readonly LabelMatch[][],
   convention: LabelConvention,
+  lines: readonly LayoutLine[],
   task: ImportTask,
 ): Promise<Map<string, number>> {
   const counts = new Map<string, number>();
@@ -86,6 +89,7 @@ export async function countNames(
       canBeVocative(label) ||
       label.lineIndex === speechIndex ||
       isInterjection(label) ||
+      isStanzaOpening(label, lines) ||
       !convention.hasSpeech(label)
     ) {
       return;

@@ -6,7 +6,8 @@ import {
   sampleEvenly,
 } from '../statistics';
 import type { Label } from './labelCandidates';
-import { endsSentence, startsWithBracket } from './textPatterns';
+import { endsSentence, isUpperCase, startsWithBracket } from './textPatterns';
+import { CONJUNCTION_PATTERN, JOINT_SPEAKER_PATTERN } from './vocabulary';
 
 /** The ratio of examples from which a trait counts as a rule. */
 export const RULE_RATIO = 0.85;
@@ -96,6 +97,26 @@ export function createPositionTest(
       endsSentence(previousLine.text);
     return isMisplaced ? 1 : count;
   };
+}
+
+/** Whether `label` is a phrase between lines of lyrics in capitals, and aligned with them. */
+export function isStanzaOpening(
+  { name, lineIndex }: Label,
+  lines: readonly LayoutLine[],
+): boolean {
+  const { text, indent } = lines[lineIndex]!;
+  return (
+    text === name &&
+    [lines[lineIndex - 1], lines[lineIndex + 1]].every(
+      line =>
+        line &&
+        Math.abs(line.indent - indent) < 1 &&
+        isUpperCase(line.text) &&
+        !startsWithBracket(line.text),
+    ) &&
+    name.split(CONJUNCTION_PATTERN).some(part => part.split(' ').length > 2) &&
+    !name.split(' ').some(word => JOINT_SPEAKER_PATTERN.test(word))
+  );
 }
 
 /** Returns a test of whether the line under a name is laid out like the examples' speeches. */

@@ -87,7 +87,7 @@ export function measureLayout(
       !endsSentence(lines[index - 1]!.text),
   );
   const isVerse =
-    runOnLines.length > 2 &&
+    runOnLines.length > 1 &&
     getMatchRatio(runOnLines, line => startsInLowerCase(line.text)) < 0.5;
   const isScreenplay =
     lines.some(line => line.heading?.isSlugline) ||

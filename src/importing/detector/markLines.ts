@@ -4,12 +4,14 @@ import { getMatchRatio } from '../statistics';
 import { findLabels, type AcceptedLabel } from './findLabels';
 import { parseHeading, type Heading } from './headings';
 import { findLabelCandidates, parseStatedLabel } from './labelCandidates';
-import { startsWithBracket } from './textPatterns';
+import { isUpperCase, startsWithBracket } from './textPatterns';
 import {
   CAST_HEADING_PATTERN,
   CREDIT_PATTERN,
   DIRECTION_START_PATTERN,
   NON_SPEAKER_PATTERN,
+  PRODUCTION_CUE_PATTERN,
+  SHOT_PATTERN,
   TRANSITION_PATTERN,
 } from './vocabulary';
 
@@ -18,6 +20,9 @@ const NON_SPEAKER_PATTERNS = [
   TRANSITION_PATTERN,
   CAST_HEADING_PATTERN,
 ];
+
+/** A line with no lower case outside parentheses. */
+const CUE_OR_LYRIC_PATTERN = /^[^\p{Ll}(]*(?:\(|$)/u;
 
 export interface MarkedLine extends LayoutLine {
   heading?: Heading;
@@ -56,8 +61,14 @@ export async function markLines(
           isDoubtful: false,
         };
       }
-      const candidates =
-        line.role || line.heading ? [] : findLabelCandidates(line, index);
+      if (line.role || line.heading) {
+        return [];
+      }
+      if (PRODUCTION_CUE_PATTERN.test(line.text)) {
+        line.isTechnicalCue = true;
+        return [];
+      }
+      const candidates = findLabelCandidates(line, index);
       const [candidate] = candidates;
       if (
         candidate &&
@@ -66,7 +77,8 @@ export async function markLines(
         line.isTechnicalCue =
           !startsWithBracket(line.text) &&
           (candidate.letterCase === 'upper' ||
-            (candidate.separator === 'colon' && !document.isWrapped));
+            (['colon', 'gap'].includes(candidate.separator) &&
+              !document.isWrapped));
         return [];
       }
       if (
@@ -76,10 +88,23 @@ export async function markLines(
       ) {
         return [];
       }
+      if (candidate && SHOT_PATTERN.test(candidate.name)) {
+        // Beside other capitals, the line can be a lyric or a shouted speech.
+        line.isTechnicalCue =
+          isUpperCase(line.text) &&
+          ![index - 1, index + 1].some(position =>
+            CUE_OR_LYRIC_PATTERN.test(document.lines[position]?.text ?? ''),
+          );
+        return [];
+      }
       return candidates;
     },
   );
-  if (getMatchRatio(lines, line => line.role) < 0.5) {
+  const statedRatio = getMatchRatio(
+    lines,
+    ({ role, heading }) => role && role !== 'title-page' && !heading,
+  );
+  if (statedRatio < 0.5) {
     for (const [index, label] of await findLabels(
       candidatesByLine,
       document,

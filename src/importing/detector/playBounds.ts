@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import takeWhile from 'lodash/takeWhile';
 import type { LayoutLine } from '../layout/layoutDocument';
 import { getMatchRatio } from '../statistics';
@@ -6,7 +7,7 @@ import { isTitleLine } from './supplementaryText';
 import { BACK_MATTER_PATTERN, CAST_HEADING_PATTERN } from './vocabulary';
 
 /** A range of line indexes; `end` is exclusive. */
-export interface Bounds {
+interface Bounds {
   start: number;
   end: number;
 }
@@ -43,7 +44,8 @@ function findCastListEnd(lines: readonly MarkedLine[]): number {
     lines.slice(start, end).filter(isEstablishedLabel).length;
   if (
     castIndex < 0 ||
-    lines[castIndex - 1]?.label?.isEstablished ||
+    // The first line is the title, even where it is also a character's name.
+    (castIndex > 1 && isEstablishedLabel(lines[castIndex - 1]!)) ||
     countLabels(0, castIndex) > countLabels(castIndex) * 0.1
   ) {
     return 0;
@@ -152,7 +154,7 @@ function findPlayEnd(lines: readonly MarkedLine[], start: number): number {
 }
 
 /** Returns the lines of the play itself, without its front and back matter. */
-export function findPlayBounds(lines: readonly MarkedLine[]): Bounds {
+function findPlayBounds(lines: readonly MarkedLine[]): Bounds {
   const titlePageEnd = findTitlePageEnd(lines);
   if (getMatchRatio(lines, line => line.role) === 1) {
     return { start: titlePageEnd, end: lines.length };
@@ -169,4 +171,23 @@ export function findPlayBounds(lines: readonly MarkedLine[]): Bounds {
     (fadeInIndex >= matterEnd ? fadeInIndex : firstSceneIndex) ||
     Number(startsWithTitle(lines));
   return { start, end: findPlayEnd(lines, start) };
+}
+
+export function splitPlay(
+  lines: readonly MarkedLine[],
+): Record<'front' | 'play' | 'back', MarkedLine[]> {
+  const { start, end } = findPlayBounds(lines);
+  const front = lines.slice(0, start);
+  // A single scene can have its cast list under its heading.
+  const openingHeadings = front.filter(
+    (line, index) =>
+      line.heading &&
+      !lines[start]?.heading &&
+      CAST_HEADING_PATTERN.test(front[index + 1]?.text ?? ''),
+  );
+  return {
+    front: difference(front, openingHeadings),
+    play: openingHeadings.concat(lines.slice(start, end)),
+    back: lines.slice(end),
+  };
 }

@@ -4,7 +4,10 @@ import {
   LETTER_SPACED_PREFIX,
   removeLetterSpacing,
 } from '../layout/letterSpacing';
-import { PAGE_NUMBER_PATTERN } from '../layout/pageFurniture';
+import {
+  PAGE_NUMBER_PATTERN,
+  REVISION_HEADER_PATTERN,
+} from '../layout/pageFurniture';
 import { getMatchRatio } from '../statistics';
 import { parseHeading } from './headings';
 import { isUpperCase } from './textPatterns';
@@ -12,14 +15,18 @@ import { isUpperCase } from './textPatterns';
 const CONTINUATION_PATTERN =
   /^(?:\( ?(?:MORE|[Mm]ore) ?\)|(?:\w{1,5}\s+)?\(?CONTINUED\)?:?(?:\s+\(\d+\))?(?:\s+\d\w{0,4})?)$/;
 const RULE_PATTERN = /^[*_=~#•-][\s*_=~#•-]{2,}$|^\*$|^\[Illustration\]$/;
+/** Where an audition starts and ends in sides. Without an arrow or "HERE", it can be a speech. */
+const SIDES_MARK_PATTERN =
+  /^(?:[<←][ <=-]*(?:START|END|STOP)(?: HERE)?|(?:START|END|STOP)(?: HERE)?[ >=-]*[>→]|(?:START|END) HERE)$/;
 const MARGIN_MARK_PATTERN =
   /^(?:FTLN \d+\s+|\d{1,4}[.)]?\t)|(?:\t| {2})\d{1,4}$|\s\*$/g;
 /** Some electronic editions repeat a copyright notice between acts. */
 const LEGAL_NOTICE_PATTERN = /^<<THIS ELECTRONIC VERSION/;
 const MIN_PAGE_LINE_COUNT = 12;
+const MIN_WATERMARK_LENGTH = 5;
 const MAX_HEADER_LENGTH = 100;
 
-/** A number directly under a name is that character's speech. */
+/** A bare number directly under a name is that character's speech. */
 function isPageNumber(lines: readonly LayoutLine[], index: number): boolean {
   const line = lines[index];
   if (!line || line.page || !PAGE_NUMBER_PATTERN.test(line.text)) {
@@ -29,7 +36,20 @@ function isPageNumber(lines: readonly LayoutLine[], index: number): boolean {
   const isUnderName =
     previousText.endsWith(':') ||
     (isUpperCase(previousText) && /^[\p{L} ]{1,16}$/u.test(previousText));
-  return line.gapBefore > 0 || !isUnderName;
+  return (
+    line.gapBefore > 0 ||
+    !isUnderName ||
+    !/^\d+\.?$/.test(line.text) ||
+    PAGE_NUMBER_PATTERN.test(lines[index + 1]?.text ?? '')
+  );
+}
+
+/** A production draft's header, which ends with the page number. */
+function isRevisionHeader({ text }: LayoutLine): boolean {
+  return (
+    /\s\d{1,3}[A-Z]?\.$/.test(text.slice(-6)) &&
+    REVISION_HEADER_PATTERN.test(text)
+  );
 }
 
 /** Finds, in text copied from a PDF, the lines that repeat with each page number. */
@@ -61,7 +81,8 @@ async function findRunningHeaders(
     const { text } = lines[indexes[0]!]!;
     const countsPages =
       indexes.length > 2 &&
-      (text.includes('\t') || text.length > 12) &&
+      // Three or four short lines that count up can be numbered characters.
+      (indexes.length > 4 || text.includes('\t') || text.length > 12) &&
       indexes
         .map(getEdgeNumber)
         .every((number, order, [first]) => number === first! + order);
@@ -78,6 +99,24 @@ async function findRunningHeaders(
     );
   };
   return new Set([...indexesByKey.values()].filter(isHeader).flat());
+}
+
+/** Copied from a PDF, a diagonal watermark comes as one letter a line. */
+function findWatermarkLetters(lines: readonly LayoutLine[]): Set<number> {
+  const runs: number[][] = [];
+  lines.forEach(({ text, role }, index) => {
+    if (role || text.length > 2 || !/^\p{L}+$/u.test(text)) {
+      return;
+    }
+    if (runs.at(-1)?.at(-1) !== index - 1) {
+      runs.push([]);
+    }
+    runs.at(-1)!.push(index);
+  });
+  const isWatermark = (run: number[]) =>
+    run.length >= MIN_WATERMARK_LENGTH &&
+    getMatchRatio(run, index => lines[index]!.text.length === 1) > 0.7;
+  return new Set(runs.filter(isWatermark).flat());
 }
 
 function cleanLine(line: LayoutLine): LayoutLine {
@@ -107,6 +146,7 @@ export async function removeArtifacts(
   task: ImportTask,
 ): Promise<LayoutLine[]> {
   const headerIndexes = await findRunningHeaders(lines, task);
+  const watermarkIndexes = findWatermarkLetters(lines);
   const keptLines: LayoutLine[] = [];
   let inheritedProperties: Partial<LayoutLine> | undefined;
   let isInNotice = false;
@@ -118,11 +158,17 @@ export async function removeArtifacts(
       keptLines.push(line);
     } else if (
       headerIndexes.has(index) ||
+      watermarkIndexes.has(index) ||
       CONTINUATION_PATTERN.test(line.text) ||
+      isRevisionHeader(line) ||
       isPageNumber(lines, index)
     ) {
       inheritedProperties = { isPageStart: true, gapBefore: 0 };
-    } else if (isInNotice || RULE_PATTERN.test(line.text)) {
+    } else if (
+      isInNotice ||
+      RULE_PATTERN.test(line.text) ||
+      SIDES_MARK_PATTERN.test(line.text)
+    ) {
       inheritedProperties = { gapBefore: 2 };
     } else {
       keptLines.push(

@@ -1,5 +1,7 @@
 import escapeRegExp from 'lodash/escapeRegExp';
+import maxBy from 'lodash/maxBy';
 import type { ImportTask } from '../ImportTask';
+import { countValues } from '../statistics';
 import type { Cast } from './Cast';
 import { getNameKey } from './names';
 import type { Block } from './segmentBlocks';
@@ -16,8 +18,12 @@ export async function splitEmbeddedLabels(
   const labels = blocks.flatMap(({ firstLine: { label } }) =>
     label?.placement === 'run-in' ? label : [],
   );
-  const model = labels.find(
-    label => label.separator === 'period' || label.separator === 'colon',
+  const separatorCounts = countValues(labels.map(label => label.separator));
+  const model = maxBy(
+    labels.filter(
+      label => label.separator === 'period' || label.separator === 'colon',
+    ),
+    label => separatorCounts.get(label.separator),
   );
   if (!model) {
     return blocks;

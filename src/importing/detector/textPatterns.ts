@@ -1,4 +1,5 @@
-const SENTENCE_END_PATTERN = /[.!?…:;—–。！？؟।)\]）-]["'”’»« ]{0,3}$/;
+const SENTENCE_END_PATTERN =
+  /(?<!Mrs?|Ms|Dr)[.!?…:;—–。！？؟।)\]）-]["'”’»« ]{0,3}$/;
 const CLOSERS_BY_OPENER = new Map([
   ['(', ')'],
   ['[', ']'],

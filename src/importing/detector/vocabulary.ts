@@ -16,22 +16,25 @@ function createWordSet(list: string): ReadonlySet<string> {
 }
 
 export const ACT_WORDS = createAlternatives(
-  `act acte acto atto ato akt aufzug actus actul bedrijf jornada näytös perde
+  `act acte acto atto ato akt(?:en)? aufzug actus actul bedrijf jornada näytös perde
   dějství felvonás действие акт дія πρ[αά]ξη الفصل מערכה`,
 );
 
+/** A division between an act and its scenes, or in place of them. */
+export const TABLEAU_WORDS = createAlternatives('bild tableau cuadro картина');
+
 export const SCENE_WORDS = createAlternatives(
-  `sc[eè]ne escena sc[oa]?ena scen cena szene auftritt bild tableau cuadro
-  to+neel kohtaus sahne jelenet явление сцена картина ява σκην[ηή] المشهد תמונה`,
+  `sc[eè]ne escena sc[oa]?ena scen(?:en)? cena szene auftritt ${TABLEAU_WORDS}
+  to+neel kohtaus sahne jelenet явление сцена ява вихід σκην[ηή] المشهد תמונה`,
 );
 
 export const NUMBER_WORDS = createAlternatives(
-  `\\d{1,3}(?:[.-][\\dIVX]{1,4})?(?:st|nd|rd|th|[a-z])? [ivxl]{1,7}
+  `\\d{1,3}(?:[.-][\\dIVX]{1,4})?(?:st|nd|rd|th|[a-z])? [ivxlіх]{1,7}
   one two three four five six seven eight nine ten eleven twelve [a-z]{3,5}teen(?:th)? twenty
   first second third fourth fifth sixth seventh eighth ninth tenth last
   premi[eè]re? seconde [a-z-]{3,12}i[eè]me derni[eè]re
   erste[rs]? [a-zöü]{3,14}te[rs]?
-  (?:prim|primer|primeir|se[cg][ou]nd|tercer|terceir|terz|terti|[cq]uart|quint|se[sx]t|s[eé][pt]?tim|o[cti]tav|noven|non|d[eé]cim|[uú]ltim|[uú]nic)(?:[oa]|us)
+  (?:prim|primer|primeir|se[cg][ou]nd|tercer|terceir|terz|terti|[cq]uart|quint|se[sx]t|s[eé][pt]?tim|o[cti]tav|noven|non|(?:un|duo)?d[eé]cim(?:[oa][a-zé]{3,7})?|[uú]ltim|[uú]nic)(?:[oa]|us)
   eerste tweede derde vierde vijfde första andra tredje fjärde femte første anden fjerde
   pierwsz[ya] drug[ia] trzecia? czwart[ya] piąt[ya]
   (?:перв|перш|втор|друг|трет|четв|пят|шест|сед|сем|вос|девя|деся|один|двен|трин|четыр|двадц|последн)[а-яё]{1,10}`,
@@ -44,8 +47,8 @@ export const UNNUMBERED_HEADING_PATTERN = createWholePattern(
 
 export const CAST_HEADING_PATTERN = createWholePattern(
   `(?:the_|list_of_)?(?:characters|persons|people|cast)(?:_(?:of|in)_[a-z_]{3,30}|_represented|_list)?
-  dramatis_person(?:ae|æ) personnages acteurs personen personajes personas personaggi
-  personagens osoby (?:действующие_)?лица дійові_особи`,
+  dramatis_person(?:ae|æ) personnages acteurs personen personer(?:na)? personages personajes personas personaggi
+  personagens osoby (?:действующие_)?лица дійові_(?:особи|люд[еи])`,
 );
 
 export const BACK_MATTER_PATTERN = createWholePattern(
@@ -58,17 +61,29 @@ export const CREDIT_PATTERN =
 
 /** Labels that look like a character's name but introduce no speech. */
 export const NON_SPEAKER_PATTERN = createWholePattern(
-  `[sv]?f\\/?x lx sound(?:_effects?)? music grams atmos lights? lighting setting set time
+  `(?:[sv]?f\\/?x|lx|sound|music|lights?|lighting)(?:_effects?|_(?:cue|q)_?#?\\d{0,3})?
+  (?:[sv]?fx|lx)_?\\d{1,3} grams atmos (?:stage_)?directions? setting set time
   place location at_rise character scene notes? n\\.?b title subtitle super caption chyron insert
   (?:the_)?end curtain blackout intermission interval omitted later continuous beat pause
   silence song duet air finale exit exeunt enter author by written_by contact copyright
   rideau vorhang tel[oó]n sipario занавес пауза молчание fin finis ende конец`,
 );
 
+/** A numbered song title, or a radio script's spot effect. */
+export const PRODUCTION_CUE_PATTERN =
+  /^(?:#|N[Oo]\.|Song|SONG) ?#?\d{1,2}[A-Za-z]?[\s.:–—-]+(?:["“][^"”]*[^.!?"”]["”]|[^\p{Ll}]*\p{Lu})(?: \(.*\))?$|^(?:\d+\.\s)?SPOT:[^\p{Ll}!?]+$/u;
+
 export const TRANSITION_PATTERN = createPrefixPattern(
   `fade_(?:in|out|to|up) (?:[a-z]+_)?(?:cut|dissolve|wipe)_to back_to intercut montage
   flash_?back series_of close_(?:on|up) close-?up (?:new_|reverse_|wide_)?angle
-  end_(?:of|act|teaser|cold|flashback|montage|credits) (?:moments?|minutes|hours|days)_later title_(?:card|over)`,
+  end_(?:of|act|teaser|cold|flashback|montage|credits) (?:moments?|minutes|hours|days)_later title_(?:card|over)
+  fin_(?:del?|du) ende_des`,
+);
+
+/** Shot headings, which have the form of a cue. Lyrics can start in the same way. */
+export const SHOT_PATTERN = createPrefixPattern(
+  `(?:at|in|on|from|through|under|behind|inside|outside|[a-z]{2,}ing)_(?:the|back)
+  (?:various|quick|wide|long|medium|close|tracking|establishing|aerial)_shots?`,
 );
 
 export const DIRECTION_START_PATTERN = createPrefixPattern(
@@ -86,7 +101,7 @@ export const HONORIFIC_PATTERN = new RegExp(
 );
 
 export const CONJUNCTION_PATTERN =
-  /\s*[,&/+]\s*(?:and )?| (?:and|et|und|y|e|и|en|och|og) /i;
+  /\s*[,&/+]\s*(?:and )?| (?:and|et|und|y|e|и|і|й|та|en|och|og) /i;
 
 /** Words that make a phrase a sentence, not a name. */
 export const SENTENCE_WORD_PATTERN = new RegExp(
@@ -102,7 +117,7 @@ export const INTERJECTION_PATTERN = createWholePattern(
 );
 
 export const JOINT_SPEAKER_PATTERN = createWholePattern(
-  'all both omnes everyone chorus tous toutes alle beide tod[oa]s tutti все оба обе',
+  'all both omnes everyone chorus ensemble company tous toutes alle beide tod[oa]s tutti все оба обе',
 );
 
 /** Words typical of stage directions. */
@@ -112,6 +127,19 @@ export const DIRECTION_WORDS = createWordSet(
   reads sings dies kneels sleeps vorige vorigen précédents mêmes dichos
   sort sortent entrent tritt treten beiseite vase vanse aparte entran
   входит входят уходит уходят слышно слышен слышится сценой садится пауза`,
+);
+
+/** Places and times of day, with which a scene's title often ends. */
+export const SETTING_WORDS = createWordSet(
+  `room kitchen bedroom bathroom hall hallway corridor attic cellar basement study library
+  house home flat apartment cottage castle palace tower garden yard courtyard porch roof rooftop
+  office school classroom playground hospital ward church chapel prison cell court courtroom
+  shop store market bar pub inn tavern cafe café diner restaurant hotel lobby theatre studio
+  street road alley square bridge park station platform airport car train bus ship deck harbour
+  forest wood woods field farm barn camp cave beach shore river lake island graveyard cemetery
+  day night morning afternoon evening dawn dusk midnight later continuous
+  cuisine chambre salon jardin rue gare forêt nuit matin soir küche zimmer garten straße wald
+  nacht abend cocina sala casa calle jardín bosque noche кухня комната сад улица лес ночь утро`,
 );
 
 /** First- and second-person words, which directions do not use. */

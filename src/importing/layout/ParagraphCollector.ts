@@ -8,6 +8,12 @@ import {
 } from './layoutDocument';
 import { assertSourceLineCount } from './sourceLimits';
 import { createStyledText, joinRuns } from './styledText';
+import {
+  arrangeCells,
+  joinStackedNames,
+  parseHeaderRow,
+  type TableColumns,
+} from './tableRows';
 
 /** Lengths are in points. */
 export interface ParagraphFormat extends TextStyle {
@@ -70,6 +76,7 @@ export class ParagraphCollector {
   private previousSpaceAfter = 0;
   /** The index in `lines` at which each cell of the current row starts. */
   private cellStartIndexes: number[] = [];
+  private columns: TableColumns | undefined;
 
   addText(text: string, format: ParagraphFormat = {}): void {
     const { isBold, isItalic, isUpperCase } = format;
@@ -121,8 +128,14 @@ export class ParagraphCollector {
       .map(startIndex => this.lines.splice(startIndex))
       .reverse();
     this.cellStartIndexes = [];
+    const headerColumns = parseHeaderRow(cells);
+    if (headerColumns) {
+      this.columns = headerColumns;
+      return;
+    }
+    const arrangedCells = joinStackedNames(arrangeCells(cells, this.columns));
     let labelLine: LayoutLine | undefined;
-    cells.forEach((cellLines, cellIndex) => {
+    arrangedCells.forEach((cellLines, cellIndex) => {
       cellLines.forEach((line, index) => {
         if (index === 0 && labelLine) {
           labelLine.text += `\t${line.text}`;

@@ -6,7 +6,7 @@ import { getRowText, type PageRow } from './pageRows';
 
 export const PAGE_NUMBER_PATTERN =
   /^(?:(?:page|p\.|seite|página|pagina|стр\.?) ?)?[-–—[]? ?\d{1,4}[a-z]?\.? ?[-–—\]]?(?: ?(?:of|\/|von|de|sur|из) ?\d{1,4})?$/i;
-const REVISION_HEADER_PATTERN =
+export const REVISION_HEADER_PATTERN =
   /\b(?:rev\.?|revised|revisions?|draft)\W.{0,30}\d{1,2}[/.]\d{1,2}[/.]\d{2}/i;
 const NUMBERED_HEADING_PATTERN = /^\S+ [\dIVX]+\.?$|\b(?:INT|EXT)\b/;
 const MAX_EDGE_ROW_COUNT = 3;

@@ -12,6 +12,7 @@ const TAB_SPACES = ' '.repeat(8);
 const MAX_WRAP_WIDTH = 125;
 const MAX_ITALIC_LINE_COUNT = 40;
 const UNDERSCORE_PATTERN = /(?<!_)_(?!_)/;
+const TYPED_LABEL_PATTERN = /^\p{L}+(?: [\p{L}\d]+)?(?: \([^()]*\))? ?:/u;
 const MARKDOWN_HEADING_PATTERN = /^#{1,6} /;
 
 function hasClosingUnderscore(
@@ -57,6 +58,14 @@ function getCellIndents(text: string): number[] {
   );
 }
 
+/** A speech that is typed on one line often has no full stop, though it is complete. */
+function isTypedSpeech(line: LayoutLine, nextLine = line): boolean {
+  return (
+    TYPED_LABEL_PATTERN.test(nextLine.text) &&
+    /\p{L}$/u.test(line.text.slice(-1))
+  );
+}
+
 /** Hard-wrapped text has no long line, and breaks lines inside sentences. */
 function isHardWrapped(lines: readonly LayoutLine[]): boolean {
   const maxWidth = getPercentile(
@@ -64,7 +73,9 @@ function isHardWrapped(lines: readonly LayoutLine[]): boolean {
     0.99,
   );
   const longLines = lines.filter(
-    line => line.width > Math.max(24, maxWidth / 2),
+    (line, index) =>
+      line.width > Math.max(24, maxWidth / 2) &&
+      !isTypedSpeech(line, lines[index + 1]),
   );
   return (
     maxWidth <= MAX_WRAP_WIDTH &&
