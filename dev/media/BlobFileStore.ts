@@ -7,7 +7,7 @@ import type { FileStore, StoredFile } from '../../src/device/mediaDevices';
 import { TransientError } from '../../src/types/errors';
 import { mediaKeySchema } from '../../src/types/media';
 
-export interface BlobStorage {
+interface BlobStorage {
   getBlob(key: string): Promise<Blob | undefined>;
   setBlob(key: string, blob: Blob): Promise<unknown>;
   deleteBlob(key: string): Promise<unknown>;

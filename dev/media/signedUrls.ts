@@ -3,7 +3,7 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 /** Public, like the emulators' credentials: the server listens on the loopback interface only. */
 const SIGNING_KEY = 'cuelight-development';
 
-export interface SignedRequest {
+interface SignedRequest {
   method: string;
   /** `/files/{key}` or `/prefixes/{keyPrefix}`. */
   path: string;

@@ -6,7 +6,7 @@ export interface EditCosts {
 }
 
 /** A deletion has no `actualIndex`, and an insertion has no `expectedIndex`. */
-export interface AlignmentStep {
+interface AlignmentStep {
   expectedIndex?: number;
   actualIndex?: number;
   cost: number;

@@ -1,6 +1,6 @@
 import type { Line, ScriptContent } from '../types/script';
 
-export interface TextSegment {
+interface TextSegment {
   kind: 'spoken' | 'direction';
   /** For a direction, the text inside the brackets. */
   text: string;

@@ -11,7 +11,7 @@ export interface WordDiff {
   actualText?: string;
 }
 
-export interface LineScore {
+interface LineScore {
   /** An integer from 0 to 100, rounded down so that 69.6 stays under 70. */
   score: number;
   /** Each word of the line and each added word, in reading order. */

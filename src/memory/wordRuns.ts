@@ -1,7 +1,7 @@
 import { Aligner, type EditCosts } from './Aligner';
 import type { Word } from './words';
 
-export interface TokenizedText {
+interface TokenizedText {
   text: string;
   words: readonly Word[];
 }

@@ -19,7 +19,7 @@ export type SpeechInput = (
   listener: Omit<RecognitionListener, 'onLevelsOnly'>,
 ) => Unsubscribe;
 
-export interface ListenOptions extends Omit<CueLineOptions, 'onCue'> {
+interface ListenOptions extends Omit<CueLineOptions, 'onCue'> {
   /** With `isFollowedByOwnLine`: this line also ends when speech runs on into that one. */
   nextSpokenText?: string;
   onTranscript?(transcript: string): void;

@@ -2,7 +2,7 @@ import without from 'lodash/without';
 import type { Holds } from '../types/rehearsal';
 import type { Line } from '../types/script';
 
-export type HoldScope = 'none' | 'line' | 'scene';
+type HoldScope = 'none' | 'line' | 'scene';
 
 export function getHoldScope(holds: Holds, line: Line): HoldScope {
   if (holds.sceneIds.includes(line.sceneId)) {

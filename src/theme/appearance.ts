@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { darkPalette, type Palette } from './palettes';
 
-export interface Appearance {
+interface Appearance {
   palette: Palette;
   isDark: boolean;
   /** Multiplies the size of script text, on top of the system's text size. */

@@ -36,7 +36,7 @@ const participantSchema = z.object({
   hasCamera: z.boolean(),
   joinedAt: z.number(),
 });
-export type Participant = z.infer<typeof participantSchema>;
+type Participant = z.infer<typeof participantSchema>;
 
 const callFieldsSchema = z.object({
   callId: z.string(),

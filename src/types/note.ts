@@ -22,7 +22,7 @@ const noteAnswersSchema = z.object({
   momentBefore: noteTextSchema.default(''),
 });
 export type NoteAnswers = z.infer<typeof noteAnswersSchema>;
-export type NoteTopic = keyof NoteAnswers;
+type NoteTopic = keyof NoteAnswers;
 
 export const NOTE_TOPIC_LABELS: Record<NoteTopic, string> = {
   note: 'Note',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { syncedRecordSchema } from './records';
 
 /** firestore.rules enforces the same length. */
-export const MAX_CAPTION_LENGTH = 500;
+const MAX_CAPTION_LENGTH = 500;
 export const MAX_CLIP_MINUTES = 3;
 /** The size of a post's file, after a clip is re-encoded. */
 export const MAX_POST_MEGABYTES = 100;

@@ -10,7 +10,7 @@ export interface Take {
   partials: [timeMs: number, transcript: string][];
 }
 
-export interface ReplayOptions extends Pick<
+interface ReplayOptions extends Pick<
   CueLineOptions,
   'language' | 'holdsForPauses'
 > {

@@ -7,7 +7,7 @@ interface UserPair {
   authorId: string;
 }
 
-export interface Relationship extends UserPair {
+interface Relationship extends UserPair {
   /** Both accounts are active, and neither has blocked the other. */
   isReachable: boolean;
   /** The reader's follow of the author. */

@@ -25,7 +25,7 @@ const storedRecordSchema = z.object({
   deletedBy: z.string().optional(),
 });
 
-export interface ChangeResolution {
+interface ChangeResolution {
   /** Fields to merge into the record; null leaves it as it is. */
   fields: DocumentFields | null;
   revision: Pick<Revision, 'reason' | 'text' | 'authorId' | 'editorId'> | null;

@@ -2,7 +2,7 @@ import type { CallableDefinition } from '../../../src/types/callable';
 import type { CoreContext } from './CoreContext';
 import { createRefusal } from './createCallable';
 
-export interface RateLimit {
+interface RateLimit {
   maxCount: number;
   windowMs: number;
 }

@@ -4,7 +4,7 @@ import { Row } from './Row';
 import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 
-export interface MenuItem {
+interface MenuSheetItem {
   title: string;
   subtitle?: string;
   icon: LucideIcon;
@@ -15,7 +15,7 @@ export interface MenuItem {
 interface MenuSheetProps {
   title: string;
   /** False entries are skipped, so an item can be conditional. */
-  items: readonly (MenuItem | false)[];
+  items: readonly (MenuSheetItem | false)[];
   /** Runs before the chosen item's `onPress`. */
   onClose(): void;
 }

@@ -11,7 +11,7 @@ export { FormField } from './FormField';
 export { IconButton } from './IconButton';
 export { LeaveGuard } from './LeaveGuard';
 export { ListSheet, MAX_SHORT_LIST_LENGTH } from './ListSheet';
-export { MenuSheet, type MenuItem } from './MenuSheet';
+export { MenuSheet } from './MenuSheet';
 export { OptionSection } from './OptionSection';
 export { ProgressBar } from './ProgressBar';
 export { PromptSheet } from './PromptSheet';

@@ -13,7 +13,7 @@ const NEW_ACCOUNT: PlanFields = {
   firstScriptId: null,
 };
 
-export interface Plan extends PlanStatus {
+interface Plan extends PlanStatus {
   /** False until the account is on this phone; the status is a new Free account's until then. */
   isLoaded: boolean;
 }

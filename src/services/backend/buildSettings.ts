@@ -1,6 +1,6 @@
 import type { FirebaseOptions } from 'firebase/app';
 
-export interface BuildSettings {
+interface BuildSettings {
   firebaseOptions: FirebaseOptions;
   /** Names of the required variables that were unset at bundle time. */
   missingNames: string[];

@@ -22,7 +22,7 @@ export interface DraftLine extends ParsedLine {
   match: (LineMatch & { line: Line }) | undefined;
 }
 
-export interface DraftPlan {
+interface DraftPlan {
   lines: DraftLine[];
   /** Edits that turn the current script into the draft, keeping the ids of matched records. */
   changes: ScriptChange[];

@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import type { Note } from '../../types/note';
 import type { ScriptContent } from '../../types/script';
 
-export interface NoteGroup {
+interface NoteGroup {
   sceneId: string;
   heading: string;
   notes: Note[];

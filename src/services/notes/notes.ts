@@ -22,7 +22,7 @@ export function defineNotes(userId: string): CollectionDefinition<Note> {
   };
 }
 
-export function getNoteId(scriptId: string, lineId: string): string {
+function getNoteId(scriptId: string, lineId: string): string {
   return `${scriptId}_${lineId}`;
 }
 

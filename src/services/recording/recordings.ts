@@ -23,7 +23,7 @@ import {
 
 const MAX_PATCHES_PER_WRITE = 100;
 
-export interface NewRecording extends Pick<
+interface NewRecording extends Pick<
   Recording,
   'startMs' | 'durationMs' | 'readerName'
 > {

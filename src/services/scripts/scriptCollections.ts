@@ -50,7 +50,7 @@ export function defineRoles(userId: string): CollectionDefinition<Role> {
   };
 }
 
-export type ContentCollections = {
+type ContentCollections = {
   characters: CollectionDefinition<Character>;
   scenes: CollectionDefinition<Scene>;
   lines: CollectionDefinition<Line>;

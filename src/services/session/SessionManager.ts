@@ -10,7 +10,7 @@ import type { Session, SessionModule } from './Session';
 
 const LAST_USER_KEY = 'lastUserId';
 
-export type SessionState =
+type SessionState =
   | { status: 'loading' }
   | { status: 'signedOut' }
   | { status: 'failed'; error: unknown }

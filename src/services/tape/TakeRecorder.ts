@@ -21,7 +21,7 @@ const OVERRUN_MS = 60000;
 /** Under the upload limit, and under Android's 32-bit size option. */
 const MAX_TAKE_BYTES = 2000 * MEGABYTE;
 
-export interface TakeRequest {
+interface TakeRequest {
   viewfinder: ViewfinderHandle;
   details: TakeDetails;
   quality: VideoQuality;

@@ -9,7 +9,7 @@ import {
 } from './app';
 import { chooseFiles } from './importing';
 
-export const LOCATED_PHOTO = {
+const LOCATED_PHOTO = {
   name: 'photo.jpg',
   mimeType: 'image/jpeg',
   buffer: createLocatedJpeg(),
