@@ -4,19 +4,12 @@ import type {
   TroupeDevices,
 } from '../../src/device/troupeDevices';
 import { findLinkedCode } from '../../src/types/inviteCode';
-import { BrowserQrScanner, stopStream } from './troupes/BrowserQrScanner';
+import { isPermissionGranted, requestMediaAccess } from './media/mediaAccess';
+import { BrowserQrScanner } from './troupes/BrowserQrScanner';
 
 const cameraPermission: CameraPermission = {
-  isGranted: async () =>
-    (await navigator.permissions.query({ name: 'camera' })).state === 'granted',
-  async request() {
-    try {
-      stopStream(await navigator.mediaDevices.getUserMedia({ video: true }));
-      return true;
-    } catch {
-      return false;
-    }
-  },
+  isGranted: () => isPermissionGranted('camera'),
+  request: () => requestMediaAccess({ video: true }),
 };
 
 /** The preview opens an invite link from its URL fragment: /#cuelight://join/CODE */

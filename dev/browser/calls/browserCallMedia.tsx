@@ -1,21 +1,10 @@
-import {
-  useEffect,
-  useRef,
-  type CSSProperties,
-  type ReactElement,
-} from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import type {
   CallMedia,
   TrackViewProps,
 } from '../../../src/device/callDevices';
+import { VIDEO_STYLE } from '../media/videoStyle';
 
-const VIDEO_STYLE: CSSProperties = {
-  position: 'absolute',
-  inset: 0,
-  width: '100%',
-  height: '100%',
-  objectFit: 'cover',
-};
 const MIRRORED_STYLE = { ...VIDEO_STYLE, transform: 'scaleX(-1)' };
 
 function TrackView({ track, isMirrored }: TrackViewProps): ReactElement {

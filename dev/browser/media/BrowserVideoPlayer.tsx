@@ -3,18 +3,13 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useRef,
-  type CSSProperties,
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
 import type { VideoPlayerProps } from '../../../src/device/mediaDevices';
+import { VIDEO_STYLE } from './videoStyle';
 
 const PROGRESS_INTERVAL_MS = 50;
-const FILL_STYLE: CSSProperties = {
-  position: 'absolute',
-  width: '100%',
-  height: '100%',
-};
 
 export function BrowserVideoPlayer({
   ref,
@@ -65,7 +60,7 @@ export function BrowserVideoPlayer({
         controls={props.hasControls}
         playsInline
         preload="auto"
-        style={{ ...FILL_STYLE, objectFit: resizeMode }}
+        style={{ ...VIDEO_STYLE, objectFit: resizeMode }}
         onLoadedMetadata={({ currentTarget: video }) =>
           props.onLoad?.({
             durationMs: 1000 * video.duration,

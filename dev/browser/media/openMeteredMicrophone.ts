@@ -1,5 +1,6 @@
 import { measureInputLevel } from '../../../src/device/recording/inputLevel';
 import type { InputLevel } from '../../../src/device/recordingDevices';
+import { stopStream } from './mediaAccess';
 
 /** About 43 ms at 48 kHz. */
 const BLOCK_SAMPLE_COUNT = 2048;
@@ -53,7 +54,7 @@ export async function openMeteredMicrophone(
     stream,
     close() {
       worklet.port.onmessage = null;
-      stream.getTracks().forEach(track => track.stop());
+      stopStream(stream);
       void context.close();
     },
   };

@@ -4,6 +4,7 @@ import {
   type SessionEndReason,
 } from '../../../src/device/speech/createRecognizer';
 import { createRecordingDevices } from '../createRecordingDevices';
+import { requestMediaAccess } from '../media/mediaAccess';
 import { browserAudioMode } from './browserAudioMode';
 
 /** The part of the Web Speech API that TypeScript's DOM library omits. */
@@ -27,17 +28,9 @@ const startMetering = createMetering(
   browserAudioMode,
 );
 
-async function requestPermission(): Promise<boolean> {
-  const stream = await navigator.mediaDevices
-    .getUserMedia({ audio: true })
-    .catch(() => null);
-  stream?.getTracks().forEach(track => track.stop());
-  return stream !== null;
-}
-
 export const browserRecognition: RecognitionBackend = {
   findEngine: async () => (Recognition ? 'online' : 'levels'),
-  requestPermission,
+  requestPermission: () => requestMediaAccess({ audio: true }),
   startMetering,
   startSession({ language }, listener) {
     if (!Recognition) {

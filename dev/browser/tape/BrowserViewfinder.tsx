@@ -4,25 +4,16 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useRef,
-  type CSSProperties,
   type ReactElement,
 } from 'react';
 import type { ViewfinderProps } from '../../../src/device/tapeDevices';
 import { AUDIO_BITRATE, VIDEO_BITRATES } from '../../../src/types/take';
+import { stopStream } from '../media/mediaAccess';
+import { VIDEO_STYLE } from '../media/videoStyle';
 import { cacheRecording } from './browserVideoCamera';
 
 const H264_MIME_TYPE = 'video/mp4;codecs=avc1,mp4a.40.2';
 const CHUNK_DURATION_MS = 1000;
-const VIDEO_STYLE: CSSProperties = {
-  position: 'absolute',
-  width: '100%',
-  height: '100%',
-  objectFit: 'cover',
-};
-
-function closeStream(stream: MediaStream | null): void {
-  stream?.getTracks().forEach(track => track.stop());
-}
 
 function collectVideo(
   recorder: MediaRecorder,
@@ -77,7 +68,7 @@ export function BrowserViewfinder({
         videoRef.current.srcObject = stream;
       }
     });
-    return () => void request.then(closeStream);
+    return () => void request.then(stopStream);
   }, [facing, quality, isPortrait]);
 
   useImperativeHandle(

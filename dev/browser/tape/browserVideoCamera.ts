@@ -3,6 +3,7 @@ import type {
   CapturePermissions,
   VideoCamera,
 } from '../../../src/device/tapeDevices';
+import { isPermissionGranted, requestMediaAccess } from '../media/mediaAccess';
 
 /** Outlives a reload, as a phone's cache directory outlives a crash. */
 const cacheStore = createStore('cuelight-camera-cache', 'recordings');
@@ -11,14 +12,10 @@ export function cacheRecording(video: Blob): Promise<void> {
   return set(crypto.randomUUID(), video, cacheStore);
 }
 
-async function isGranted(name: PermissionName): Promise<boolean> {
-  return (await navigator.permissions.query({ name })).state === 'granted';
-}
-
 async function getPermissions(): Promise<CapturePermissions> {
   return {
-    hasCamera: await isGranted('camera'),
-    hasMicrophone: await isGranted('microphone'),
+    hasCamera: await isPermissionGranted('camera'),
+    hasMicrophone: await isPermissionGranted('microphone'),
   };
 }
 
@@ -28,11 +25,7 @@ export const browserVideoCamera: VideoCamera = {
   getPermissions,
   async requestPermissions() {
     const { hasCamera, hasMicrophone } = await getPermissions();
-    // A browser prompts only when a device is opened.
-    const stream = await navigator.mediaDevices
-      .getUserMedia({ video: !hasCamera, audio: !hasMicrophone })
-      .catch(() => null);
-    stream?.getTracks().forEach(track => track.stop());
+    await requestMediaAccess({ video: !hasCamera, audio: !hasMicrophone });
     return getPermissions();
   },
   listCachedRecordings: async () =>

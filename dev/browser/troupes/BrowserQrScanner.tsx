@@ -1,14 +1,10 @@
 import jsQR from 'jsqr';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import type { QrScannerProps } from '../../../src/device/troupeDevices';
+import { stopStream } from '../media/mediaAccess';
+import { VIDEO_STYLE } from '../media/videoStyle';
 
 const SCAN_INTERVAL_MS = 200;
-const VIDEO_STYLE = {
-  position: 'absolute',
-  width: '100%',
-  height: '100%',
-  objectFit: 'cover',
-} as const;
 
 function decodeFrame(video: HTMLVideoElement): string | undefined {
   const { videoWidth: width, videoHeight: height } = video;
@@ -19,10 +15,6 @@ function decodeFrame(video: HTMLVideoElement): string | undefined {
   context.drawImage(video, 0, 0);
   return jsQR(context.getImageData(0, 0, width, height).data, width, height)
     ?.data;
-}
-
-export function stopStream(stream: MediaStream): void {
-  stream.getTracks().forEach(track => track.stop());
 }
 
 export function BrowserQrScanner({
