@@ -6,13 +6,14 @@ import {
   expectAccessible,
   getButton,
   getText,
+  openNewScript,
   openScript,
   startAsNewUser,
   test,
   waitForSync,
 } from './support/app';
 import { importScriptPdf } from './support/importing';
-import { openNewScript, takeTypedTest } from './support/learning';
+import { takeTypedTest } from './support/learning';
 import { getPaywall } from './support/paywall';
 
 const FIRST_LINE = 'I thought you had them in your coat.';

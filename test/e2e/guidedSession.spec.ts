@@ -5,9 +5,10 @@ import {
   expectAccessible,
   getButton,
   getText,
+  openNewScript,
   test,
 } from './support/app';
-import { openNewScript, typeAnswer } from './support/learning';
+import { typeAnswer } from './support/learning';
 import { getPaywall } from './support/paywall';
 import { getSpokenTexts, installSpeechProbe, sayText } from './support/speech';
 

@@ -4,10 +4,10 @@ import {
   expectAccessible,
   getButton,
   getText,
+  openNewScript,
   test,
   waitForSync,
 } from './support/app';
-import { openNewScript } from './support/learning';
 import { getCurrentLine } from './support/rehearse';
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -3,11 +3,12 @@ import {
   expectAccessible,
   getButton,
   getText,
+  openNewScript,
   openScript,
   test,
   waitForSync,
 } from './support/app';
-import { openNewScript, startTypedTest, typeAnswer } from './support/learning';
+import { startTypedTest, typeAnswer } from './support/learning';
 import { getCurrentLine } from './support/rehearse';
 import {
   getSpokenTexts,

@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 import { createBillingContext } from '../../functions/src/billing/createBillingContext';
 import { createBillingServer } from '../support/billing/billingServer';
-import { admin } from '../support/server';
+import { admin, expectRefusal } from '../support/server';
 
 let server;
 let account;
@@ -10,10 +10,6 @@ beforeEach(async () => {
   server = createBillingServer();
   account = await server.createAccount();
 });
-
-function expectRefusal(request, refusal) {
-  return expect(request).rejects.toMatchObject({ details: { refusal } });
-}
 
 test.each([
   ['pro_monthly', '2021-02-28T10:00Z'],

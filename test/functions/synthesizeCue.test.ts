@@ -8,7 +8,12 @@ import {
   synthesizeCueCallable,
 } from '../../src/types/voices';
 import { grantPro, setQuota } from '../support/plans';
-import { admin, invokeCallable, readServerDocument } from '../support/server';
+import {
+  admin,
+  expectRefusal,
+  invokeCallable,
+  readServerDocument,
+} from '../support/server';
 import { createTestUser, uploadTestScript } from '../support/sessions';
 
 const CUE = {
@@ -37,10 +42,6 @@ async function createCaller(quota = {}) {
   const requestCue = (fields = {}) =>
     invokeCallable(callable, userId, { ...CUE, ...fields });
   return { session, userId, synthesizeSpeech, requestCue };
-}
-
-function expectRefusal(request: Promise<unknown>, refusal: string) {
-  return expect(request).rejects.toMatchObject({ details: { refusal } });
 }
 
 describe('the deployed function', () => {

@@ -167,22 +167,30 @@ describe('follows', () => {
   );
 });
 
-test('only the blocker writes, reads and undoes a block', async () => {
+describe('a block', () => {
   const path = 'blocks/ana_ben';
   const block = { blockerId: 'ana', blockedId: 'ben', isDeleted: false };
-  expect(await canWrite('cal', path, block)).toBe(false);
-  expect(await canWrite('ana', path, block)).toBe(true);
-  expect(await canRead('ana', path)).toBe(true);
-  expect(await canRead('ben', path)).toBe(false);
-  expect(
-    await canWrite('ben', path, {
-      blockerId: 'ben',
-      blockedId: 'ana',
-      isDeleted: true,
-    }),
-  ).toBe(false);
-  expect(await canDelete('ben', path)).toBe(false);
-  expect(await canWrite('ana', path, { isDeleted: true })).toBe(true);
+
+  test('is created only by the blocker', async () => {
+    expect(await canWrite('cal', path, block)).toBe(false);
+    expect(await canWrite('ana', path, block)).toBe(true);
+  });
+
+  test('is read only by the blocker', async () => {
+    await seedDocuments({ [path]: block });
+    expect(await canRead('ana', path)).toBe(true);
+    expect(await canRead('ben', path)).toBe(false);
+  });
+
+  test('is undone only by the blocker', async () => {
+    await seedDocuments({ [path]: block });
+    const reversedBlock = { blockerId: 'ben', blockedId: 'ana' };
+    expect(
+      await canWrite('ben', path, { ...reversedBlock, isDeleted: true }),
+    ).toBe(false);
+    expect(await canDelete('ben', path)).toBe(false);
+    expect(await canWrite('ana', path, { isDeleted: true })).toBe(true);
+  });
 });
 
 test('hides are private to their owner', async () => {

@@ -1,6 +1,6 @@
 import { applyResult } from '../../src/memory/lineResults';
 import { computeTotals } from '../../src/memory/lineStatus';
-import { setUpRules } from '../support/rules';
+import { OWNER_ONLY_ACCESS, setUpRules } from '../support/rules';
 
 const { canRead, canWrite, canDelete, seedDocuments } = setUpRules([
   'owner',
@@ -63,17 +63,15 @@ const DOCUMENTS = {
     },
   },
 };
-const ACCESS = [
-  ['owner', true],
-  ['stranger', false],
-  [null, false],
-];
 
 describe.each(Object.entries(DOCUMENTS))('%s', (_, { path, fields }) => {
-  test.each(ACCESS)('access by %s is allowed: %s', async (userId, expected) => {
-    expect(await canWrite(userId, path, fields)).toBe(expected);
-    expect(await canRead(userId, path)).toBe(expected);
-  });
+  test.each(OWNER_ONLY_ACCESS)(
+    'access by %s is allowed: %s',
+    async (userId, expected) => {
+      expect(await canWrite(userId, path, fields)).toBe(expected);
+      expect(await canRead(userId, path)).toBe(expected);
+    },
+  );
 
   test('a repeated write is allowed', async () => {
     await seedDocuments({ [path]: fields });

@@ -1,4 +1,4 @@
-import { setUpRules } from '../support/rules';
+import { OWNER_ONLY_ACCESS, setUpRules } from '../support/rules';
 
 const { canRead, canWrite } = setUpRules(['owner', 'stranger']);
 const PATH = 'users/owner/notes/n1';
@@ -8,19 +8,20 @@ const NOTE = {
   lineId: 'l1',
   note: 'Breathe first.',
 };
-const ACCESS = [
-  ['owner', true],
-  ['stranger', false],
-  [null, false],
-];
 
-test.each(ACCESS)('read by %s is allowed: %s', async (userId, expected) => {
-  expect(await canRead(userId, PATH)).toBe(expected);
-});
+test.each(OWNER_ONLY_ACCESS)(
+  'read by %s is allowed: %s',
+  async (userId, expected) => {
+    expect(await canRead(userId, PATH)).toBe(expected);
+  },
+);
 
-test.each(ACCESS)('write by %s is allowed: %s', async (userId, expected) => {
-  expect(await canWrite(userId, PATH, NOTE)).toBe(expected);
-});
+test.each(OWNER_ONLY_ACCESS)(
+  'write by %s is allowed: %s',
+  async (userId, expected) => {
+    expect(await canWrite(userId, PATH, NOTE)).toBe(expected);
+  },
+);
 
 test.each([
   ['an unknown field', { isPublic: true }],

@@ -1,4 +1,4 @@
-import { setUpRules } from '../support/rules';
+import { OWNER_ONLY_ACCESS, setUpRules } from '../support/rules';
 
 const { canRead, canWrite, canDelete, seedDocuments } = setUpRules([
   'owner',
@@ -9,23 +9,24 @@ const LOG = {
   date: '2027-01-08',
   utcOffsetMinutes: -480,
 };
-const ACCESS = [
-  ['owner', true],
-  ['stranger', false],
-  [null, false],
-];
 
 function getPath({ date, routineId } = LOG, userId = 'owner') {
   return `users/${userId}/routineLogs/${date}_${routineId}`;
 }
 
-test.each(ACCESS)('read by %s is allowed: %s', async (userId, expected) => {
-  expect(await canRead(userId, getPath())).toBe(expected);
-});
+test.each(OWNER_ONLY_ACCESS)(
+  'read by %s is allowed: %s',
+  async (userId, expected) => {
+    expect(await canRead(userId, getPath())).toBe(expected);
+  },
+);
 
-test.each(ACCESS)('write by %s is allowed: %s', async (userId, expected) => {
-  expect(await canWrite(userId, getPath(), LOG)).toBe(expected);
-});
+test.each(OWNER_ONLY_ACCESS)(
+  'write by %s is allowed: %s',
+  async (userId, expected) => {
+    expect(await canWrite(userId, getPath(), LOG)).toBe(expected);
+  },
+);
 
 test('the owner can replace a log with a tombstone', async () => {
   await seedDocuments({ [getPath()]: LOG });

@@ -1,4 +1,4 @@
-import { setUpRules } from '../support/rules';
+import { OWNER_ONLY_ACCESS, setUpRules } from '../support/rules';
 
 const { canRead, canWrite, canDelete, seedDocuments } = setUpRules([
   'owner',
@@ -12,19 +12,20 @@ const VOICE = {
   voiceMemberId: null,
   syntheticVoiceId: 'lowFemale',
 };
-const ACCESS = [
-  ['owner', true],
-  ['stranger', false],
-  [null, false],
-];
 
-test.each(ACCESS)('read by %s is allowed: %s', async (userId, expected) => {
-  expect(await canRead(userId, PATH)).toBe(expected);
-});
+test.each(OWNER_ONLY_ACCESS)(
+  'read by %s is allowed: %s',
+  async (userId, expected) => {
+    expect(await canRead(userId, PATH)).toBe(expected);
+  },
+);
 
-test.each(ACCESS)('write by %s is allowed: %s', async (userId, expected) => {
-  expect(await canWrite(userId, PATH, VOICE)).toBe(expected);
-});
+test.each(OWNER_ONLY_ACCESS)(
+  'write by %s is allowed: %s',
+  async (userId, expected) => {
+    expect(await canWrite(userId, PATH, VOICE)).toBe(expected);
+  },
+);
 
 test("a choice can change to a member's voice", async () => {
   await seedDocuments({ [PATH]: VOICE });

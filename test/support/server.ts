@@ -22,3 +22,7 @@ export function invokeCallable(callable, userId: string, data: unknown) {
     auth: { uid: userId, token: { auth_time: Date.now() / 1000 } },
   });
 }
+
+export function expectRefusal(request: Promise<unknown>, refusal: string) {
+  return expect(request).rejects.toMatchObject({ details: { refusal } });
+}

@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 import type { ParsedScript } from '../../../src/types/parsedScript';
 import { createLogin } from '../../support/logins';
+import { SHORT_SCRIPT } from '../../support/scripts';
 
 export { expect };
 
@@ -93,6 +94,18 @@ export function addScript(
 
 export async function openScript(page: Page, title: string) {
   await page.getByRole('button', { name: `${title},` }).click();
+}
+
+/** Signs up, adds `script` and opens it. Returns the login and the script's id. */
+export async function openNewScript(
+  page: Page,
+  script = SHORT_SCRIPT,
+  roleName = 'Ben',
+) {
+  const login = await startAsNewUser(page);
+  const scriptId = await addScript(page, script, [roleName]);
+  await openScript(page, script.title);
+  return { ...login, scriptId };
 }
 
 export async function openDestination(page: Page, title: string) {

@@ -1,24 +1,5 @@
 import type { Page } from '@playwright/test';
-import { SHORT_SCRIPT } from '../../support/scripts';
-import {
-  addScript,
-  getButton,
-  getText,
-  openScript,
-  startAsNewUser,
-} from './app';
-
-/** Signs up, adds `script` and opens it. Returns the login and the script's id. */
-export async function openNewScript(
-  page: Page,
-  script = SHORT_SCRIPT,
-  roleName = 'Ben',
-) {
-  const login = await startAsNewUser(page);
-  const scriptId = await addScript(page, script, [roleName]);
-  await openScript(page, script.title);
-  return { ...login, scriptId };
-}
+import { getButton, getText } from './app';
 
 /** Starts from the Script screen. */
 export async function startTypedTest(page: Page) {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { SHORT_SCRIPT } from '../../support/scripts';
-import { addScript, getButton, openScript, startAsNewUser } from './app';
+import { getButton, openNewScript } from './app';
 
 /** Signs up, adds `script` and opens Rehearse on its first scene. Returns the script's id. */
 export async function openRehearse(
@@ -8,9 +8,7 @@ export async function openRehearse(
   script = SHORT_SCRIPT,
   roleName = 'Ben',
 ) {
-  await startAsNewUser(page);
-  const scriptId = await addScript(page, script, [roleName]);
-  await openScript(page, script.title);
+  const { scriptId } = await openNewScript(page, script, roleName);
   await getButton(page, 'Rehearse').click();
   await getButton(page, 'Start').waitFor();
   return scriptId;
