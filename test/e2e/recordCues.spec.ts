@@ -13,7 +13,7 @@ import {
 } from './support/app';
 import { createLaunchOptions } from './support/launchOptions';
 import { writeMicrophoneWav } from './support/microphoneWav';
-import { measureDeadAir, openRecordCues } from './support/recording';
+import { measureEdgeSilence, openRecordCues } from './support/recording';
 
 const WAV_PATH = resolve('.cache/record-cues-microphone.wav');
 const SCRIPT = buildScript('The Ferry', {
@@ -68,7 +68,7 @@ test('a friend records a part offline with one tap, and it uploads later', async
   await expect(getButton(page, 'Play')).toBeVisible();
 
   // The microphone's file has 1 s of silence before the line, and 4 s after it.
-  const clips = await measureDeadAir(page, scriptId);
+  const clips = await measureEdgeSilence(page, scriptId);
   expect(clips).toHaveLength(2);
   for (const silenceMs of clips.flatMap(Object.values)) {
     expect(silenceMs).toBeGreaterThan(-200);

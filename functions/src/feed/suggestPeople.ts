@@ -32,13 +32,13 @@ export function createSuggestPeople(context: CoreContext): Callable {
         .select('authorId')
         .get(),
     ]);
-    const mateIds = troupes.docs.flatMap<string>(troupe =>
+    const troupeMemberIds = troupes.docs.flatMap<string>(troupe =>
       troupe.get('memberIds'),
     );
     const authorIds = posts.docs.map<string>(post => post.get('authorId'));
     const relationships = await readRelationships(
       firestore,
-      union(mateIds, authorIds)
+      union(troupeMemberIds, authorIds)
         .filter(authorId => authorId !== account.id)
         .map(authorId => ({ readerId: account.id, authorId })),
     );
@@ -47,7 +47,7 @@ export function createSuggestPeople(context: CoreContext): Callable {
       .slice(0, MAX_SUGGESTION_COUNT)
       .map<Suggestion>(({ authorId }) => ({
         userId: authorId,
-        source: mateIds.includes(authorId) ? 'troupe' : 'publicPost',
+        source: troupeMemberIds.includes(authorId) ? 'troupe' : 'publicPost',
       }));
     return { suggestions };
   });

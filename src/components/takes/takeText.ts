@@ -23,12 +23,12 @@ function describeUpload(upload: UploadState): string {
 
 export function describeTake(take: Take, upload?: UploadState | null): string {
   const durationMs = getTrimmedDurationMs(take);
-  const facts = compact([
+  const details = compact([
     formatDuration(durationMs / 1000),
     durationMs < take.durationMs && 'trimmed',
     upload && describeUpload(upload),
   ]);
-  return compact([facts.join(' · '), take.note]).join('\n');
+  return compact([details.join(' · '), take.note]).join('\n');
 }
 
 export function describeTakeWithScene(take: Take): string {

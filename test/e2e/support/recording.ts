@@ -9,7 +9,7 @@ export async function openRecordCues(page: Page) {
 }
 
 /** Decodes each recording, and measures the silence inside its trim. A negative value is clipped speech. */
-export async function measureDeadAir(page: Page, scriptId: string) {
+export async function measureEdgeSilence(page: Page, scriptId: string) {
   const userId = await page.evaluate(() => window.cuelight.getSession().userId);
   return page.evaluate(async collectionKey => {
     const session = window.cuelight.getSession();

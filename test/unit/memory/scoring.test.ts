@@ -15,7 +15,7 @@ function computeEditDistance(a, b) {
   );
 }
 
-function listSlips(line, attempt, options) {
+function listWordErrors(line, attempt, options) {
   return scoreLine(line, attempt, options)
     .diff.filter(entry => entry.kind !== 'kept')
     .map(({ kind, start, end, actualText }) => [
@@ -75,7 +75,7 @@ describe('typed input', () => {
 
   test('lists dropped, changed and added words in order', () => {
     expect(
-      listSlips(
+      listWordErrors(
         'Well, I kept the letter, you know.',
         'i kept that letter you know dear',
         TYPED,
@@ -126,7 +126,7 @@ describe('spoken input', () => {
       ['dropped', 'not', undefined],
     ],
   ])('"%s" said as "%s" shows the slip', (line, heard, expected) => {
-    expect(listSlips(line, heard, SPOKEN)).toEqual([expected]);
+    expect(listWordErrors(line, heard, SPOKEN)).toEqual([expected]);
   });
 
   test('a different line fails', () => {
