@@ -1,52 +1,20 @@
-import AudioLines from 'lucide-react-native/icons/audio-lines';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import Compass from 'lucide-react-native/icons/compass';
-import Drama from 'lucide-react-native/icons/drama';
-import FileDiff from 'lucide-react-native/icons/file-diff';
-import Film from 'lucide-react-native/icons/film';
-import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Scissors from 'lucide-react-native/icons/scissors';
-import Share from 'lucide-react-native/icons/share';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
-import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
-import Trash from 'lucide-react-native/icons/trash';
-import Undo from 'lucide-react-native/icons/undo-2';
-import UserPen from 'lucide-react-native/icons/user-pen';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ScriptEditorBinding } from '../../hooks/editing/useScriptEditor';
 import { useSession } from '../../hooks/useServices';
 import { cutScene, renameScene } from '../../services/editing/structureChanges';
 import { deleteScript, renameScript } from '../../services/scripts/editScript';
-import { space } from '../../theme/tokens';
 import { headingSchema, titleSchema, type Scene } from '../../types/script';
 import { RenameCharacterSheet } from '../editing/RenameCharacterSheet';
 import { ShareScriptSheet } from '../troupes/ShareScriptSheet';
-import {
-  ConfirmSheet,
-  GroupTitle,
-  PromptSheet,
-  Row,
-  RowGroup,
-  Sheet,
-} from '../ui';
+import { ConfirmSheet, PromptSheet } from '../ui';
 import { ExportScriptSheet } from './ExportScriptSheet';
 import { RolePickerSheet } from './RolePickerSheet';
 import type { OpenScript } from './ScriptGate';
-
-const PAGES = [
-  { page: 'plan', title: 'Off-book plan', icon: CalendarCheck },
-  { page: 'guidedSession', title: 'Guided session', icon: Compass },
-  { page: 'notes', title: 'My notes', icon: StickyNote },
-  { page: 'recordCues', title: 'Record cues', icon: AudioLines },
-  { page: 'takes', title: 'Takes', icon: Film },
-] as const;
-
-/** The screens that belong to a whole script. */
-export type ScriptPage =
-  (typeof PAGES)[number]['page'] | 'castBoard' | 'newDraft';
+import {
+  ScriptMenuList,
+  type ScriptMenuStep,
+  type ScriptPage,
+} from './ScriptMenuList';
 
 interface ScriptMenuProps extends OpenScript {
   scene: Scene | undefined;
@@ -55,17 +23,6 @@ interface ScriptMenuProps extends OpenScript {
   onDeleted(): void;
   onClose(): void;
 }
-
-type Step =
-  | 'menu'
-  | 'role'
-  | 'export'
-  | 'share'
-  | 'renameScript'
-  | 'renameScene'
-  | 'renameCharacter'
-  | 'cutScene'
-  | 'delete';
 
 export function ScriptMenu({
   content,
@@ -77,12 +34,8 @@ export function ScriptMenu({
   onClose,
 }: ScriptMenuProps): ReactElement | undefined {
   const session = useSession();
-  const [step, setStep] = useState<Step>('menu');
+  const [step, setStep] = useState<ScriptMenuStep | 'menu'>('menu');
   const { script } = content;
-  const openPage = (page: ScriptPage): void => {
-    onClose();
-    onOpenPage(page);
-  };
 
   switch (step) {
     case 'role':
@@ -155,99 +108,15 @@ export function ScriptMenu({
       );
     case 'menu':
       return (
-        <Sheet title={script.title} isPadded={false} onClose={onClose}>
-          <RowGroup>
-            <Row
-              icon={Drama}
-              title="Choose my role"
-              subtitle={role.label}
-              onPress={() => setStep('role')}
-            />
-            {PAGES.map(({ page, title, icon }) => (
-              <Row
-                key={page}
-                icon={icon}
-                title={title}
-                onPress={() => openPage(page)}
-              />
-            ))}
-            <Row
-              icon={Users}
-              title="Share with a troupe"
-              onPress={() => setStep('share')}
-            />
-            {script.troupeId !== null && (
-              <Row
-                icon={LayoutGrid}
-                title="Cast board"
-                onPress={() => openPage('castBoard')}
-              />
-            )}
-            <Row
-              icon={Share}
-              title="Export"
-              onPress={() => setStep('export')}
-            />
-          </RowGroup>
-          <View style={styles.groupTitle}>
-            <GroupTitle>Change the script</GroupTitle>
-          </View>
-          <RowGroup>
-            {editor.undoLabel !== undefined && (
-              <Row
-                icon={Undo}
-                title="Undo"
-                subtitle={editor.undoLabel}
-                onPress={() => {
-                  onClose();
-                  editor.undo();
-                }}
-              />
-            )}
-            <Row
-              icon={FileDiff}
-              title="Import a new draft"
-              onPress={() => openPage('newDraft')}
-            />
-            <Row
-              icon={Pencil}
-              title="Rename script"
-              onPress={() => setStep('renameScript')}
-            />
-            <Row
-              icon={UserPen}
-              title="Rename a character"
-              onPress={() => setStep('renameCharacter')}
-            />
-            {scene && (
-              <Row
-                icon={TextCursorInput}
-                title="Rename this scene"
-                onPress={() => setStep('renameScene')}
-              />
-            )}
-            {content.scenes.length > 1 && (
-              <Row
-                icon={Scissors}
-                title="Cut this scene"
-                isDestructive
-                onPress={() => setStep('cutScene')}
-              />
-            )}
-            {script.ownerId === session.userId && (
-              <Row
-                icon={Trash}
-                title="Delete script"
-                isDestructive
-                onPress={() => setStep('delete')}
-              />
-            )}
-          </RowGroup>
-        </Sheet>
+        <ScriptMenuList
+          content={content}
+          role={role}
+          scene={scene}
+          editor={editor}
+          onOpenPage={onOpenPage}
+          onOpenStep={setStep}
+          onClose={onClose}
+        />
       );
   }
 }
-
-const styles = StyleSheet.create({
-  groupTitle: { paddingHorizontal: space.lg, paddingTop: space.md },
-});

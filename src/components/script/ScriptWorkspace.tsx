@@ -18,7 +18,8 @@ import { SceneBar } from './SceneBar';
 import { SceneLines } from './SceneLines';
 import { ScenePickerSheet } from './ScenePickerSheet';
 import type { OpenScript } from './ScriptGate';
-import { ScriptMenu, type ScriptPage } from './ScriptMenu';
+import { ScriptMenu } from './ScriptMenu';
+import type { ScriptPage } from './ScriptMenuList';
 import { ScriptToolbar, type PracticeMode } from './ScriptToolbar';
 
 export interface ScriptWorkspaceProps extends OpenScript {
