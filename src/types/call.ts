@@ -36,7 +36,6 @@ const participantSchema = z.object({
   hasCamera: z.boolean(),
   joinedAt: z.number(),
 });
-type Participant = z.infer<typeof participantSchema>;
 
 const callFieldsSchema = z.object({
   callId: z.string(),

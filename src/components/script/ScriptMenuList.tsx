@@ -18,8 +18,6 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ScriptEditorBinding } from '../../hooks/editing/useScriptEditor';
 import { useSession } from '../../hooks/useServices';
-import { cutScene, renameScene } from '../../services/editing/structureChanges';
-import { renameScript } from '../../services/scripts/editScript';
 import { space } from '../../theme/tokens';
 import { type Scene } from '../../types/script';
 import { GroupTitle, Row, RowGroup, Sheet } from '../ui';

@@ -9,7 +9,7 @@ import { useCollection } from '../useCollection';
 import { useSession } from '../useServices';
 import { useScripts } from './useScripts';
 
-type ScriptContentState =
+export type ScriptContentState =
   | { status: 'loading' | 'downloading' | 'missing' }
   | { status: 'ready'; content: ScriptContent; role: Role };
 
