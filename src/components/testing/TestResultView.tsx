@@ -54,22 +54,23 @@ export function TestResultView({
     );
   }
 
-  const [stumbles, slips] = partition(
+  const [failedAnswers, imperfectAnswers] = partition(
     sortBy(
       answers.records.filter(({ score }) => score < 100),
       answer => answer.answeredAt,
     ),
     ({ score }) => score < PASS_SCORE,
   );
-  const drillLineIds = (stumbles.length > 0 ? stumbles : slips).map(
-    ({ id }) => id,
-  );
+  const drillLineIds = (
+    failedAnswers.length > 0 ? failedAnswers : imperfectAnswers
+  ).map(({ id }) => id);
   const isComplete = answers.records.length >= attempt.answerCount;
   const advice = (
     <AdviceSection scriptId={scriptId} attempt={attempt} onDrill={onDrill} />
   );
   const isAdviceFirst =
-    stumbles.length + slips.length > MAX_CARD_COUNT_ABOVE_ADVICE;
+    failedAnswers.length + imperfectAnswers.length >
+    MAX_CARD_COUNT_ABOVE_ADVICE;
   return (
     <Screen
       title="Your test"
@@ -92,8 +93,8 @@ export function TestResultView({
     >
       <FlashList
         data={[
-          ...createSection('Where you stumbled', stumbles),
-          ...createSection('Small slips', slips),
+          ...createSection('Where you stumbled', failedAnswers),
+          ...createSection('Small slips', imperfectAnswers),
         ]}
         keyExtractor={item => (typeof item === 'string' ? item : item.id)}
         getItemType={item => typeof item}

@@ -29,7 +29,7 @@ export interface TestRun {
   nextLine: Line | undefined;
   answerCount: number;
   lastAnswer: Answer | undefined;
-  /** A typed answer with slips, shown until the actor moves on. */
+  /** A typed answer with word errors, shown until the actor moves on. */
   feedback: Answer | undefined;
   dismissFeedback(): void;
   submitAnswer(answerText: string, input: AnswerInput): Promise<void>;

@@ -75,17 +75,17 @@ function planCharacters(
   createId: () => string,
 ): { idsByName: Map<string, string>; changes: ScriptChange[] } {
   const names = uniq(lines.flatMap(line => line.speakers));
-  const namesakes = new Map(
+  const charactersByName = new Map(
     names.map(name => [name, findCharacterByName(content, name)]),
   );
   const usedIds = new Set(
-    [...namesakes.values()].map(character => character?.id),
+    [...charactersByName.values()].map(character => character?.id),
   );
   const idsByName = new Map<string, string>();
   const changes: ScriptChange[] = [];
-  for (const [name, namesake] of namesakes) {
-    if (namesake) {
-      idsByName.set(name, namesake.id);
+  for (const [name, character] of charactersByName) {
+    if (character) {
+      idsByName.set(name, character.id);
       continue;
     }
     const formerIds = lines

@@ -125,7 +125,7 @@ describe('spoken input', () => {
       'i am in different',
       ['dropped', 'not', undefined],
     ],
-  ])('"%s" said as "%s" shows the slip', (line, heard, expected) => {
+  ])('"%s" said as "%s" shows the word error', (line, heard, expected) => {
     expect(listWordErrors(line, heard, SPOKEN)).toEqual([expected]);
   });
 
