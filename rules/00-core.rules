@@ -27,8 +27,31 @@ function isOwnerWrite(ownerId, fieldNames) {
     && getIncoming().keys().hasOnly(fieldNames.concat(['updatedAt', 'isDeleted']));
 }
 
+function changesOnly(fieldNames) {
+  return getIncoming().diff(resource.data).affectedKeys().hasOnly(fieldNames);
+}
+
+// For documents that also hold fields of the server's, which must stay as they are.
+function isOwnerUpdate(ownerId, fieldNames) {
+  return isUser(ownerId) && isActive()
+    && getIncoming().updatedAt == request.time
+    && changesOnly(fieldNames.concat(['updatedAt']));
+}
+
 function isText(value, minLength, maxLength) {
   return value is string && value.size() >= minLength && value.size() <= maxLength;
+}
+
+function isOptionalText(fieldName, maxLength) {
+  return isText(getIncoming().get(fieldName, ''), 0, maxLength);
+}
+
+function isIntBetween(value, minValue, maxValue) {
+  return value is int && value >= minValue && value <= maxValue;
+}
+
+function isMapOf(value, fieldNames) {
+  return value is map && value.keys().hasOnly(fieldNames);
 }
 
 function isId(value) {
@@ -142,7 +165,7 @@ match /users/{userId}/roles/{scriptId} {
   allow read: if isUser(userId);
   allow create, update: if isOwnerWrite(userId, ['characterIds', 'label', 'lineCount', 'lastSceneId', 'lastOpenedAt'])
     && isIdList(getIncoming().get('characterIds', []), 500)
-    && isText(getIncoming().get('label', ''), 0, 200)
+    && isOptionalText('label', 200)
     && getIncoming().get('lineCount', 0) is int
     && getIncoming().get('lastOpenedAt', 0) is int
     && (getIncoming().get('lastSceneId', null) == null || isId(getIncoming().lastSceneId));

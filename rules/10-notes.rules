@@ -1,8 +1,4 @@
 // Notes are private, in a shared script too.
-function isOptionalText(fieldName, maxLength) {
-  return isText(getIncoming().get(fieldName, ''), 0, maxLength);
-}
-
 match /users/{userId}/notes/{noteId} {
   allow read: if isUser(userId);
   allow create, update: if isOwnerWrite(userId, [

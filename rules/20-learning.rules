@@ -1,12 +1,4 @@
 // Progress and tests are private, in a shared script too.
-function isIntBetween(value, minValue, maxValue) {
-  return value is int && value >= minValue && value <= maxValue;
-}
-
-function isMapOf(value, fieldNames) {
-  return value is map && value.keys().hasOnly(fieldNames);
-}
-
 // Keeps a stale device from replacing a newer value.
 function isNotDecreased(fieldName) {
   return getIncoming().get(fieldName, 0) is number
@@ -64,7 +56,7 @@ match /users/{userId}/progress/{scriptId} {
     && getIncoming().get('isWeakOnly', false) is bool
     && (getIncoming().get('lastLineId', null) == null || isId(getIncoming().lastLineId))
     && getIncoming().get('passageIndex', 0) is int
-    && isText(getIncoming().get('sceneHeading', ''), 0, 200)
+    && isOptionalText('sceneHeading', 200)
     && isOffBookPlan(getIncoming().get('plan', null))
     && isProgressTotals(getIncoming().get('totals', null))
     && isNotDecreased('positionSavedAt') && isNotDecreased('planSavedAt')

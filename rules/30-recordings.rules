@@ -16,7 +16,7 @@ function isOwnRecordingKey(value, scriptId) {
 }
 
 function isRecordingTime(value) {
-  return value is int && value >= 0 && value <= 3600000;
+  return isIntBetween(value, 0, 3600000);
 }
 
 match /scripts/{scriptId}/recordings/{recordingId} {

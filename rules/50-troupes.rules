@@ -22,10 +22,6 @@ match /scripts/{scriptId}/castings/{userId} {
 
 // The author writes a comment; the server adds audienceIds, status and publishedAt.
 match /scripts/{scriptId}/comments/{commentId} {
-  function changesOnly(fieldNames) {
-    return getIncoming().diff(resource.data).affectedKeys().hasOnly(fieldNames);
-  }
-
   allow get: if canReadScript(scriptId) && isUser(resource.data.authorId);
   allow read: if canReadScript(scriptId) && request.auth.uid in resource.data.audienceIds;
   allow create: if isId(commentId) && canReadScript(scriptId)
@@ -37,11 +33,8 @@ match /scripts/{scriptId}/comments/{commentId} {
     && isText(getIncoming().body, 1, 1000)
     && getIncoming().createdAt is int;
   // An update is a retry of the creation, or a deletion.
-  allow update: if isUser(resource.data.authorId) && isActive()
-    && getIncoming().updatedAt == request.time
-    && (changesOnly(['updatedAt'])
-      || (changesOnly(['updatedAt', 'isDeleted', 'body'])
-        && getIncoming().isDeleted == true && getIncoming().body == ''));
+  allow update: if isOwnerUpdate(resource.data.authorId, ['isDeleted', 'body'])
+    && (changesOnly(['updatedAt']) || (getIncoming().isDeleted == true && getIncoming().body == ''));
 }
 
 match /users/{userId}/readMarkers/{threadId} {

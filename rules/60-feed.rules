@@ -23,13 +23,6 @@ function isPostAudience(post) {
     && isReachable(post.authorId);
 }
 
-// For documents that also hold fields of the server's, which must stay as they are.
-function isOwnerUpdate(ownerId, fieldNames) {
-  return isUser(ownerId) && isActive()
-    && getIncoming().updatedAt == request.time
-    && getIncoming().diff(resource.data).affectedKeys().hasOnly(fieldNames.concat(['updatedAt']));
-}
-
 // The author writes a post; the server adds status, publishedAt and reportOutcome.
 match /posts/{postId} {
   function hasValidContent() {
