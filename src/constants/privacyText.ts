@@ -5,26 +5,46 @@ export const PRIVACY_SECTIONS = [
   },
   {
     title: 'Your scripts and notes',
-    text: "Scripts, notes, progress and test answers are kept on this phone and backed up to your account, which runs on Google's Firebase. Other actors see a script only when you share it with their troupe. They never see your notes, progress, email or plan.",
+    text: "Scripts, notes, progress, test answers and your training log are kept on this phone and backed up to your account, which runs on Google's Firebase. Analyses and advice are written on Cuelight's own server, which sends your text to no other service.",
+  },
+  {
+    title: 'Troupes',
+    text: 'Other actors see a script only when you share it with their troupe. They then see who you play, your edits and your comments. They never see your notes, progress, email or plan.',
   },
   {
     title: 'Your voice',
-    text: "Your phone recognizes your lines itself where it can. Where it can't, Cuelight asks before using Apple's or Google's online recognizer. The synthetic voice is made on Cuelight's own server.",
+    text: "Your phone recognizes your lines itself where it can. Where it can't, Cuelight asks before using Apple's or Google's online recognizer.",
+  },
+  {
+    title: 'The synthetic voice',
+    text: "It is made on Cuelight's own server, which keeps the audio so that replays are free. Only you can hear it, and deleting the script deletes it.",
   },
   {
     title: 'Takes and recordings',
-    text: "They are kept in the app's private storage. Where they are backed up, they are reached only through links that expire within five minutes. Only you can see a take, and a troupe hears your cue recordings only once you share them.",
+    text: "They are kept in the app's private storage. Where they are backed up, they are reached only through links that expire within five minutes. Only you can see a take until you post or export it, and a troupe hears your cue recordings only once you share them.",
   },
   {
     title: 'Photos of pages and QR codes',
     text: "They are read on this phone. On Android that uses Google's ML Kit, which sends Google usage figures, device details and an id for this installation, but no picture and no text.",
   },
   {
-    title: 'Posts and calls',
-    text: 'Anyone signed in can find your name and profile photo. A post is private until you choose otherwise, and its location data is removed. Calls go between phones and are not recorded.',
+    title: 'Your profile and posts',
+    text: 'Anyone signed in can find your name and profile photo. Only you see your lists of followers and of people you follow. A post is private until you choose otherwise, and its location data is removed.',
+  },
+  {
+    title: 'Reports',
+    text: 'A moderator sees what you report and that you reported it. Its author is never told who did.',
+  },
+  {
+    title: 'Video calls',
+    text: "Calls are encrypted and not recorded. They go straight between phones, or through a relay where they must, so people in a call can learn each other's IP addresses.",
+  },
+  {
+    title: 'Purchases',
+    text: 'Apple or Google takes the payment. Cuelight keeps a record of what you bought, and never sees your card.',
   },
   {
     title: 'Leaving',
-    text: 'You can export your data from Settings, and delete your account from Account. Access ends at once, and everything is removed within 30 days.',
+    text: 'You can export your data from Settings, and delete your account from Account. Access ends at once, and your data is removed within 30 days, apart from the text of scripts that stay with a troupe.',
   },
 ] as const;
