@@ -1,32 +1,11 @@
-import Lock from 'lucide-react-native/icons/lock';
 import Trash from 'lucide-react-native/icons/trash';
-import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
-import { formatCount } from '../../constants/format';
-import {
-  useOwnRecordings,
-  useSharingAuthors,
-} from '../../hooks/recording/useRecordings';
+import { useOwnRecordings } from '../../hooks/recording/useRecordings';
 import { useSession } from '../../hooks/useServices';
-import { useToast } from '../../hooks/useToast';
-import { canShareMedia } from '../../services/media/mediaStores';
-import {
-  deleteRecordings,
-  isRecordingUploaded,
-  setRecordingsShared,
-} from '../../services/recording/recordings';
-import { MEDIA_SHARING_UNAVAILABLE_MESSAGE } from '../../types/media';
+import { deleteRecordings } from '../../services/recording/recordings';
 import type { Script } from '../../types/script';
-import { ConfirmSheet, Row, RowGroup, ToggleRow } from '../ui';
-
-function describeSharing(isShared: boolean, waitingCount: number): string {
-  if (!isShared) {
-    return 'Only you can hear your recordings.';
-  }
-  return waitingCount > 0
-    ? `${formatCount(waitingCount, 'recording')} still to upload.`
-    : 'They hear all that you record in this script.';
-}
+import { ConfirmSheet, Row, RowGroup } from '../ui';
+import { RecordingSharingRow } from './RecordingSharingRow';
 
 export function RecordingSettings({
   script,
@@ -34,42 +13,15 @@ export function RecordingSettings({
   script: Script;
 }): ReactElement {
   const session = useSession();
-  const { showError } = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const recordings = [
     ...useOwnRecordings(script.id).recordingsByLineId.values(),
   ];
-  const isShared = useSharingAuthors(script).authorIds.includes(session.userId);
-  const waitingCount = recordings.filter(
-    recording => !isRecordingUploaded(recording),
-  ).length;
 
   return (
     <>
       <RowGroup title="Sharing">
-        {canShareMedia(session) && script.troupeId !== null ? (
-          <ToggleRow
-            icon={Users}
-            title="Share with my troupe"
-            subtitle={describeSharing(isShared, waitingCount)}
-            value={isShared}
-            onChange={value =>
-              void setRecordingsShared(session, script.id, value).catch(
-                showError,
-              )
-            }
-          />
-        ) : (
-          <Row
-            icon={Lock}
-            title="Only you can hear these"
-            subtitle={
-              canShareMedia(session)
-                ? 'To let others rehearse against them, first share this script with a troupe.'
-                : MEDIA_SHARING_UNAVAILABLE_MESSAGE
-            }
-          />
-        )}
+        <RecordingSharingRow script={script} />
       </RowGroup>
       {recordings.length > 0 && (
         <RowGroup>

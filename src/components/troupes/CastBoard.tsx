@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useCastBoard } from '../../hooks/troupes/useCastBoard';
 import type { CastPart } from '../../services/troupes/castBoard';
 import { space } from '../../theme/tokens';
+import { RecordingSharingRow } from '../recording/RecordingSharingRow';
 import { RolePickerSheet } from '../script/RolePickerSheet';
 import type { OpenScript } from '../script/ScriptGate';
 import {
@@ -72,9 +73,13 @@ export function CastBoard({
         ListHeaderComponent={
           <>
             <OfflineBanner message="This is the board as it was when you were last online." />
+            <RowGroup>
+              <RecordingSharingRow script={content.script} />
+            </RowGroup>
             <GroupTitle>{content.script.title}</GroupTitle>
           </>
         }
+        ListHeaderComponentStyle={styles.header}
         ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           uncastMembers.length > 0 ? (
@@ -127,5 +132,6 @@ export function CastBoard({
 
 const styles = StyleSheet.create({
   content: { padding: space.lg },
+  header: { gap: space.md },
   footer: { paddingTop: space.md },
 });

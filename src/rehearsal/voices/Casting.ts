@@ -1,4 +1,7 @@
+import countBy from 'lodash/countBy';
 import groupBy from 'lodash/groupBy';
+import mapValues from 'lodash/mapValues';
+import maxBy from 'lodash/maxBy';
 import { getSpokenText } from '../../memory/lineText';
 import { getBaseLanguage } from '../../memory/readings';
 import type { Recording } from '../../types/recording';
@@ -56,16 +59,41 @@ function trimToStep(
   };
 }
 
+/** By character id: the user's own recordings, or else those of the member who has the most. */
+function selectRecordedChoices({
+  userId,
+  content,
+  recordings,
+}: CastingOptions): Record<string, VoiceChoice> {
+  const recordedCues = recordings.flatMap(({ lineId, authorId }) =>
+    (content.linesById.get(lineId)?.characterIds ?? []).map(characterId => ({
+      characterId,
+      authorId,
+    })),
+  );
+  return mapValues(groupBy(recordedCues, 'characterId'), cues => {
+    const countsByAuthorId = countBy(cues, 'authorId');
+    if (userId in countsByAuthorId) {
+      return OWN_CHOICE;
+    }
+    const voiceMemberId = maxBy(
+      Object.keys(countsByAuthorId),
+      authorId => countsByAuthorId[authorId],
+    );
+    return voiceChoiceSchema.parse({ voiceType: 'member', voiceMemberId });
+  });
+}
+
 /** Decides which voice speaks each step of one running order. */
 export class Casting {
   /** Every step belongs to one character, whom the actor plays. */
   readonly isMonologue: boolean;
   private readonly choicesByCharacterId: ReadonlyMap<string, VoiceChoice>;
   private readonly recordingsByLineId: Record<string, Recording[]>;
-  private readonly recordedCharacterIds: ReadonlySet<string>;
+  private readonly recordedChoices: Record<string, VoiceChoice>;
 
   constructor(private readonly options: CastingOptions) {
-    const { userId, content, steps, characterVoices, recordings } = options;
+    const { content, steps, characterVoices, recordings } = options;
     this.isMonologue = steps.every(
       step => step.isMine && step.speakerName === steps[0]?.speakerName,
     );
@@ -75,21 +103,14 @@ export class Casting {
         .map(voice => [voice.characterId, voice]),
     );
     this.recordingsByLineId = groupBy(recordings, 'lineId');
-    this.recordedCharacterIds = new Set(
-      recordings
-        .filter(({ authorId }) => authorId === userId)
-        .flatMap(
-          ({ lineId }) => content.linesById.get(lineId)?.characterIds ?? [],
-        ),
-    );
+    this.recordedChoices = selectRecordedChoices(options);
   }
 
-  /** Without a saved choice, the user's own recordings play where there are any. */
+  /** Without a saved choice, recordings play where there are any. */
   getChoice(characterId: string): VoiceChoice {
-    const defaultChoice =
-      this.isMonologue || this.recordedCharacterIds.has(characterId)
-        ? OWN_CHOICE
-        : NEUTRAL_CHOICE;
+    const defaultChoice = this.isMonologue
+      ? OWN_CHOICE
+      : (this.recordedChoices[characterId] ?? NEUTRAL_CHOICE);
     return this.choicesByCharacterId.get(characterId) ?? defaultChoice;
   }
 

@@ -18,6 +18,29 @@ test('my recordings play without being chosen, and the neutral voice fills in', 
   ).toEqual(['neutral', 'owner', 'neutral', 'neutral']);
 });
 
+test('without a choice, the member with the most recordings of a character plays', async () => {
+  expect(
+    await listVoices({
+      recordings: [
+        buildRecording('other', 'l3'),
+        buildRecording('member', 'l3'),
+        buildRecording('member', 'l5'),
+      ],
+    }),
+  ).toEqual(['neutral', 'member', 'neutral', 'member']);
+});
+
+test("without a choice, my recordings win over a member's", async () => {
+  expect(
+    await listVoices({
+      recordings: [
+        buildRecording('member', 'l3'),
+        buildRecording('owner', 'l3'),
+      ],
+    }),
+  ).toEqual(['neutral', 'owner', 'neutral', 'neutral']);
+});
+
 test('a saved choice wins over my recordings', async () => {
   expect(
     await listVoices({
