@@ -6,16 +6,18 @@ import { OfflineBanner, Screen } from '../components/ui';
 export function TroupeMembersScreen({
   troupeId,
   onBack,
+  onOpenProfile,
 }: {
   troupeId: string;
   onBack(): void;
+  onOpenProfile(userId: string): void;
 }): ReactElement {
   return (
     <TroupeGate troupeId={troupeId} onBack={onBack}>
       {troupe => (
         <Screen title="Members" onBack={onBack}>
           <OfflineBanner message="This is the list as it was when you were last online." />
-          <MemberList troupe={troupe} />
+          <MemberList troupe={troupe} onOpenProfile={onOpenProfile} />
         </Screen>
       )}
     </TroupeGate>

@@ -6,7 +6,8 @@ import type { CallMedia } from '../../device/callDevices';
 import type { Tile } from '../../services/calls/listTiles';
 import { usePalette } from '../../theme/appearance';
 import { corner, space } from '../../theme/tokens';
-import { AppText, Avatar } from '../ui';
+import { PersonAvatar } from '../people/PersonAvatar';
+import { AppText } from '../ui';
 
 const STATUS_LABELS = {
   connecting: 'Connecting',
@@ -53,7 +54,7 @@ export function TileView({
               {statusLabel}…
             </AppText>
           ) : (
-            <Avatar name={tile.displayName} size={44} />
+            <PersonAvatar userId={tile.userId} size={44} />
           )}
         </View>
       )}

@@ -1,7 +1,6 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
-import { formatCount } from '../../constants/format';
-import { useConnections } from '../../hooks/feed/usePeople';
+import { useFollowRequestsLabel } from '../../hooks/feed/usePeople';
 import { useSession } from '../../hooks/useServices';
 import { canShareMedia } from '../../services/media/mediaStores';
 import { MEDIA_SHARING_UNAVAILABLE_MESSAGE } from '../../types/media';
@@ -18,8 +17,7 @@ export function FeedHeader({
   onOpenRequests,
 }: FeedHeaderProps): ReactElement {
   const session = useSession();
-  const requests = useConnections('requests');
-  const requestCountText = formatCount(requests.items.length, 'follow request');
+  const requestsLabel = useFollowRequestsLabel();
   return (
     <>
       <OfflineBanner message="New posts load when you're back online. Anything you post is sent then." />
@@ -33,14 +31,10 @@ export function FeedHeader({
           hasChevron
           onPress={() => onOpenProfile(session.userId)}
         />
-        {requests.items.length > 0 && (
+        {requestsLabel !== undefined && (
           <Row
             icon={UserPlus}
-            title={
-              requests.hasMore
-                ? `At least ${requestCountText}`
-                : requestCountText
-            }
+            title={requestsLabel}
             hasChevron
             onPress={onOpenRequests}
           />

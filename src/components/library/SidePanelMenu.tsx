@@ -11,6 +11,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { formatCount } from '../../constants/format';
 import { usePlan } from '../../hooks/billing/usePlan';
+import { useFollowRequestsLabel } from '../../hooks/feed/usePeople';
 import { useStreakDayCount } from '../../hooks/training/useTrainingLog';
 import { useUnreadCommentCount } from '../../hooks/troupes/useCommentThreads';
 import { space } from '../../theme/tokens';
@@ -31,6 +32,7 @@ export function SidePanelMenu({
   const { isPro } = usePlan();
   const streakDayCount = useStreakDayCount();
   const unreadCount = useUnreadCommentCount();
+  const requestsLabel = useFollowRequestsLabel();
   const openSection = (section: AppSection): void => {
     onClose();
     onOpenSection(section);
@@ -74,6 +76,7 @@ export function SidePanelMenu({
           <Row
             icon={Clapperboard}
             title="Feed"
+            subtitle={requestsLabel}
             onPress={() => openSection('feed')}
           />
         </RowGroup>

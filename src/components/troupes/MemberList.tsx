@@ -13,7 +13,15 @@ import { PersonAvatar } from '../people/PersonAvatar';
 import { IconButton, Row, RowGroup } from '../ui';
 import { MemberMenu } from './MemberMenu';
 
-export function MemberList({ troupe }: { troupe: Troupe }): ReactElement {
+interface MemberListProps {
+  troupe: Troupe;
+  onOpenProfile(userId: string): void;
+}
+
+export function MemberList({
+  troupe,
+  onOpenProfile,
+}: MemberListProps): ReactElement {
   const { userId } = useSession();
   const members = useTroupeMembers(troupe.id);
   const memberships = useCollection(defineMemberships(troupe.id));
@@ -31,6 +39,7 @@ export function MemberList({ troupe }: { troupe: Troupe }): ReactElement {
     <>
       <RowGroup
         title={`${members.length} of ${TROUPE_LIMITS.memberCount} in ${troupe.name}`}
+        footnote="Tap someone to see their profile and follow them."
       >
         {members.map(member => (
           <Row
@@ -42,6 +51,7 @@ export function MemberList({ troupe }: { troupe: Troupe }): ReactElement {
                 : member.displayName
             }
             subtitle={describeMember(member.userId)}
+            onPress={() => onOpenProfile(member.userId)}
             trailing={
               troupe.ownerId === userId &&
               member.userId !== userId && (

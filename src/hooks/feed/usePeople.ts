@@ -4,6 +4,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { formatCount } from '../../constants/format';
 import {
   createConnectionsQuery,
   defineFollow,
@@ -53,6 +54,16 @@ export function useConnections(list: ConnectionList): PagedList<string> {
     )
     .filter(id => !blockedIds.has(id));
   return { ...follows, items };
+}
+
+/** The count of pending follow requests in words, or undefined when there are none. */
+export function useFollowRequestsLabel(): string | undefined {
+  const { items, hasMore } = useConnections('requests');
+  if (items.length === 0) {
+    return undefined;
+  }
+  const label = formatCount(items.length, 'follow request');
+  return hasMore ? `At least ${label}` : label;
 }
 
 /** Empty while loading and after a failure, since no screen depends on it. */

@@ -51,7 +51,11 @@ export const troupeRoutes = (
     </Stack.Screen>
     <Stack.Screen name="TroupeMembers">
       {({ navigation, route }) => (
-        <TroupeMembersScreen {...route.params} onBack={navigation.goBack} />
+        <TroupeMembersScreen
+          {...route.params}
+          onBack={navigation.goBack}
+          onOpenProfile={userId => navigation.navigate('Profile', { userId })}
+        />
       )}
     </Stack.Screen>
     <Stack.Screen name="JoinTroupe">
