@@ -71,7 +71,8 @@ async function readStyles(
   await walkXml(
     xml,
     {
-      onOpen(name, attributes) {
+      onOpen(name, getAttributes) {
+ const attributes = getAttributes();
         if (name === 'w:style') {
           style = styles.defineStyle(
             attributes['w:styleId'],
@@ -108,9 +109,10 @@ export async function readDocx(
 
   const onOpen = (
     name: string,
-    attributes: XmlAttributes,
+    getAttributes: () => XmlAttributes,
     parentName?: string,
   ): void => {
+ const attributes = getAttributes();
     switch (name) {
       case 'w:p':
       case 'w:pStyle':

@@ -10,9 +10,6 @@ const SKIPPED_ELEMENTS = [
   'OmittedScene',
 ];
 
-/** Indentation and the fonts of text runs: much of the file, and slow to tokenize. */
-const UNUSED_MARKUP_PATTERN = /(>)\r?\n\s*(?=<)|(<Text) [^<>/]*/g;
-
 export async function readFdx(
   xml: string,
   task: ImportTask,
@@ -28,14 +25,14 @@ export async function readFdx(
   const styleNames: (string | undefined)[] = [];
 
   await walkXml(
-    xml.replace(UNUSED_MARKUP_PATTERN, '$1$2'),
+    xml,
     {
       skippedElements: SKIPPED_ELEMENTS,
-      onOpen(name, attributes, parentName) {
+      onOpen(name, getAttributes, parentName) {
         if (parentName === 'FinalDraft') {
           collector = collectorsBySection.get(name);
         } else if (name === 'Paragraph') {
-          styleNames.push(attributes.Type);
+          styleNames.push(getAttributes().Type);
         }
       },
       onText(text, parentName) {

@@ -72,9 +72,10 @@ export async function readOdt(
 
   const onOpen = (
     name: string,
-    attributes: XmlAttributes,
+    getAttributes: () => XmlAttributes,
     parentName?: string,
   ): void => {
+ const attributes = getAttributes();
     if (TEXT_ELEMENTS.has(name)) {
       openFormats.push({
         ...openFormats.at(-1),

@@ -1,10 +1,12 @@
 import { decodeXML } from 'entities/decode';
-import { Parser } from 'htmlparser2';
+import { Parser } from 'saxen';
 import { createImportError } from '../importErrors';
 import type { ImportTask } from '../ImportTask';
 import { assertNestingDepth } from '../layout/sourceLimits';
 
-const CHUNK_LENGTH = 32 * 1024;
+const MIN_CHUNK_LENGTH = 32 * 1024;
+/** The parser rereads an unfinished token with each chunk, so their number is bounded. */
+const MAX_CHUNK_COUNT = 200;
 
 export type XmlAttributes = Readonly<Record<string, string | undefined>>;
 
@@ -13,7 +15,7 @@ interface XmlVisitor {
   skippedElements?: readonly string[];
   onOpen: (
     name: string,
-    attributes: XmlAttributes,
+    getAttributes: () => XmlAttributes,
     parentName?: string,
   ) => void;
   onText?: (text: string, parentName?: string) => void;
@@ -29,51 +31,35 @@ export async function walkXml(
   const skippedElements = new Set(visitor.skippedElements);
   const openNames: string[] = [];
   let skippedDepth = 0;
-  // A chunk can end inside an entity, so text is decoded at the next tag.
-  let pendingText = '';
-  const flushText = (): void => {
-    if (pendingText !== '') {
-      visitor.onText?.(decodeXML(pendingText), openNames.at(-1));
-      pendingText = '';
+  const parser = new Parser();
+  parser.on('openTag', (name, getAttributes) => {
+    if (skippedDepth > 0 || skippedElements.has(name)) {
+      skippedDepth++;
+    } else {
+      visitor.onOpen(name, getAttributes, openNames.at(-1));
     }
-  };
-  const parser = new Parser(
-    {
-      onopentag(name, attributes) {
-        flushText();
-        if (skippedDepth > 0 || skippedElements.has(name)) {
-          skippedDepth++;
-        } else {
-          visitor.onOpen(name, attributes, openNames.at(-1));
-        }
-        assertNestingDepth(openNames.push(name));
-      },
-      ontext(text) {
-        if (skippedDepth === 0) {
-          pendingText += text;
-        }
-      },
-      onclosetag(name) {
-        flushText();
-        openNames.pop();
-        if (skippedDepth > 0) {
-          skippedDepth--;
-        } else {
-          visitor.onClose?.(name);
-        }
-      },
-    },
-    // The tokenizer is much faster when it need not look for entities.
-    { xmlMode: true, decodeEntities: false },
-  );
-  for (let start = 0; start < xml.length; start += CHUNK_LENGTH) {
-    parser.write(xml.slice(start, start + CHUNK_LENGTH));
+    assertNestingDepth(openNames.push(name));
+  });
+  parser.on('text', text => {
+    if (skippedDepth === 0) {
+      visitor.onText?.(decodeXML(text), openNames.at(-1));
+    }
+  });
+  parser.on('closeTag', name => {
+    openNames.pop();
+    if (skippedDepth > 0) {
+      skippedDepth--;
+    } else {
+      visitor.onClose?.(name);
+    }
+  });
+  parser.on('error', error => {
+    throw createImportError('import-corrupt', error.message);
+  });
+  const chunkLength = Math.max(MIN_CHUNK_LENGTH, Math.ceil(xml.length / MAX_CHUNK_COUNT));
+  for (let start = 0; start < xml.length; start += chunkLength) {
+    parser.write(xml.slice(start, start + chunkLength));
     await task.yieldControl();
   }
-  if (openNames.length > 0) {
-    throw createImportError(
-      'import-corrupt',
-      `element ${openNames.at(-1)} is not closed`,
-    );
-  }
+  parser.end();
 }
