@@ -12,6 +12,7 @@ export function convertTesseractPage(page: Page): OcrPage {
     .flatMap(paragraph => paragraph.lines)
     .map(line => ({
       text: line.text.trim(),
+      confidence: line.confidence / 100,
       box: convertBox(line.bbox),
       words: line.words.map(({ text, bbox }) => ({
         text,

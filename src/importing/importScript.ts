@@ -6,6 +6,7 @@ import { createImportError } from './importErrors';
 import { IMPORT_LIMITS } from './importLimits';
 import type { ImportOptions } from './importOptions';
 import { ImportTask } from './ImportTask';
+import { assertLegible } from './ocrLegibility';
 import type { OcrPage } from './ocrPage';
 import { readFile } from './readers/readFile';
 import { convertOcrPage, layOutRecognizedPages } from './readers/readOcrPages';
@@ -85,6 +86,7 @@ export async function importOcrPages(
       `${pages.length} pages exceed ${IMPORT_LIMITS.photoCount}`,
     );
   }
+  pages.forEach((page, index) => assertLegible(page, index + 1));
   const task = new ImportTask(options);
   const layout = await layOutRecognizedPages(pages.map(convertOcrPage), task);
   return createParsedScript({ sourceType: 'photo', layout }, '', task);

@@ -12,6 +12,8 @@ export interface OcrWord {
 }
 
 export interface OcrLine extends OcrWord {
+  /** From 0 to 1, where the recognizer reports it. */
+  confidence?: number;
   /** Word boxes let the importer correct skew and separate columns. */
   words?: readonly OcrWord[];
 }

@@ -9,7 +9,7 @@ import { scriptFiles } from './scriptFiles';
 const VISION_NOTICE =
   'Reads Latin, Cyrillic, Chinese, Japanese and Korean print. Your pages never leave this phone.';
 const ML_KIT_NOTICE =
-  "Reads print in the Latin alphabet. Your pages never leave this phone; Google's text recognizer sends Google usage and device diagnostics.";
+  "Reads Latin, Chinese, Japanese, Korean and Devanagari print. Your pages never leave this phone; Google's text recognizer sends Google usage and device diagnostics.";
 
 export function createImportDevices(): ImportDevices {
   return {

@@ -72,7 +72,7 @@ async function readStyles(
     xml,
     {
       onOpen(name, getAttributes) {
- const attributes = getAttributes();
+        const attributes = getAttributes();
         if (name === 'w:style') {
           style = styles.defineStyle(
             attributes['w:styleId'],
@@ -112,7 +112,7 @@ export async function readDocx(
     getAttributes: () => XmlAttributes,
     parentName?: string,
   ): void => {
- const attributes = getAttributes();
+    const attributes = getAttributes();
     switch (name) {
       case 'w:p':
       case 'w:pStyle':

@@ -1,6 +1,7 @@
 import { TextDecoder, legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { createImportError } from '../importErrors';
 import type { ImportTask } from '../ImportTask';
+import { assertLegible } from '../ocrLegibility';
 import { decodeText } from './decodeText';
 import { readDocx } from './readDocx';
 import { readFdx } from './readFdx';
@@ -85,10 +86,11 @@ async function readImage(task: ImportTask): Promise<SourceDocument> {
     );
   }
   task.reportProgress('recognizing', 1, 1);
-  const fragments = convertOcrPage(await recognizeImage());
+  const page = await recognizeImage();
+  assertLegible(page, 1);
   return {
     sourceType: 'photo',
-    layout: await layOutRecognizedPages([fragments], task),
+    layout: await layOutRecognizedPages([convertOcrPage(page)], task),
   };
 }
 

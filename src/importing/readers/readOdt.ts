@@ -75,7 +75,7 @@ export async function readOdt(
     getAttributes: () => XmlAttributes,
     parentName?: string,
   ): void => {
- const attributes = getAttributes();
+    const attributes = getAttributes();
     if (TEXT_ELEMENTS.has(name)) {
       openFormats.push({
         ...openFormats.at(-1),

@@ -5,6 +5,7 @@ import type { ImportTask } from '../ImportTask';
 import type { LayoutDocument } from '../layout/layoutDocument';
 import { layOutPages } from '../layout/layOutPages';
 import type { TextFragment } from '../layout/pageRows';
+import { assertLegible, isIllegible } from '../ocrLegibility';
 import { getMatchRatio } from '../statistics';
 import { openPdf, type PdfDocument } from './openPdf';
 import { PdfTextExtractor } from './PdfTextExtractor';
@@ -12,6 +13,8 @@ import { convertOcrPage, layOutRecognizedPages } from './readOcrPages';
 
 /** A scan can carry this many rows of real text: a stamp, a footer or a page number. */
 const MAX_STAMP_ROW_COUNT = 2;
+/** A scan is refused at this many illegible pages in a row. Fewer can be a cover or illustrations. */
+const ILLEGIBLE_RUN_LENGTH = 3;
 
 async function extractPages(
   pdf: PdfDocument,
@@ -41,13 +44,20 @@ async function readPages(
   const pages = await extractPages(pdf, task);
   const isScan = getMatchRatio(pages, hasTextLayer) < 0.5;
   let hasRecognizedText = false;
+  let illegibleCount = 0;
   if (recognizePdfPage) {
     for (const [index, fragments] of pages.entries()) {
       if (isScan ? !hasTextLayer(fragments) : fragments.length === 0) {
         task.reportProgress('recognizing', index + 1, pages.length);
-        const recognizedFragments = convertOcrPage(
-          await recognizePdfPage(index + 1),
-        );
+        const page = await recognizePdfPage(index + 1);
+        illegibleCount = isIllegible(page) ? illegibleCount + 1 : 0;
+        if (
+          isScan &&
+          illegibleCount === Math.min(ILLEGIBLE_RUN_LENGTH, pages.length)
+        ) {
+          assertLegible(page, index + 1);
+        }
+        const recognizedFragments = convertOcrPage(page);
         if (fragments.length === 0 || hasTextLayer(recognizedFragments)) {
           pages[index] = recognizedFragments;
           hasRecognizedText ||= hasTextLayer(recognizedFragments);

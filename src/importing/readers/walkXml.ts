@@ -28,6 +28,10 @@ export async function walkXml(
   visitor: XmlVisitor,
   task: ImportTask,
 ): Promise<void> {
+  // An optional part that an archive lacks, such as its styles, is empty.
+  if (xml === '') {
+    return;
+  }
   const skippedElements = new Set(visitor.skippedElements);
   const openNames: string[] = [];
   let skippedDepth = 0;
@@ -56,7 +60,10 @@ export async function walkXml(
   parser.on('error', error => {
     throw createImportError('import-corrupt', error.message);
   });
-  const chunkLength = Math.max(MIN_CHUNK_LENGTH, Math.ceil(xml.length / MAX_CHUNK_COUNT));
+  const chunkLength = Math.max(
+    MIN_CHUNK_LENGTH,
+    Math.ceil(xml.length / MAX_CHUNK_COUNT),
+  );
   for (let start = 0; start < xml.length; start += chunkLength) {
     parser.write(xml.slice(start, start + chunkLength));
     await task.yieldControl();

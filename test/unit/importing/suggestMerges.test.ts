@@ -49,6 +49,12 @@ test('keeps apart two characters who speak to each other', () => {
   expect(listSuggestions(['Dan', 'Daniel', 'Dan'])).toEqual([]);
 });
 
+test('keeps apart small parts whose names are ordinary words', () => {
+  expect(
+    listSuggestions(createTurns('Alte', 'Alle'), 'Eine Alte kommt.'),
+  ).toEqual([]);
+});
+
 test('offers the full names that the directions give', () => {
   expect(listSuggestions(['Rom', 'Jul'], 'Enter ROMEO and Juliet.')).toEqual([
     ['Rom', 'Romeo'],
