@@ -10,11 +10,15 @@ export function usePendingOperationCount(): number {
   );
 }
 
+/** Includes stalled operations, which the outbox still retries. */
 export function useRefusedOperations(): Operation[] {
   return useStore(
     useSession().outbox.operations,
     useShallow(operations =>
-      operations.filter(({ refusal }) => refusal !== null),
+      operations.filter(
+        ({ refusal, stallReason }) =>
+          refusal !== null || stallReason !== undefined,
+      ),
     ),
   );
 }

@@ -9,12 +9,12 @@ import { UsageMeters } from '../components/billing/UsageMeters';
 import {
   Banner,
   Button,
-  LoadingView,
   OfflineBanner,
   Row,
   RowGroup,
   Screen,
 } from '../components/ui';
+import { ServerLoadingView } from '../components/app/ServerLoadingView';
 import { usePlan } from '../hooks/billing/usePlan';
 import { useDevices } from '../hooks/useServices';
 import type { PaywallReason } from '../types/plans';
@@ -54,7 +54,7 @@ export function AccountScreen({
           <UsageMeters plan={plan} />
         </>
       ) : (
-        <LoadingView label="Getting your plan" />
+        <ServerLoadingView label="Getting your plan" />
       )}
       {billing ? (
         <PurchasesGroup

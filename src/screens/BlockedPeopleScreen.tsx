@@ -3,13 +3,8 @@ import type { ReactElement } from 'react';
 import { PersonRow } from '../components/people/PersonRow';
 import { HiddenItemsRow } from '../components/safety/HiddenItemsRow';
 import { UnblockButton } from '../components/safety/UnblockButton';
-import {
-  LoadingView,
-  OfflineBanner,
-  RowGroup,
-  Screen,
-  StatusView,
-} from '../components/ui';
+import { OfflineBanner, RowGroup, Screen, StatusView } from '../components/ui';
+import { ServerLoadingView } from '../components/app/ServerLoadingView';
 import { useBlocks } from '../hooks/feed/useSafety';
 
 export function BlockedPeopleScreen({
@@ -33,7 +28,7 @@ export function BlockedPeopleScreen({
         </RowGroup>
       )}
       {blocks.length === 0 && !hasSynced && (
-        <LoadingView label="Getting your list" />
+        <ServerLoadingView label="Getting your list" />
       )}
       {blocks.length === 0 && hasSynced && (
         <StatusView

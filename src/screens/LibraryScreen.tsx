@@ -8,13 +8,8 @@ import { ScriptList } from '../components/library/ScriptList';
 import { SidePanel } from '../components/library/SidePanel';
 import type { AppSection } from '../components/library/SidePanelMenu';
 import { StarterOffer } from '../components/library/StarterOffer';
-import {
-  Button,
-  IconButton,
-  LoadingView,
-  Screen,
-  StatusView,
-} from '../components/ui';
+import { Button, IconButton, Screen, StatusView } from '../components/ui';
+import { ServerLoadingView } from '../components/app/ServerLoadingView';
 import { useLibrary } from '../hooks/library/useLibrary';
 import { useStarterOffer } from '../hooks/library/useStarterOffer';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -66,7 +61,11 @@ export function LibraryScreen({
           <IconButton icon={Plus} label="Import a script" onPress={onImport} />
         }
       >
-        {isLoading && <LoadingView label="Getting your scripts" />}
+        {isLoading && (
+          <ServerLoadingView label="Getting your scripts">
+            <Button label="Import" onPress={onImport} />
+          </ServerLoadingView>
+        )}
         {hasScripts && (
           <ScriptList
             entries={entries}

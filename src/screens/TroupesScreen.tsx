@@ -8,13 +8,13 @@ import { TroupeRow } from '../components/troupes/TroupeRow';
 import {
   Button,
   IconButton,
-  LoadingView,
   OfflineBanner,
   Row,
   RowGroup,
   Screen,
   StatusView,
 } from '../components/ui';
+import { ServerLoadingView } from '../components/app/ServerLoadingView';
 import { useTroupes } from '../hooks/troupes/useTroupes';
 import { useIsOnline } from '../hooks/useIsOnline';
 
@@ -60,7 +60,7 @@ export function TroupesScreen({
         </RowGroup>
       )}
       {troupes.length === 0 && isLoading && (
-        <LoadingView label="Getting your troupes" />
+        <ServerLoadingView label="Getting your troupes" />
       )}
       {troupes.length === 0 && !isLoading && (
         <StatusView

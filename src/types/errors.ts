@@ -12,12 +12,18 @@ export class AppError extends Error {
 
 /** A failure that the same request can recover from later. */
 export class TransientError extends AppError {
+  constructor(
+    message: string,
+    userMessage = "Can't reach Cuelight. Check your connection and try again.",
+  ) {
+    super('unavailable', message, userMessage);
+  }
+}
+
+/** The server was reached and failed on this request, so other requests may succeed. */
+export class ServerError extends TransientError {
   constructor(message: string) {
-    super(
-      'unavailable',
-      message,
-      "Can't reach Cuelight. Check your connection and try again.",
-    );
+    super(message, 'Cuelight had a problem with this. Try again in a while.');
   }
 }
 

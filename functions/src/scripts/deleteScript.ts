@@ -20,7 +20,11 @@ export function createDeleteScript(
     async ({ scriptId }, account) => {
       const reference = firestore.doc(`scripts/${scriptId}`);
       const script = parseSnapshot(await reference.get(), scriptSchema);
-      if (script?.ownerId !== account.id) {
+      // A script whose upload never started has nothing to delete.
+      if (!script) {
+        return {};
+      }
+      if (script.ownerId !== account.id) {
         throw createRefusal(
           deleteScriptCallable,
           'not-owner',

@@ -9,7 +9,8 @@ import { space } from '../../theme/tokens';
 import type { Line } from '../../types/script';
 import { SceneLines } from '../script/SceneLines';
 import { ScenePickerSheet } from '../script/ScenePickerSheet';
-import { AppText, IconButton, LoadingView, Touchable } from '../ui';
+import { AppText, IconButton, Touchable } from '../ui';
+import { ServerLoadingView } from '../app/ServerLoadingView';
 
 interface CallSceneProps {
   scriptId: string;
@@ -29,7 +30,7 @@ export function CallScene({
   const script = useScriptContent(scriptId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   if (script.status !== 'ready') {
-    return <LoadingView label="Opening the script" />;
+    return <ServerLoadingView label="Opening the script" />;
   }
   const { content, role } = script;
   const lineIndex = Math.max(

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import type { PagedList } from '../../hooks/feed/usePagedQuery';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getUserMessage } from '../../types/errors';
-import { Banner, LoadingView } from '../ui';
+import { Banner } from '../ui';
+import { ServerLoadingView } from '../app/ServerLoadingView';
 
 interface ListFooterProps {
   list: PagedList<unknown>;
@@ -27,7 +28,7 @@ export function ListFooter({
     );
   }
   if (list.hasMore) {
-    return isOnline ? <LoadingView label={loadingLabel} /> : null;
+    return isOnline ? <ServerLoadingView label={loadingLabel} /> : null;
   }
   return <>{children}</>;
 }

@@ -4,14 +4,20 @@ import { formatCount } from '../../constants/format';
 import { useRefusedOperations } from '../../hooks/useOutbox';
 import { useSession } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
-import { AppText, Banner, Chip, ChipGroup, Sheet } from '../ui';
+import {
+  CORRUPT_OPERATION_TYPE,
+  type Operation,
+} from '../../services/sync/operations';
+import { AppText, Banner, Chip, ChipGroup, ConfirmSheet, Sheet } from '../ui';
 
-/** Lists the changes that the server refused, until the user retries or discards each. */
+/** Lists the changes that could not be sent, until the user retries or discards each. */
 export function RefusedChanges(): ReactElement | null {
   const { outbox } = useSession();
   const { showError } = useToast();
   const operations = useRefusedOperations();
   const [isOpen, setIsOpen] = useState(false);
+  const [operationToDiscard, setOperationToDiscard] =
+    useState<Operation | null>(null);
   if (operations.length === 0) {
     return null;
   }
@@ -21,7 +27,16 @@ export function RefusedChanges(): ReactElement | null {
         message={`${formatCount(operations.length, 'change')} couldn't be saved to your account.`}
         action={{ label: 'Review', onPress: () => setIsOpen(true) }}
       />
-      {isOpen && (
+      {operationToDiscard && (
+        <ConfirmSheet
+          title="Discard this change?"
+          message="It exists only on this phone. Anything that it added, such as an imported script, is removed for good."
+          confirmLabel="Discard"
+          onConfirm={() => outbox.remove(operationToDiscard)}
+          onClose={() => setOperationToDiscard(null)}
+        />
+      )}
+      {isOpen && !operationToDiscard && (
         <Sheet
           title="Changes that weren't saved"
           onClose={() => setIsOpen(false)}
@@ -30,18 +45,20 @@ export function RefusedChanges(): ReactElement | null {
             <View key={operation.sequence}>
               <AppText selectable>{operation.summary}</AppText>
               <AppText variant="caption" tone="warning">
-                {operation.refusal}
+                {operation.refusal ?? operation.stallReason}
               </AppText>
               <ChipGroup>
-                <Chip
-                  label="Try again"
-                  onPress={() =>
-                    void outbox.resubmit(operation).catch(showError)
-                  }
-                />
+                {operation.type !== CORRUPT_OPERATION_TYPE && (
+                  <Chip
+                    label="Try again"
+                    onPress={() =>
+                      void outbox.resubmit(operation).catch(showError)
+                    }
+                  />
+                )}
                 <Chip
                   label="Discard"
-                  onPress={() => void outbox.remove(operation).catch(showError)}
+                  onPress={() => setOperationToDiscard(operation)}
                 />
               </ChipGroup>
             </View>

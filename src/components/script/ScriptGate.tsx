@@ -5,6 +5,7 @@ import { useScriptContent } from '../../hooks/scripts/useScriptContent';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Role, ScriptContent } from '../../types/script';
 import { Button, LoadingView, Screen, StatusView } from '../ui';
+import { ServerLoadingView } from '../app/ServerLoadingView';
 
 export interface OpenScript {
   content: ScriptContent;
@@ -35,7 +36,7 @@ export function ScriptGate({
     <Screen title={title} onBack={onBack}>
       {state.status === 'loading' && <LoadingView label="Opening the script" />}
       {state.status === 'downloading' && isOnline && (
-        <LoadingView label="Downloading the script" />
+        <ServerLoadingView label="Downloading the script" />
       )}
       {state.status === 'downloading' && !isOnline && (
         <StatusView
@@ -44,6 +45,16 @@ export function ScriptGate({
           title="Not on this phone yet"
           message="Go online once to download this script. After that it works anywhere."
         />
+      )}
+      {state.status === 'corrupt' && (
+        <StatusView
+          icon={FileX}
+          tone="danger"
+          title="This script is damaged"
+          message="It wasn't backed up yet. Discard it at the top of your Library, then import it again."
+        >
+          <Button label="Back" onPress={onBack} />
+        </StatusView>
       )}
       {state.status === 'missing' && (
         <StatusView

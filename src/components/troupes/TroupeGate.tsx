@@ -2,7 +2,8 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useTroupes } from '../../hooks/troupes/useTroupes';
 import type { Troupe } from '../../types/troupe';
-import { Button, LoadingView, Screen, StatusView } from '../ui';
+import { Button, Screen, StatusView } from '../ui';
+import { ServerLoadingView } from '../app/ServerLoadingView';
 
 interface TroupeGateProps {
   troupeId: string;
@@ -33,7 +34,7 @@ export function TroupeGate({
           <Button label="Back" onPress={onBack} />
         </StatusView>
       ) : (
-        <LoadingView label="Opening the troupe" />
+        <ServerLoadingView label="Opening the troupe" />
       )}
     </Screen>
   );

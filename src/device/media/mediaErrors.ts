@@ -1,4 +1,4 @@
-import { AppError, TransientError } from '../../types/errors';
+import { AppError, ServerError, TransientError } from '../../types/errors';
 
 /** 403 is included because a URL can expire in transit, and a retry signs a new one. */
 const RETRYABLE_CLIENT_STATUSES = [403, 408, 429];
@@ -16,6 +16,9 @@ export function createHttpError(key: string, status: number): AppError {
   const message = `Media host returned status ${status} for key ${key}`;
   if (status === 404) {
     return createMissingMediaError(key);
+  }
+  if (status === 500) {
+    return new ServerError(message);
   }
   const isClientError = status >= 400 && status < 500;
   return isClientError && !RETRYABLE_CLIENT_STATUSES.includes(status)

@@ -10,7 +10,7 @@ import { useSession } from '../useServices';
 import { useScripts } from './useScripts';
 
 export type ScriptContentState =
-  | { status: 'loading' | 'downloading' | 'missing' }
+  | { status: 'loading' | 'downloading' | 'missing' | 'corrupt' }
   | { status: 'ready'; content: ScriptContent; role: Role };
 
 /** Reads a script from the phone, and follows its edits while mounted. */
@@ -57,7 +57,10 @@ export function useScriptContent(scriptId: string): ScriptContentState {
   ) {
     return { status: 'loading' };
   }
+  if (!script) {
+    return { status: 'missing' };
+  }
   return content
     ? { status: 'ready', content, role }
-    : { status: script ? 'downloading' : 'missing' };
+    : { status: script.isUploaded ? 'downloading' : 'corrupt' };
 }

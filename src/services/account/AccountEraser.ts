@@ -39,7 +39,7 @@ export class AccountEraser {
     await this.deviceStorage
       .write(PENDING_ERASURE_KEY, session.userId)
       .catch(() => undefined);
-    await this.auth.deleteLogin();
+    await this.auth.deleteLogin(session.userId);
     await this.eraseData(session.userId);
   }
 

@@ -118,8 +118,9 @@ export class AuthService {
   }
 
   /** The server's deletion job also deletes the login, so a failure here only needs a sign-out. */
-  async deleteLogin(): Promise<void> {
-    if (this.auth.currentUser) {
+  async deleteLogin(userId: string): Promise<void> {
+    await this.auth.authStateReady();
+    if (this.auth.currentUser?.uid === userId) {
       await deleteUser(this.auth.currentUser).catch(() => this.signOut());
     }
   }

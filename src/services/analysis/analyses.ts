@@ -4,6 +4,7 @@ import {
   type AnalysisRequest,
 } from '../../types/analysis';
 import type { Line, ScriptContent } from '../../types/script';
+import { TransientError } from '../../types/errors';
 import type { Session } from '../session/Session';
 import {
   createPatch,
@@ -26,13 +27,24 @@ export function hasUnsentScriptChanges(
   );
 }
 
+const SCRIPT_SYNC_TIMEOUT_MS = 60000;
+
 function waitForScriptSync(
-  { outbox }: Session,
+  { outbox, devices }: Session,
   scriptId: string,
 ): Promise<void> {
-  return new Promise(resolve => {
+  return new Promise((resolve, reject) => {
+    const cancelTimeout = devices.clock.schedule(() => {
+      unsubscribe();
+      reject(
+        new TransientError(
+          `scriptId ${scriptId} is unsent after ${SCRIPT_SYNC_TIMEOUT_MS} ms`,
+        ),
+      );
+    }, SCRIPT_SYNC_TIMEOUT_MS);
     const resolveIfSynced = (): void => {
       if (!hasUnsentScriptChanges(outbox.operations.getState(), scriptId)) {
+        cancelTimeout();
         unsubscribe();
         resolve();
       }

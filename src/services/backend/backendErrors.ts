@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { COMMON_REFUSALS } from '../../types/callable';
-import { AppError, TransientError } from '../../types/errors';
+import { AppError, ServerError, TransientError } from '../../types/errors';
 
 const firebaseErrorSchema = z.object({
   code: z.string(),
@@ -8,6 +8,22 @@ const firebaseErrorSchema = z.object({
 });
 
 const PERMANENT_CODES = ['permission-denied', 'invalid-argument'];
+
+const SERVER_ERROR_CODES = [
+  'failed-precondition',
+  'internal',
+  'out-of-range',
+  'functions/invalid-argument',
+  'functions/not-found',
+  'functions/unknown',
+];
+
+function isServerError(code: string, message: string): boolean {
+  // The SDK also gives this code to a network failure, and appends the HTTP status to the message.
+  return code === 'functions/internal'
+    ? message.endsWith('[500]')
+    : SERVER_ERROR_CODES.includes(code);
+}
 
 /** Any error that is not an explicit refusal is transient, so queued work is retried. */
 export function toAppError(
@@ -29,6 +45,9 @@ export function toAppError(
       String(error),
       userMessages[details.refusal] ?? COMMON_REFUSALS['invalid-request'],
     );
+  }
+  if (isServerError(code, String(error))) {
+    return new ServerError(String(error));
   }
   return PERMANENT_CODES.includes(code)
     ? new AppError(

@@ -3,6 +3,7 @@ import { defineAccountCollection } from '../account/accountRecords';
 import type { Session, SessionModule } from '../session/Session';
 import {
   isRetryable,
+  queueRedemption,
   REDEEM_OPERATION_TYPE,
   redeemPurchases,
 } from './purchases';
@@ -23,6 +24,16 @@ async function redeemEntitlements(session: Session): Promise<void> {
   }
 }
 
+async function redeemOrQueue(session: Session): Promise<void> {
+  try {
+    await redeemEntitlements(session);
+  } catch (error) {
+    if (isRetryable(error)) {
+      await queueRedemption(session);
+    }
+  }
+}
+
 export const billingModule: SessionModule = {
   operationHandlers: { [REDEEM_OPERATION_TYPE]: redeemEntitlements },
 
@@ -35,7 +46,7 @@ export const billingModule: SessionModule = {
     const redeemIfReady = (): void => {
       if (connectivity.isOnline() && account.getState().records.length > 0) {
         // The store keeps listing an unfinished purchase, so the next trigger retries it.
-        redeemEntitlements(session).catch(() => undefined);
+        redeemOrQueue(session).catch(() => undefined);
       }
     };
     const unsubscribeCallbacks = [

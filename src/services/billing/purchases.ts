@@ -76,10 +76,11 @@ export async function redeemPurchases(
 }
 
 /** Has the outbox redeem the store's entitlements, with its retries. */
-async function queueRedemption({ outbox }: Session): Promise<void> {
+export async function queueRedemption({ outbox }: Session): Promise<void> {
   await outbox.enqueue({
     type: REDEEM_OPERATION_TYPE,
     queue: 'billing',
+    replacementKey: REDEEM_OPERATION_TYPE,
     summary: 'Add your purchase',
     payload: null,
     patches: [],

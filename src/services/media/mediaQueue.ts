@@ -42,7 +42,10 @@ function getQueueName(key: string): string {
 }
 
 export function isUploadOf(key: string, { type, payload }: Operation): boolean {
-  return type === UPLOAD_TYPE && keyPayloadSchema.parse(payload).key === key;
+  return (
+    type === UPLOAD_TYPE &&
+    keyPayloadSchema.safeParse(payload).data?.key === key
+  );
 }
 
 /** For one `enqueue` with the write of the file's record. Empty without a MediaStore. */

@@ -7,6 +7,7 @@ import {
   type ScriptChange,
 } from '../../types/scriptEdits';
 import type { Session } from '../session/Session';
+import { changesScript } from '../sync/operationOrder';
 import {
   createCallOperation,
   createPatch,
@@ -73,11 +74,18 @@ export function renameScript(
   ]);
 }
 
-export function deleteScript(
+export async function deleteScript(
   { userId, outbox }: Session,
   script: Script,
 ): Promise<void> {
-  return outbox.enqueue(
+  const unsentChanges = outbox.operations
+    .getState()
+    .filter(operation => changesScript(operation, script.id));
+  // The deletion would otherwise wait behind the stalled change.
+  if (unsentChanges.some(({ stallReason }) => stallReason !== undefined)) {
+    await outbox.remove(...unsentChanges);
+  }
+  await outbox.enqueue(
     createCallOperation(
       `Delete “${script.title}”`,
       deleteScriptCallable,

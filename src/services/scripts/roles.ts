@@ -28,16 +28,18 @@ export function summarizeRole(
   };
 }
 
+/** Replaces an unsent update of the same fields. */
 export function updateRole(
   { userId, outbox }: Session,
   script: Script,
   fields: Partial<RecordFields<Role>>,
 ): Promise<void> {
-  return outbox.enqueue(
-    createWriteOperation(`Save your role in “${script.title}”`, [
+  return outbox.enqueue({
+    ...createWriteOperation(`Save your role in “${script.title}”`, [
       createPatch(defineRoles(userId), script.id, fields),
     ]),
-  );
+    replacementKey: `roles/${script.id}/${Object.keys(fields).join()}`,
+  });
 }
 
 /** Every character with their number of lines, the largest part first. */

@@ -2,6 +2,7 @@ import chunk from 'lodash/chunk';
 import { AppError } from '../../types/errors';
 import { completeScriptUploadCallable } from '../../types/scriptEdits';
 import type { Session } from '../session/Session';
+import { StallError, isRefusal } from '../sync/operationErrors';
 import type { NewOperation, Operation, Patch } from '../sync/operations';
 import { defineScriptContent } from './scriptCollections';
 
@@ -22,14 +23,10 @@ export function createUploadOperation(
   };
 }
 
-/** Uploads the script as imported. Later edits follow it in the queue. */
-export async function uploadScript(
+async function sendScript(
   { backend, store }: Session,
-  { patches: [scriptPatch] }: Operation,
+  scriptPatch: Patch,
 ): Promise<void> {
-  if (!scriptPatch) {
-    throw new Error('uploadScript expects the script document in patches[0]');
-  }
   const scriptId = scriptPatch.id;
   const parts = await Promise.all(
     Object.values(defineScriptContent(scriptId)).map(
@@ -57,9 +54,16 @@ export async function uploadScript(
     }
     for (const { path, cache } of parts) {
       for (const documents of chunk(cache.listDocuments(), UPLOAD_BATCH_SIZE)) {
-        await backend.write(
-          documents.map(({ id, ...fields }) => ({ path, id, fields })),
-        );
+        // Batches are atomic and ordered, so a resumed upload skips those that arrived.
+        const isUploaded =
+          serverScript !== undefined &&
+          (await backend.read({ path, documentId: documents.at(-1)!.id }))
+            .length > 0;
+        if (!isUploaded) {
+          await backend.write(
+            documents.map(({ id, ...fields }) => ({ path, id, fields })),
+          );
+        }
       }
     }
   }
@@ -71,4 +75,20 @@ export async function uploadScript(
   for (const { cache } of parts.filter(part => part.cache.cursor === 0)) {
     await cache.applyChanges([], { cursor: uploadedAt });
   }
+}
+
+/** Uploads the script as imported. Later edits follow it in the queue. */
+export async function uploadScript(
+  session: Session,
+  { patches: [scriptPatch] }: Operation,
+): Promise<void> {
+  if (!scriptPatch) {
+    throw new Error('uploadScript expects the script document in patches[0]');
+  }
+  await sendScript(session, scriptPatch).catch((error: unknown) => {
+    // A refusal would hide the only copy of the script, and fail its later edits.
+    throw isRefusal(error)
+      ? new StallError(error.message, error.userMessage)
+      : error;
+  });
 }

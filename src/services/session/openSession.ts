@@ -3,6 +3,7 @@ import type { Devices } from '../../device/Devices';
 import type { Backend } from '../backend/Backend';
 import { JsonStorage } from '../storage/JsonStorage';
 import { StoredValues } from '../storage/StoredValue';
+import { StallError } from '../sync/operationErrors';
 import { callPayloadSchema } from '../sync/operations';
 import { Outbox } from '../sync/Outbox';
 import { RecordStore } from '../sync/RecordStore';
@@ -18,6 +19,9 @@ const GENERIC_HANDLERS: Record<string, OperationHandler> = {
     );
   },
 };
+
+const UNSUPPORTED_OPERATION_MESSAGE =
+  "This version of Cuelight can't send this. Update the app.";
 
 interface SessionOptions {
   userId: string;
@@ -54,7 +58,8 @@ export async function openSession({
     () => outbox.stop(),
     connectivity.subscribe(() => {
       if (connectivity.isOnline()) {
-        void backend.reconnect().finally(() => outbox.retryNow());
+        const retryNow = (): void => outbox.retryNow();
+        backend.reconnect().then(retryNow, retryNow);
       }
     }),
   ];
@@ -81,9 +86,19 @@ export async function openSession({
   outbox.start(async operation => {
     const handleOperation = handlers[operation.type];
     if (!handleOperation) {
-      throw new Error(`No handler for operation.type ${operation.type}`);
+      throw new StallError(
+        `No handler for operation.type ${operation.type}`,
+        UNSUPPORTED_OPERATION_MESSAGE,
+      );
     }
-    await handleOperation(session, operation);
+    await handleOperation(session, operation).catch((error: unknown) => {
+      throw error instanceof z.ZodError
+        ? new StallError(
+            `Invalid payload for operation.type ${operation.type}: ${error.message}`,
+            UNSUPPORTED_OPERATION_MESSAGE,
+          )
+        : error;
+    });
     await store.refreshDocuments(operation.patches);
   });
   return session;

@@ -42,9 +42,7 @@ export class JsonStorage {
     keys: readonly string[],
     schema: z.ZodType<Value>,
   ): Promise<(Value | undefined)[]> {
-    const texts = await this.storage.getMany(
-      keys.map(key => this.prefix + key),
-    );
+    const texts = await this.readTexts(keys.map(key => this.prefix + key));
     return texts.map(text => schema.safeParse(decodeValue(text)).data);
   }
 
@@ -83,5 +81,17 @@ export class JsonStorage {
 
   async clear(): Promise<void> {
     await this.removeMany(await this.listKeys());
+  }
+
+  /** One unreadable row fails a whole batch, so the keys of a failed batch are read singly. */
+  private async readTexts(keys: string[]): Promise<(string | null)[]> {
+    try {
+      return await this.storage.getMany(keys);
+    } catch {
+      const reads = keys.map(key =>
+        this.storage.getMany([key]).catch(() => [null]),
+      );
+      return (await Promise.all(reads)).flat();
+    }
   }
 }

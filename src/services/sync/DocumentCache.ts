@@ -141,6 +141,11 @@ export class DocumentCache {
     const index = { pageCount: this.pages.length, cursor: this.cursor };
     this.dirtyPageIndexes.clear();
     try {
+      if (index.cursor === null && this.pageIndexById.size === 0) {
+        this.pages.length = 0;
+        await this.storage.clear();
+        return;
+      }
       await this.storage.writeMany(
         pageIndexes.map(pageIndex => [
           `page-${pageIndex}`,

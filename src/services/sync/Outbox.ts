@@ -1,23 +1,19 @@
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../../types/clock';
-import { AppError, TransientError } from '../../types/errors';
 import type { JsonStorage } from '../storage/JsonStorage';
+import { isRefusal, isStall } from './operationErrors';
+import { findSendableOperation } from './operationOrder';
 import {
+  DEFAULT_QUEUE,
+  createCorruptOperation,
   operationSchema,
   type NewOperation,
   type Operation,
 } from './operations';
 import { getRetryDelayMs } from './retryDelay';
 
-const DEFAULT_QUEUE = 'records';
-
-function isRefusal(error: unknown): error is AppError {
-  return (
-    error instanceof AppError &&
-    !(error instanceof TransientError) &&
-    error.code !== 'storage-failed'
-  );
-}
+const RETRY_COUNT_BEFORE_STALL = 4;
+export const STALL_RETRY_DELAY_MS = 2 * 60 * 1000;
 
 /**
  * The durable queue of one account's unsent changes. Storing an operation is
@@ -27,6 +23,7 @@ export class Outbox {
   /** Pending and refused operations, oldest first. */
   readonly operations = createStore<readonly Operation[]>(() => []);
   private readonly drainingQueues = new Set<string>();
+  private readonly pausedSequences = new Set<number>();
   private readonly retryTriggers = new Set<() => void>();
   private lastEnqueue: Promise<unknown> = Promise.resolve();
   private nextSequence = 1;
@@ -38,13 +35,20 @@ export class Outbox {
   ) {}
 
   async load(): Promise<void> {
-    const keys = (await this.storage.listKeys()).sort(
-      (a, b) => Number(a) - Number(b),
+    const sequences = (await this.storage.listKeys())
+      .map(Number)
+      .filter(Number.isInteger)
+      .sort((a, b) => a - b);
+    const operations = await this.storage.readMany(
+      sequences.map(String),
+      operationSchema,
     );
-    const operations = await this.storage.readMany(keys, operationSchema);
-    this.nextSequence = Number(keys.at(-1) ?? 0) + 1;
+    this.nextSequence = (sequences.at(-1) ?? 0) + 1;
     this.operations.setState(
-      operations.filter(operation => operation !== undefined),
+      sequences.map(
+        (sequence, index) =>
+          operations[index] ?? createCorruptOperation(sequence),
+      ),
       true,
     );
   }
@@ -72,6 +76,8 @@ export class Outbox {
         operations.map(operation => [String(operation.sequence), operation]),
       );
       this.operations.setState(current => [...current, ...operations], true);
+      // An operation that cannot be removed is sent, and then overwritten by the newer one.
+      await this.removeReplaced(operations).catch(() => undefined);
       this.drainQueues();
     });
     this.lastEnqueue = result.catch(() => undefined);
@@ -83,30 +89,60 @@ export class Outbox {
     [...this.retryTriggers].forEach(triggerRetry => triggerRetry());
   }
 
-  /** Sends a refused operation again. */
+  /** Sends a refused or stalled operation again. */
   async resubmit(operation: Operation): Promise<void> {
     await this.setRefusal(operation, null);
+    this.retryNow();
     this.drainQueues();
   }
 
-  async remove({ sequence }: Operation): Promise<void> {
-    await this.storage.removeMany([String(sequence)]);
+  async remove(...operations: Operation[]): Promise<void> {
+    const sequences = operations.map(({ sequence }) => sequence);
+    await this.storage.removeMany(sequences.map(String));
     this.operations.setState(
-      current => current.filter(operation => operation.sequence !== sequence),
+      current =>
+        current.filter(({ sequence }) => !sequences.includes(sequence)),
       true,
     );
+    this.drainQueues();
+  }
+
+  private async removeReplaced(added: readonly Operation[]): Promise<void> {
+    const replaced = added.flatMap(({ replacementKey, sequence }) =>
+      replacementKey === undefined
+        ? []
+        : this.operations
+            .getState()
+            .filter(
+              other =>
+                other.replacementKey === replacementKey &&
+                other.sequence < sequence,
+            ),
+    );
+    if (replaced.length > 0) {
+      await this.remove(...replaced);
+    }
   }
 
   private async setRefusal(
     operation: Operation,
     refusal: string | null,
   ): Promise<void> {
-    const updated = { ...operation, refusal };
-    await this.storage.write(String(operation.sequence), updated);
+    const isQueued = this.operations
+      .getState()
+      .some(({ sequence }) => sequence === operation.sequence);
+    if (isQueued) {
+      const updated = { ...operation, refusal, stallReason: undefined };
+      await this.storage.write(String(operation.sequence), updated);
+      this.updateOperation(updated);
+    }
+  }
+
+  private updateOperation(updated: Operation): void {
     this.operations.setState(
       current =>
         current.map(other =>
-          other.sequence === operation.sequence ? updated : other,
+          other.sequence === updated.sequence ? updated : other,
         ),
       true,
     );
@@ -124,22 +160,43 @@ export class Outbox {
     this.drainingQueues.add(queue);
     let failureCount = 0;
     while (this.send) {
-      const operation = this.operations
-        .getState()
-        .find(
-          candidate => candidate.queue === queue && candidate.refusal === null,
-        );
+      const operation = findSendableOperation(
+        this.operations
+          .getState()
+          .filter(other => other.queue === queue && other.refusal === null),
+        this.pausedSequences,
+      );
       if (!operation) {
         break;
       }
       try {
         await this.deliverOperation(operation);
         failureCount = 0;
-      } catch {
-        await this.waitForRetry(getRetryDelayMs(failureCount++));
+      } catch (error) {
+        const hasFailedRepeatedly =
+          failureCount >= RETRY_COUNT_BEFORE_STALL ||
+          operation.stallReason !== undefined;
+        if (hasFailedRepeatedly && isStall(error)) {
+          void this.pauseOperation(operation, error.userMessage);
+          failureCount = 0;
+        } else {
+          await this.waitForRetry(getRetryDelayMs(failureCount++));
+        }
       }
     }
     this.drainingQueues.delete(queue);
+  }
+
+  /** Lets the operations that do not depend on `operation` go first, until its next retry. */
+  private async pauseOperation(
+    operation: Operation,
+    stallReason: string,
+  ): Promise<void> {
+    this.pausedSequences.add(operation.sequence);
+    this.updateOperation({ ...operation, stallReason });
+    await this.waitForRetry(STALL_RETRY_DELAY_MS);
+    this.pausedSequences.delete(operation.sequence);
+    this.drainQueues();
   }
 
   private async deliverOperation(operation: Operation): Promise<void> {

@@ -82,12 +82,16 @@ export class RecordStore {
     );
   }
 
-  /** Erases the phone's copy of every collection whose key starts with `keyPrefix`. */
-  async clearCollections(keyPrefix: string): Promise<void> {
+  async listCollectionKeys(keyPrefix: string): Promise<string[]> {
     const collectionKeys = (await this.storage.listKeys())
       .filter(storageKey => storageKey.startsWith(keyPrefix))
       .map(storageKey => storageKey.slice(0, storageKey.lastIndexOf('/')));
-    for (const collectionKey of new Set(collectionKeys)) {
+    return [...new Set(collectionKeys)];
+  }
+
+  /** Erases the phone's copy of every collection whose key starts with `keyPrefix`. */
+  async clearCollections(keyPrefix: string): Promise<void> {
+    for (const collectionKey of await this.listCollectionKeys(keyPrefix)) {
       await (await this.loadCache(collectionKey)).clear();
     }
   }

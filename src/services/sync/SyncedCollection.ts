@@ -34,6 +34,8 @@ export class SyncedCollection<T extends SyncedRecord> {
   }));
   readonly loaded: Promise<void>;
   private patchesById = new Map<string, Patch[]>();
+  /** Cached documents that failed the schema when loaded, and were not read again yet. */
+  private invalidIds: string[] = [];
   private retainCount = 0;
   private stopListener: Unsubscribe | null = null;
 
@@ -78,10 +80,12 @@ export class SyncedCollection<T extends SyncedRecord> {
     const { cache, outbox } = this.dependencies;
     await cache.loaded;
     const patchedIds = this.indexPatches(outbox.operations.getState());
-    this.refreshRecords([
-      ...cache.listDocuments().map(({ id }) => id),
-      ...patchedIds,
-    ]);
+    const cachedIds = cache.listDocuments().map(({ id }) => id);
+    this.refreshRecords([...cachedIds, ...patchedIds]);
+    const { recordsById } = this.state.getState();
+    this.invalidIds = cachedIds.filter(
+      id => !recordsById.has(id) && !this.findRecord(id),
+    );
     cache.onChange = changedIds => this.handleCacheChange(changedIds);
     outbox.operations.subscribe(operations => {
       const changedIds = this.indexPatches(operations);
@@ -143,7 +147,8 @@ export class SyncedCollection<T extends SyncedRecord> {
     });
   }
 
-  private startListener(failureCount: number): void {
+  private startListener(previousFailureCount: number): void {
+    let failureCount = previousFailureCount;
     const { cache, backend, clock } = this.dependencies;
     const { query, mode, changesPath = query.path } = this.definition;
     const path = cache.cursor === null ? query.path : changesPath;
@@ -151,7 +156,12 @@ export class SyncedCollection<T extends SyncedRecord> {
       mode === 'snapshot'
         ? query
         : { ...query, path, updatedAfter: cache.cursor ?? 0 },
-      snapshot => this.storeSnapshot(snapshot),
+      snapshot => {
+        failureCount = 0;
+        this.storeSnapshot(snapshot);
+        // After a failure, the next start finds the same documents.
+        this.repairDocuments().catch(() => undefined);
+      },
       () => {
         this.stopListener = clock.schedule(
           () => this.startListener(failureCount + 1),
@@ -159,6 +169,15 @@ export class SyncedCollection<T extends SyncedRecord> {
         );
       },
     );
+  }
+
+  /** The cursor is past these documents, so the listener does not deliver them again. */
+  private async repairDocuments(): Promise<void> {
+    const { cache, backend } = this.dependencies;
+    const { path } = this.definition.query;
+    for (const documentId of this.invalidIds.splice(0)) {
+      await cache.applyChanges(await backend.read({ path, documentId }));
+    }
   }
 
   private storeSnapshot({ changed, getAll }: ServerSnapshot): void {

@@ -39,15 +39,37 @@ export const operationSchema = z.object({
   summary: z.string(),
   payload: z.unknown(),
   patches: z.array(patchSchema),
+  /** A newer operation with the same key replaces this one, and so must set the same fields. */
+  replacementKey: z.string().optional(),
   /** The user message of the server's refusal. */
   refusal: z.string().nullable(),
 });
-export type Operation = z.infer<typeof operationSchema>;
+export type Operation = z.infer<typeof operationSchema> & {
+  /** The user message of a failure that keeps repeating. Not stored. */
+  stallReason?: string;
+};
 
 export type NewOperation = Pick<
   Operation,
-  'type' | 'summary' | 'payload' | 'patches'
+  'type' | 'summary' | 'payload' | 'patches' | 'replacementKey'
 > & { queue?: string };
+
+export const DEFAULT_QUEUE = 'records';
+export const CORRUPT_OPERATION_TYPE = 'corrupt';
+
+/** Takes the position of an unreadable outbox entry, so that the user learns of the loss. */
+export function createCorruptOperation(sequence: number): Operation {
+  return {
+    sequence,
+    type: CORRUPT_OPERATION_TYPE,
+    queue: DEFAULT_QUEUE,
+    summary: 'A change made on this phone',
+    payload: null,
+    patches: [],
+    refusal:
+      'It was damaged before it could be sent. Check your latest work, and redo anything that is missing.',
+  };
+}
 
 export const callPayloadSchema = z.object({
   name: z.string(),
