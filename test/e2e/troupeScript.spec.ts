@@ -113,3 +113,15 @@ test('the cast board shows a doubled part to the other members', async () => {
   ).toBeVisible();
   await expectAccessible(olga);
 });
+
+test('the cast board opens the recorder on the chosen part and scene', async () => {
+  await openTroupe(masha);
+  await getButton(masha, 'Cast of The Ferry').click();
+  await getButton(masha, /^Ben, Not cast yet/).click();
+  await getButton(masha, /^On deck/).click();
+
+  await expect(getButton(masha, 'Record')).toBeVisible();
+  await expect(
+    getText(masha, 'The captain believed every word.'),
+  ).toBeVisible();
+});

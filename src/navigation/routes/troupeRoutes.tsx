@@ -82,7 +82,9 @@ export const troupeRoutes = (
         <CastBoardScreen
           {...params}
           onBack={navigation.goBack}
-          onRecord={() => navigation.navigate('RecordCues', params)}
+          onRecord={target =>
+            navigation.navigate('RecordCues', { ...params, ...target })
+          }
         />
       )}
     </Stack.Screen>
