@@ -6,6 +6,7 @@ import { BILLING_UNAVAILABLE_MESSAGE } from '../components/billing/paywallText';
 import { PlanGroup } from '../components/billing/PlanGroup';
 import { PurchasesGroup } from '../components/billing/PurchasesGroup';
 import { UsageMeters } from '../components/billing/UsageMeters';
+import { SignOutRow } from '../components/settings/SignOutRow';
 import {
   Banner,
   Button,
@@ -65,6 +66,7 @@ export function AccountScreen({
         <Banner message={BILLING_UNAVAILABLE_MESSAGE} />
       )}
       <RowGroup>
+        <SignOutRow />
         <Row
           icon={Trash}
           title="Delete account"

@@ -1,11 +1,11 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import Files from 'lucide-react-native/icons/files';
+import Library from 'lucide-react-native/icons/library';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CallPosition } from '../../types/call';
 import type { Script } from '../../types/script';
 import { space } from '../../theme/tokens';
-import { AppText, IconButton, Row, Sheet } from '../ui';
+import { AppText, IconButton, Row, RowGroup, Sheet } from '../ui';
 import { CallScene } from './CallScene';
 
 interface CallScriptProps {
@@ -39,7 +39,7 @@ export function CallScript({
         scriptButton={
           scripts.length > 1 && (
             <IconButton
-              icon={Files}
+              icon={Library}
               label="Change script"
               onPress={() => setIsPickerOpen(true)}
             />
@@ -53,20 +53,22 @@ export function CallScript({
           isPadded={false}
           onClose={() => setIsPickerOpen(false)}
         >
-          {scripts.map(({ id, title }) => (
-            <Row
-              key={id}
-              icon={FileText}
-              title={title}
-              isSelected={id === script.id}
-              onPress={() => {
-                setIsPickerOpen(false);
-                if (id !== script.id) {
-                  onMove(id, null);
-                }
-              }}
-            />
-          ))}
+          <RowGroup>
+            {scripts.map(({ id, title }) => (
+              <Row
+                key={id}
+                icon={FileText}
+                title={title}
+                isSelected={id === script.id}
+                onPress={() => {
+                  setIsPickerOpen(false);
+                  if (id !== script.id) {
+                    onMove(id, null);
+                  }
+                }}
+              />
+            ))}
+          </RowGroup>
         </Sheet>
       )}
     </>

@@ -51,8 +51,8 @@ function ExportDataSheet({ onClose }: { onClose(): void }): ReactElement {
     >
       <RowGroup>
         <Row
-          title="One JSON file"
-          subtitle="Your scripts, notes, progress, tests, comments, posts and purchases"
+          title="All your work in one file"
+          subtitle="Scripts, notes, progress, tests, comments, posts and purchases, as JSON"
         />
         <ToggleRow
           title="Takes, recordings and photos"

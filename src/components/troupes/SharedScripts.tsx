@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
@@ -25,14 +26,15 @@ function SharedScriptRow({
   SharedScriptsCallbacks,
   'onImport'
 >): ReactElement {
-  const voiceCount = useRecordedVoices(script).length;
+  const voices = useRecordedVoices(script);
+  const cueCount = sumBy(voices, 'size');
   return (
     <Row
       icon={FileText}
       title={script.title}
       subtitle={
-        voiceCount > 0
-          ? `Cues recorded by ${formatCount(voiceCount, 'person', 'people')}`
+        cueCount > 0
+          ? `${formatCount(cueCount, 'cue')} recorded by ${formatCount(voices.length, 'person', 'people')}`
           : 'No cues recorded yet'
       }
       onPress={() => onOpenScript(script.id)}
