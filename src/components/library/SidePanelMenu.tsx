@@ -86,13 +86,11 @@ export function SidePanelMenu({
             icon={User}
             title="Account"
             subtitle={isPro ? 'Pro plan' : 'Free plan'}
-            hasChevron
             onPress={() => openSection('account')}
           />
           <Row
             icon={Settings}
             title="Settings"
-            hasChevron
             onPress={() => openSection('settings')}
           />
         </RowGroup>

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import compact from 'lodash/compact';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import {
@@ -28,11 +29,11 @@ export function MemberList({
   const [menuMember, setMenuMember] = useState<TroupeMember | null>(null);
 
   const describeMember = (memberId: string): string => {
-    const role = memberId === troupe.ownerId ? 'Owner' : 'Member';
     const joinedAt = memberships.recordsById.get(memberId)?.joinedAt;
-    return joinedAt === undefined
-      ? role
-      : `${role} · joined ${format(joinedAt, 'd MMM yyyy')}`;
+    return compact([
+      memberId === troupe.ownerId && 'Owner',
+      joinedAt !== undefined && `Joined ${format(joinedAt, 'd MMM yyyy')}`,
+    ]).join(' · ');
   };
 
   return (
