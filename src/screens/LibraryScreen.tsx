@@ -2,7 +2,10 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import Menu from 'lucide-react-native/icons/menu';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { UpNextCard } from '../components/learning/UpNextCard';
+import {
+  UpNextCard,
+  type UpNextCardProps,
+} from '../components/learning/UpNextCard';
 import { RefusedChanges } from '../components/library/RefusedChanges';
 import { ScriptList } from '../components/library/ScriptList';
 import { SidePanel } from '../components/library/SidePanel';
@@ -13,22 +16,16 @@ import { ServerLoadingView } from '../components/app/ServerLoadingView';
 import { useLibrary } from '../hooks/library/useLibrary';
 import { useStarterOffer } from '../hooks/library/useStarterOffer';
 import { useIsOnline } from '../hooks/useIsOnline';
-import type { LearnTarget } from '../types/progress';
 
-interface LibraryScreenProps {
+interface LibraryScreenProps extends UpNextCardProps {
   onImport(): void;
-  onLearn(target: LearnTarget): void;
-  onOpenPlan(scriptId: string): void;
-  onOpenScript(scriptId: string): void;
   onOpenSection(section: AppSection): void;
 }
 
 export function LibraryScreen({
   onImport,
-  onLearn,
-  onOpenPlan,
-  onOpenScript,
   onOpenSection,
+  ...scriptActions
 }: LibraryScreenProps): ReactElement {
   const { isLoaded, entries } = useLibrary();
   const starterOffer = useStarterOffer();
@@ -72,10 +69,10 @@ export function LibraryScreen({
             header={
               <>
                 <RefusedChanges />
-                <UpNextCard onLearn={onLearn} onOpenPlan={onOpenPlan} />
+                <UpNextCard {...scriptActions} />
               </>
             }
-            onOpenScript={onOpenScript}
+            onOpenScript={scriptActions.onOpenScript}
           />
         )}
         {!isLoading && !hasScripts && (

@@ -4,9 +4,10 @@ import {
   type RehearsalViewProps,
 } from '../components/rehearsal/RehearsalView';
 import { ScriptGate } from '../components/script/ScriptGate';
-import type { PracticeTarget } from '../types/script';
+import { findNextOwnScene } from '../rehearsal/runningOrder';
+import type { RehearseTarget } from '../types/script';
 
-type RehearseScreenProps = PracticeTarget &
+type RehearseScreenProps = RehearseTarget &
   Pick<RehearsalViewProps, 'onRecordCues' | 'onBack'>;
 
 export function RehearseScreen({
@@ -18,12 +19,18 @@ export function RehearseScreen({
 }: RehearseScreenProps): ReactElement {
   return (
     <ScriptGate scriptId={scriptId} title="Rehearse" onBack={onBack}>
-      {script => (
+      {({ content, role }) => (
         <RehearsalView
           key={`${scriptId}/${sceneId}/${lineId}`}
-          {...script}
+          content={content}
+          role={role}
           title="Rehearse"
-          initialSelection={{ sceneId }}
+          initialSelection={{
+            sceneId:
+              sceneId ??
+              findNextOwnScene(content, role.characterIds, undefined)?.id ??
+              '',
+          }}
           startLineId={lineId}
           onRecordCues={onRecordCues}
           onBack={onBack}

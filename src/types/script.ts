@@ -133,3 +133,7 @@ export interface PracticeTarget {
   sceneId: string;
   lineId?: string;
 }
+
+/** Without `sceneId`, the run starts at the role's first scene. */
+export type RehearseTarget = Pick<PracticeTarget, 'scriptId'> &
+  Partial<PracticeTarget>;

@@ -9,7 +9,6 @@ import {
   getButton,
   getText,
   openApp,
-  openScript,
   test,
 } from './support/app';
 import { getPaywall } from './support/paywall';
@@ -75,8 +74,7 @@ test("the starter scene's partner is synthetic before the script is uploaded", a
   );
   await disableClipTimeout(page);
   await getButton(page, 'Add the starter scene').click();
-  await openScript(page, 'Lost Property');
-  await getButton(page, 'Rehearse').click();
+  await getButton(page, 'Start rehearsing').click();
 
   await getButton(page, 'Start').click();
   await waitUntilListening(page);

@@ -1,36 +1,34 @@
 import type { ReactElement } from 'react';
 import { useDevices } from '../../hooks/useServices';
 import {
-  getLinePosition,
   insertLine,
+  type LinePosition,
 } from '../../services/editing/lineChanges';
 import type { LineEditSheetProps } from './LineEditSheetProps';
 import { LineFormSheet } from './LineFormSheet';
 
+interface InsertLineSheetProps extends Omit<LineEditSheetProps, 'line'> {
+  position: LinePosition;
+}
+
 export function InsertLineSheet({
   content,
-  line,
   editor,
+  position,
   onClose,
-  side,
-}: LineEditSheetProps & { side: 'before' | 'after' }): ReactElement {
+}: InsertLineSheetProps): ReactElement {
   const { createId } = useDevices();
   return (
     <LineFormSheet
       title="New line"
       content={content}
       initialBody={{ kind: 'dialogue', characterIds: [], text: '' }}
-      onSubmit={(body, characterChanges) => {
-        const { sceneId, index } = getLinePosition(content, line);
-        const position = {
-          sceneId,
-          index: side === 'after' ? index + 1 : index,
-        };
-        return editor.apply('Line added', [
+      onSubmit={(body, characterChanges) =>
+        editor.apply('Line added', [
           ...characterChanges,
           insertLine(content, position, createId(), body),
-        ]);
-      }}
+        ])
+      }
       onClose={onClose}
     />
   );

@@ -28,12 +28,16 @@ export function RearrangeLineSheet(props: LineEditSheetProps): ReactElement {
   const [step, setStep] = useState<
     'menu' | 'before' | 'after' | 'split' | 'move' | 'splitScene' | 'history'
   >('menu');
+  const { sceneId, index } = getLinePosition(content, line);
   const nextLine = findNextLineInScene(content, line);
 
   switch (step) {
     case 'before':
+      return <InsertLineSheet {...props} position={{ sceneId, index }} />;
     case 'after':
-      return <InsertLineSheet {...props} side={step} />;
+      return (
+        <InsertLineSheet {...props} position={{ sceneId, index: index + 1 }} />
+      );
     case 'split':
       return <SplitLineSheet {...props} />;
     case 'move':
@@ -80,7 +84,7 @@ export function RearrangeLineSheet(props: LineEditSheetProps): ReactElement {
               title="Move"
               onPress={() => setStep('move')}
             />
-            {getLinePosition(content, line).index > 0 && (
+            {index > 0 && (
               <Row
                 icon={BetweenHorizontalStart}
                 title="Start a new scene here"

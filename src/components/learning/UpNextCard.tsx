@@ -12,22 +12,28 @@ import {
   describeWork,
   isPlanLate,
 } from './describeWork';
+import { FirstStepCard, type FirstStepActions } from './FirstStepCard';
 
-interface UpNextCardProps {
+export interface UpNextCardProps extends FirstStepActions {
   onLearn(target: LearnTarget): void;
   onOpenPlan(scriptId: string): void;
 }
 
-/** Today's work in Library. Renders nothing until a script has a role. */
+/** Today's work in Library. Renders nothing while there is no script. */
 export function UpNextCard({
   onLearn,
   onOpenPlan,
+  ...firstStepActions
 }: UpNextCardProps): ReactElement | null {
   const upNext = useUpNext();
   if (!upNext) {
     return null;
   }
-  const { script, summary, work } = upNext;
+  const { script, role, progress } = upNext;
+  if (!progress) {
+    return <FirstStepCard script={script} role={role} {...firstStepActions} />;
+  }
+  const { summary, work } = progress;
   const scriptId = script.id;
   const hasWork = work.minutes > 0;
   const isDailyPass = summary.scope.kind === 'today';

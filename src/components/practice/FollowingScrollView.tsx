@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useElapsedFraction } from '../../hooks/rehearsal/useElapsedFraction';
 import { space } from '../../theme/tokens';
 
 /** How far down the viewport the word being said is kept. */
@@ -15,6 +16,8 @@ interface FollowingScrollViewProps {
   header: ReactNode;
   /** How much of `children` has been said, from 0 to 1. */
   progress: number;
+  /** While set, elapsed time replaces `progress`: playback reports no word positions. */
+  playbackDurationMs?: number;
   onPress?(): void;
   children: ReactNode;
 }
@@ -22,7 +25,8 @@ interface FollowingScrollViewProps {
 /** Centres a short line, and scrolls through a long one as it is said. */
 export function FollowingScrollView({
   header,
-  progress,
+  progress: spokenProgress,
+  playbackDurationMs,
   onPress,
   children,
 }: FollowingScrollViewProps): ReactElement {
@@ -30,6 +34,10 @@ export function FollowingScrollView({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
+  const isOverflowing = headerHeight + bodyHeight > viewportHeight;
+  const progress =
+    useElapsedFraction(isOverflowing ? playbackDurationMs : undefined) ??
+    spokenProgress;
   const scrollOffset = Math.max(
     0,
     headerHeight + progress * bodyHeight - READING_POSITION * viewportHeight,

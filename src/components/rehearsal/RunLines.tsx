@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { Rehearsal } from '../../hooks/rehearsal/useRehearsal';
 import { formatCharacterNames } from '../../memory/lineText';
 import { tokenizeWords } from '../../memory/words';
+import { estimateDurationMs } from '../../rehearsal/lineDuration';
 import type { Step } from '../../rehearsal/runningOrder';
 import { ChosenAction } from '../analysis/ChosenAction';
 import { CountdownBar } from '../practice/CountdownBar';
@@ -15,7 +16,7 @@ const MAX_LEAD_IN_ROW_COUNT = 4;
 
 /** The current line, under its cue and the action between them. */
 export function RunLines({
-  rehearsal: { content, run, preferences },
+  rehearsal: { content, run, preferences, playbackRate },
   step,
 }: {
   rehearsal: Rehearsal;
@@ -29,11 +30,17 @@ export function RunLines({
   const words = useMemo(() => tokenizeWords(text, language), [text, language]);
   const spokenLength = words[run.spokenWordCount - 1]?.end ?? 0;
   const isWaitingForLine = run.phase === 'running' && run.isLive;
+  const isPlayingCue = run.phase === 'running' && !run.isLive;
 
   return (
     <FollowingScrollView
       key={run.turnId}
       progress={spokenLength / text.length}
+      playbackDurationMs={
+        isPlayingCue
+          ? estimateDurationMs(text, language) / playbackRate
+          : undefined
+      }
       onPress={isWaitingForLine ? () => run.runner.skipForward() : undefined}
       header={
         <>

@@ -27,6 +27,7 @@ interface SceneLinesProps extends OpenScript {
   renderBadges?(line: Line): ReactNode;
   /** Tells a screen reader's user what pressing a line does. */
   pressHint?: string;
+  footer?: ReactElement;
   onPressLine(line: Line): void;
 }
 
@@ -38,6 +39,7 @@ export function SceneLines({
   followsFocus,
   renderBadges,
   pressHint,
+  footer,
   onPressLine,
 }: SceneLinesProps): ReactElement {
   const palette = usePalette();
@@ -64,6 +66,7 @@ export function SceneLines({
         initialScrollIndex > 0 ? initialScrollIndex : undefined
       }
       contentContainerStyle={styles.content}
+      ListFooterComponent={footer}
       renderItem={({ item: line }) => (
         <Touchable
           accessibilityHint={pressHint}

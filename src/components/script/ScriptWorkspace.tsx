@@ -8,6 +8,7 @@ import { useScriptPosition } from '../../hooks/scripts/useScriptPosition';
 import { useThreadsByLineId } from '../../hooks/troupes/useCommentThreads';
 import type { Line, PracticeTarget } from '../../types/script';
 import { CommentBadge } from '../comments/CommentBadge';
+import { InsertLineSheet } from '../editing/InsertLineSheet';
 import { ConflictNotice } from '../troupes/ConflictNotice';
 import { IconButton, Screen } from '../ui';
 import { LineActions } from './LineActions';
@@ -15,6 +16,7 @@ import { LineBadges } from './LineBadges';
 import { LineSearchSheet } from './LineSearchSheet';
 import { RolePickerSheet } from './RolePickerSheet';
 import { SceneBar } from './SceneBar';
+import { SceneEnd } from './SceneEnd';
 import { SceneLines } from './SceneLines';
 import { ScenePickerSheet } from './ScenePickerSheet';
 import type { OpenScript } from './ScriptGate';
@@ -30,7 +32,7 @@ export interface ScriptWorkspaceProps extends OpenScript {
 }
 
 type OpenSheet =
-  | { name: 'menu' | 'search' | 'scenes' }
+  | { name: 'menu' | 'search' | 'scenes' | 'firstLine' }
   | { name: 'role'; onChosen?(): void }
   | { name: 'line'; line: Line };
 
@@ -123,6 +125,16 @@ export function ScriptWorkspace({
                 <CommentBadge thread={threadsByLineId.get(line.id)} />
               </>
             )}
+            footer={
+              <SceneEnd
+                content={content}
+                role={role}
+                scene={scene}
+                onSelectScene={moveTo}
+                onRehearse={() => startPractice('rehearse')}
+                onAddFirstLine={() => setSheet({ name: 'firstLine' })}
+              />
+            }
             pressHint="Opens the actions for this line"
             onPressLine={line => setSheet({ name: 'line', line })}
           />
@@ -148,6 +160,13 @@ export function ScriptWorkspace({
           {...sheetProps}
           sceneId={scene?.id}
           onSelect={moveTo}
+        />
+      )}
+      {sheet?.name === 'firstLine' && scene && (
+        <InsertLineSheet
+          {...sheetProps}
+          editor={editor}
+          position={{ sceneId: scene.id, index: 0 }}
         />
       )}
       {sheet?.name === 'role' && (

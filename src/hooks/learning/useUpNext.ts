@@ -1,33 +1,42 @@
 import minBy from 'lodash/minBy';
 import { getDailyWork, type DailyWork } from '../../memory/dailyWork';
 import type { ProgressSummary } from '../../types/progress';
-import type { Script } from '../../types/script';
-import { useLibrary } from '../library/useLibrary';
+import { useLibrary, type LibraryEntry } from '../library/useLibrary';
 import { useSummaries } from './useSummaries';
 import { useToday } from './useToday';
 
-interface UpNext {
-  script: Script;
-  summary: ProgressSummary;
-  work: DailyWork;
+interface UpNext extends LibraryEntry {
+  /** Undefined until the script has been opened with a role. */
+  progress?: { summary: ProgressSummary; work: DailyWork };
 }
 
-/** The script with work left and the nearest off-book date, or else the one last opened. */
+/** Undefined unless the script has work left and an off-book date still to come. */
+function getDaysLeft({ progress }: UpNext): number | undefined {
+  const { minutes = 0, daysLeft = null } = progress?.work ?? {};
+  return minutes > 0 && daysLeft !== null && daysLeft >= 0
+    ? daysLeft
+    : undefined;
+}
+
+/** The script with the nearest off-book date, or else the last used, preferably with a role. */
 export function useUpNext(): UpNext | undefined {
   const { entries } = useLibrary();
-  const summaries = useSummaries().recordsById;
+  const summaries = useSummaries();
   const today = useToday();
-  const candidates = entries.flatMap(({ script, role }): UpNext[] => {
-    const summary = summaries.get(script.id);
-    if (!summary?.totals || !role?.lineCount) {
-      return [];
+  if (!summaries.isLoaded) {
+    return undefined;
+  }
+  const candidates = entries.map((entry): UpNext => {
+    const summary = summaries.recordsById.get(entry.script.id);
+    if (!summary?.totals || !entry.role?.lineCount) {
+      return entry;
     }
     const work = getDailyWork(summary.totals, summary.plan, today);
-    return [{ script, summary, work }];
+    return { ...entry, progress: { summary, work } };
   });
-  const scheduled = candidates.filter(
-    ({ work }) =>
-      work.minutes > 0 && work.daysLeft !== null && work.daysLeft >= 0,
+  return (
+    minBy(candidates, getDaysLeft) ??
+    candidates.find(({ role }) => role?.lineCount) ??
+    candidates[0]
   );
-  return minBy(scheduled, ({ work }) => work.daysLeft) ?? candidates[0];
 }

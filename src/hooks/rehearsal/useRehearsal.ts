@@ -39,6 +39,7 @@ export interface Rehearsal {
   voices: CastVoices;
   selection: Selection;
   modes: RunModes;
+  playbackRate: number;
   preferences: StoredValueBinding<RehearsePreferences>;
   holds: StoredValueBinding<Holds>;
   /** Stops the run and moves to the start of `selection`. */
@@ -66,6 +67,7 @@ export function useRehearsal({
   });
   const { isLooping, isCueToCue, isSpeedRun, isFriendReading } = modes;
   const { advanceMode, pauseSeconds, rate, pickupDelayMs } = preferences.value;
+  const playbackRate = isSpeedRun ? SPEED_RUN_RATE : rate;
 
   const steps = useMemo(
     () =>
@@ -88,7 +90,7 @@ export function useRehearsal({
       pauseSeconds,
       isLooping,
       holds: holds.value,
-      rate: isSpeedRun ? SPEED_RUN_RATE : rate,
+      rate: playbackRate,
       pickupDelayMs: isSpeedRun ? 0 : pickupDelayMs,
     },
     onLineTimed: isSpeedRun ? undefined : recordTiming,
@@ -102,6 +104,7 @@ export function useRehearsal({
     voices,
     selection,
     modes,
+    playbackRate,
     preferences,
     holds,
     changeSelection(nextSelection) {

@@ -1,5 +1,5 @@
-import type { PracticeTarget } from '../../types/script';
+import type { RehearseTarget } from '../../types/script';
 
 export type RehearsalParams = {
-  Rehearse: PracticeTarget;
+  Rehearse: RehearseTarget;
 };

@@ -38,6 +38,11 @@ export const libraryRoutes = (
             navigation.navigate('OffBookPlan', { scriptId })
           }
           onOpenScript={scriptId => navigation.navigate('Script', { scriptId })}
+          onRehearse={scriptId => {
+            // Script goes on the stack first, so that Done leads to the other modes.
+            navigation.navigate('Script', { scriptId });
+            navigation.navigate('Rehearse', { scriptId });
+          }}
           onOpenSection={section =>
             navigation.navigate(SECTION_ROUTES[section])
           }
