@@ -15,6 +15,7 @@ const WATERMARK_FONT_RATIO = 2.2;
 /** Revision stars, scene and line numbers, and the START and END marks of sides. */
 const MARGIN_MARK_PATTERN =
   /^(?:[* ]+|[A-Z]?\d{1,4}[A-Z]{0,2}\.?[* ]*|\W{0,5}(?:START|END|STOP)(?: HERE| SC\w*\.?)?[ #\d]{0,4}\W{0,5})$/;
+const ARROW_PATTERN = /->|<-|[←→]/;
 
 interface PageColumn {
   page: number;
@@ -66,12 +67,15 @@ function removeMarginMarks(
     ),
     1,
   );
+  // A running header can widen the measured body, so an arrow overrides the position.
   const isInBody = (cell: RowCell) =>
-    cell.right > leftMargin && cell.left < rightMargin;
+    cell.right > leftMargin &&
+    cell.left < rightMargin &&
+    !ARROW_PATTERN.test(joinRuns(cell.runs));
   return rows
     .map(row => ({
       ...row,
-      cells: row.cells.filter(cell => isInBody(cell) || !isMarginMark(cell)),
+      cells: row.cells.filter(cell => !isMarginMark(cell) || isInBody(cell)),
     }))
     .filter(row => row.cells.length > 0);
 }

@@ -160,6 +160,18 @@ describe('PDF', () => {
     );
   });
 
+  test('a START mark is removed when a header extends into its margin', async () => {
+    const markedPages = pages.map(texts => [
+      ...texts,
+      { text: 'START -->', x: 10, y: texts[0].y },
+      { text: 'Blue Rev. 3/14/24', x: 20, y: 770 },
+    ]);
+
+    expect(await importBytes(writePdfPages(markedPages))).toEqual(
+      await importBytes(writePdfPages(pages)),
+    );
+  });
+
   test('each line has its page', async () => {
     const { scenes } = await importBytes(writePdfPages(pages));
 
