@@ -38,10 +38,11 @@ export function TakesScreen({
   const [sheetName, setSheetName] = useState<TakesSheetName | null>(null);
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-  const exportButton = (
+  const exportButton = selectedTake && (
     <ExportButton
+      selectedTake={selectedTake}
       keptCount={scriptTakes.keptTakes.length}
-      onPress={() => setSheetName('export')}
+      onExport={() => setSheetName('export')}
     />
   );
   return (
@@ -58,7 +59,7 @@ export function TakesScreen({
           />
         )
       }
-      footer={selectedTake && !isLandscape && exportButton}
+      footer={!isLandscape && exportButton}
     >
       {selectedTake && (
         <TakesLayout

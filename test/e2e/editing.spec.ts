@@ -12,6 +12,18 @@ import {
   waitForSync,
 } from './support/app';
 
+/** SHORT_SCRIPT with Ben's first line reworded and Ana's last line cut. */
+const SECOND_DRAFT = [
+  'SCENE 1',
+  '[Dawn. Two suitcases.]',
+  'ANA: Did you bring the tickets?',
+  'BEN: I thought you had them in your handbag.',
+  'ANA: [Searching.] Then we are swimming to the island.',
+  'BEN: You always wanted a quiet holiday.',
+  'SCENE 2',
+  'BEN: The captain believed every word.',
+].join('\n\n');
+
 let scriptId;
 
 test.beforeEach(async ({ page }) => {
@@ -26,6 +38,13 @@ async function editFirstSpeech(page, text) {
   await getText(page, 'Did you bring the tickets?').click();
   await getButton(page, 'Edit').click();
   await page.getByLabel('Text', { exact: true }).fill(text);
+  await getButton(page, 'Save').click();
+}
+
+async function addNote(page, lineText, noteText) {
+  await getText(page, lineText).click();
+  await getButton(page, 'Note').click();
+  await page.getByLabel('Your note').fill(noteText);
   await getButton(page, 'Save').click();
 }
 
@@ -79,10 +98,7 @@ test('Undo restores a cut line', async ({ page }) => {
 });
 
 test('a note stays under its scene after its line is cut', async ({ page }) => {
-  await getText(page, 'quiet holiday').click();
-  await getButton(page, 'Note').click();
-  await page.getByLabel('Your note').fill('Throw it away.');
-  await getButton(page, 'Save').click();
+  await addNote(page, 'quiet holiday', 'Throw it away.');
   await page.getByRole('img', { name: 'Has a note' }).click();
   await getButton(page, 'Cut this line').click();
 
@@ -94,4 +110,48 @@ test('a note stays under its scene after its line is cut', async ({ page }) => {
   ).toBeVisible();
   await expect(getText(page, 'Throw it away.')).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a new draft keeps a note and sends a changed line back for review', async ({
+  page,
+}) => {
+  await getButton(page, 'Learn').click();
+  await page.getByRole('radio', { name: 'Full hide' }).click();
+  await getButton(page, 'Got it').click();
+  await getText(page, 'Line 2 of 2').waitFor();
+  await getButton(page, 'Go back').click();
+  await getText(page, '42% memorized').waitFor();
+  await addNote(page, 'in your coat', 'Stall her.');
+
+  await getButton(page, 'Script options').click();
+  await getButton(page, 'Import a new draft').click();
+  await getButton(page, /^Paste text/).click();
+  await page.getByLabel('Script text').fill(SECOND_DRAFT);
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Compare with my script').click();
+  await expect(getText(page, '1 changed · 1 cut')).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, 'Use the new draft').click();
+
+  await expect(getText(page, /^0% memorized/)).toBeVisible();
+  await getButton(page, /in your handbag/).click();
+  await expect(getText(page, 'Stall her.')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Go back').click();
+  await expect(page.getByTestId('up-next')).toContainText('1 line to review');
+});
+
+test('a scene whose lines are all cut accepts a new line', async ({ page }) => {
+  await getButton(page, /^Read on/).click();
+  for (const text of ['The captain believed', 'He is my uncle']) {
+    await getText(page, text).click();
+    await getButton(page, 'Cut this line').click();
+  }
+
+  await getButton(page, 'Add a line').click();
+  await page.getByRole('checkbox', { name: 'Ben' }).click();
+  await page.getByLabel('Text', { exact: true }).fill('Land at last.');
+  await getButton(page, 'Save').click();
+
+  await expect(getButton(page, /Land at last/)).toBeVisible();
 });

@@ -48,7 +48,7 @@ test('acceptance 6: only the kept, trimmed take is exported', async ({
   await chooseOptions(page, 'Camera', ['1080p']);
   await recordTake(page, 1);
   await getButton(page, 'Takes').click();
-  await expect(getButton(page, 'Keep a take to export it')).toBeDisabled();
+  await expect(getButton(page, 'Keep and export Take 2')).toBeVisible();
 
   await keepTake(page, 'Take 1');
   await getTakeRow(page, 'Take 1').click();

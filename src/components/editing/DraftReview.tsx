@@ -31,6 +31,21 @@ export interface DraftReviewProps {
   onDone(): void;
 }
 
+const DIFFERENCE_LABELS = {
+  changed: 'changed',
+  added: 'new',
+  cut: 'cut',
+  moved: 'moved',
+};
+
+/** As in "3 changed · 1 cut". */
+function describeCounts(countsByType: Record<string, number>): string {
+  return Object.entries(DIFFERENCE_LABELS)
+    .filter(([type]) => type in countsByType)
+    .map(([type, label]) => `${countsByType[type]} ${label}`)
+    .join(' · ');
+}
+
 export function DraftReview({
   content,
   role,
@@ -57,12 +72,7 @@ export function DraftReview({
     characterIds.some(id => role.characterIds.includes(id));
   const ownDifferences = differences.filter(isMine);
   const shownDifferences = filter === 'mine' ? ownDifferences : differences;
-  const {
-    changed = 0,
-    added = 0,
-    cut = 0,
-    moved = 0,
-  } = countBy(differences, ({ type }) => type);
+  const counts = countBy(differences, ({ type }) => type);
 
   const header = (
     <View style={styles.header}>
@@ -72,15 +82,13 @@ export function DraftReview({
             ? 'No line has changed'
             : formatCount(differences.length, 'difference')}
         </AppText>
-        {differences.length > 0 && (
-          <AppText>{`${changed} changed · ${added} new · ${cut} cut · ${moved} moved`}</AppText>
-        )}
+        {differences.length > 0 && <AppText>{describeCounts(counts)}</AppText>}
         <AppText variant="caption" tone="quiet">
           Your notes, recordings and progress stay with their lines. Lines whose
           words or cue changed come back for review.
         </AppText>
       </Card>
-      {cut > content.lines.length / 2 && (
+      {(counts.cut ?? 0) > content.lines.length / 2 && (
         <Banner message="This draft cuts more than half of the script. Check that it is the whole of the same play." />
       )}
       {content.script.troupeId !== null && (

@@ -1,6 +1,8 @@
 import union from 'lodash/union';
+import UserPen from 'lucide-react-native/icons/user-pen';
 import { useState, type ReactElement } from 'react';
 import { useDevices } from '../../hooks/useServices';
+import { formatCharacterNames } from '../../memory/lineText';
 import type { LineBody } from '../../services/editing/lineChanges';
 import {
   addCharacter,
@@ -8,7 +10,7 @@ import {
 } from '../../services/editing/structureChanges';
 import { lineTextSchema, type ScriptContent } from '../../types/script';
 import type { ScriptChange } from '../../types/scriptEdits';
-import { Banner, PromptSheet, Segments } from '../ui';
+import { Banner, Chip, ChipGroup, PromptSheet, Segments } from '../ui';
 import { SpeakerField, type SpeakerChoice } from './SpeakerField';
 
 const KINDS = [
@@ -40,6 +42,12 @@ export function LineFormSheet({
     characterIds: initialBody.characterIds,
     newCharacterName: null,
   });
+  // Most edits change only the text, which must fit above the keyboard.
+  const [isChoosingSpeaker, setIsChoosingSpeaker] = useState(
+    initialBody.text === '',
+  );
+  const speakerLabel =
+    formatCharacterNames(content, initialBody.characterIds) || 'Action';
   const newName = speakers.newCharacterName?.trim() ?? '';
   const isSpeakerMissing =
     kind === 'dialogue' && speakers.characterIds.length === 0 && newName === '';
@@ -80,18 +88,31 @@ export function LineFormSheet({
       onClose={onClose}
     >
       {notice !== undefined && <Banner message={notice} />}
-      <Segments
-        label="Kind of line"
-        options={KINDS}
-        value={kind}
-        onChange={setKind}
-      />
-      {kind === 'dialogue' && (
-        <SpeakerField
-          content={content}
-          value={speakers}
-          onChange={setSpeakers}
-        />
+      {isChoosingSpeaker || isSpeakerMissing ? (
+        <>
+          <Segments
+            label="Kind of line"
+            options={KINDS}
+            value={kind}
+            onChange={setKind}
+          />
+          {kind === 'dialogue' && (
+            <SpeakerField
+              content={content}
+              value={speakers}
+              onChange={setSpeakers}
+            />
+          )}
+        </>
+      ) : (
+        <ChipGroup>
+          <Chip
+            icon={UserPen}
+            label={speakerLabel}
+            accessibilityLabel={`Change the speaker, now ${speakerLabel}`}
+            onPress={() => setIsChoosingSpeaker(true)}
+          />
+        </ChipGroup>
       )}
     </PromptSheet>
   );

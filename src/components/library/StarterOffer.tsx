@@ -58,7 +58,7 @@ export function StarterOffer({
       </Card>
       <RowGroup
         title="Who do you play?"
-        footnote="Your three free line analyses go with your first script. Add this scene and they go with it."
+        footnote="Your three free line analyses work only on your first script. If you add this scene, it will be your first."
       >
         {STARTER_ROLES.map(({ name, description }) => (
           <Row

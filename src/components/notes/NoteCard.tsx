@@ -69,7 +69,7 @@ export function NoteCard({
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: space.md, paddingBottom: space.xs },
+  card: { marginBottom: space.md, paddingBottom: space.sm },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

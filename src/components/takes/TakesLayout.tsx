@@ -15,7 +15,7 @@ const MIN_PINNED_HEIGHT = 760;
 interface TakesLayoutProps {
   scriptTakes: ScriptTakes;
   isLandscape: boolean;
-  landscapeFooter: ReactElement;
+  landscapeFooter: ReactElement | undefined;
   /** The selected take's review. */
   children: ReactElement;
 }

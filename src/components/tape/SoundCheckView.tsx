@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy';
 import Film from 'lucide-react-native/icons/film';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactElement } from 'react';
@@ -36,7 +37,11 @@ export function SoundCheckView({
 }: SoundCheckViewProps): ReactElement {
   const check = useSoundCheck(tape, onVerdict);
   const { title, advice, lamp } = LEVEL_VERDICTS[verdict];
-  const ownStep = tape.reader.run.steps.find(({ isMine }) => isMine);
+  // The longest line gives the meter the most speech to measure.
+  const ownStep = maxBy(
+    tape.reader.run.steps.filter(({ isMine }) => isMine),
+    ({ spokenText }) => spokenText.length,
+  );
   return (
     <Screen
       title="Sound check"

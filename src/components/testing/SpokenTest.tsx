@@ -119,7 +119,7 @@ export function SpokenTest(props: TestModeProps): ReactElement {
           part={part}
           attemptId={run.attempt.id}
           answer={lastAnswer}
-          heading="Last line"
+          heading="Previous line"
         />
       )}
       <MicrophoneSheet

@@ -24,6 +24,7 @@ export interface TestModeProps {
 interface TestFrameProps extends TestModeProps {
   /** Runs before the question about ending early opens. */
   onEndRequest?(): void;
+  keepsEndVisible?: boolean;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -34,6 +35,7 @@ export function TestFrame({
   run: { attempt, answerCount, feedback, finish },
   onEndRequest,
   onBack,
+  keepsEndVisible,
   footer,
   children,
 }: TestFrameProps): ReactElement {
@@ -46,6 +48,7 @@ export function TestFrame({
     <Screen
       title={title}
       onBack={onBack}
+      keepsEndVisible={keepsEndVisible}
       footer={footer}
       headerRight={
         <IconButton

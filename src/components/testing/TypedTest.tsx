@@ -41,6 +41,7 @@ export function TypedTest(props: TestModeProps): ReactElement {
   return (
     <TestFrame
       {...props}
+      keepsEndVisible
       footer={
         <ControlPanel>
           <IconButton
@@ -71,7 +72,7 @@ export function TypedTest(props: TestModeProps): ReactElement {
           tone="accent"
           isCentered
         >
-          Last line: word perfect
+          Previous line: word perfect
         </AppText>
       )}
       {line && (

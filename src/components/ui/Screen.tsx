@@ -1,5 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -24,6 +24,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Pass false for a virtualized list, which scrolls and pads itself. */
   isScrollable?: boolean;
+  /** Scrolls to the end when the content or the viewport resizes, as when the keyboard opens. */
+  keepsEndVisible?: boolean;
   children: ReactNode;
 }
 
@@ -34,15 +36,20 @@ export function Screen({
   headerRight,
   footer,
   isScrollable = true,
+  keepsEndVisible = false,
   children,
 }: ScreenProps): ReactElement {
   const palette = usePalette();
+  const scrollRef = useRef<ScrollView>(null);
+  const handleResize = keepsEndVisible
+    ? () => scrollRef.current?.scrollToEnd({ animated: false })
+    : undefined;
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: palette.page }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
           <View style={[styles.header, { borderColor: palette.hairline }]}>
-            <View style={styles.headerSide}>
+            <View style={[styles.headerSide, styles.headerLeft]}>
               {onBack && (
                 <IconButton
                   icon={ChevronLeft}
@@ -58,7 +65,7 @@ export function Screen({
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
               isCentered
-              style={styles.fill}
+              style={styles.title}
             >
               {title}
             </AppText>
@@ -70,6 +77,9 @@ export function Screen({
         <View style={[styles.fill, styles.column]}>
           {isScrollable ? (
             <ScrollView
+              ref={scrollRef}
+              onLayout={handleResize}
+              onContentSizeChange={handleResize}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
@@ -97,7 +107,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
-  headerSide: { minWidth: 2 * MIN_TOUCH_SIZE, flexDirection: 'row' },
+  headerSide: {
+    flexGrow: 1,
+    flexBasis: 2 * MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+  },
+  // Holds one button, so it shrinks before a long title is truncated.
+  headerLeft: { flexShrink: 100, minWidth: MIN_TOUCH_SIZE },
+  title: { flexShrink: 1 },
   headerRight: { justifyContent: 'flex-end' },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, padding: space.lg, gap: space.md },

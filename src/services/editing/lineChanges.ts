@@ -8,7 +8,7 @@ import { createOrderKeyAt } from './orderKeys';
 export type LineChange = Extract<ScriptChange, { target: 'lines' }>;
 export type LineBody = Pick<Line, 'kind' | 'characterIds' | 'text'>;
 
-interface LinePosition {
+export interface LinePosition {
   sceneId: string;
   index: number;
 }
