@@ -9,9 +9,14 @@ import {
   restorePurchases,
 } from '../../src/services/billing/purchases';
 import { getAccountToken } from '../../src/types/billing';
+import { TransientError } from '../../src/types/errors';
 import { FakeBilling } from '../support/billing/FakeBilling';
 import { readServerDocument } from '../support/server';
-import { createTestUser } from '../support/sessions';
+import {
+  createTestUser,
+  openTestSession,
+  waitForAssertion,
+} from '../support/sessions';
 
 let billing;
 let connectivity;
@@ -49,6 +54,44 @@ test('a queued purchase is granted once on reconnect', async () => {
   expect(await readServerDocument(`quotas/${session.userId}`)).toMatchObject({
     purchasedVoiceSeconds: 900,
   });
+});
+
+test('a purchase whose reply is lost is granted once after a restart', async () => {
+  const call = session.backend.call.bind(session.backend);
+  session.backend.call = async (...args) => {
+    await call(...args);
+    throw new TransientError('The reply was lost');
+  };
+  await buyProduct(session, billing, 'voice_minutes_15');
+  session.close();
+
+  await waitForEmptyOutbox(
+    await openTestSession(session.login, {
+      devices: session.devices,
+      extraModules: [billingModule],
+    }),
+  );
+
+  expect(await billing.entitlements()).toEqual([]);
+  expect(await readServerDocument(`quotas/${session.userId}`)).toMatchObject({
+    purchasedVoiceSeconds: 900,
+  });
+});
+
+test('a purchase approved while the server is down is granted when it returns', async () => {
+  billing.outcome = 'pending';
+  await buyProduct(session, billing, 'voice_minutes_15');
+  jest
+    .spyOn(session.backend, 'call')
+    .mockRejectedValueOnce(new TransientError('The server is down'));
+
+  await billing.approvePendingPurchases();
+
+  await waitForAssertion(async () =>
+    expect(await readServerDocument(`quotas/${session.userId}`)).toMatchObject({
+      purchasedVoiceSeconds: 900,
+    }),
+  );
 });
 
 test("restore explains another account's purchase, and leaves it unfinished", async () => {

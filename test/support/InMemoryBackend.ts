@@ -22,6 +22,10 @@ export class InMemoryBackend {
       }
       return this.getCollection('scripts').get(scriptId);
     }
+    if (name === 'deleteScript') {
+      this.mergeDocument('scripts', scriptId, { isDeleted: true });
+      return {};
+    }
     if (!this.appliedEditIds.has(editId)) {
       this.appliedEditIds.add(editId);
       for (const change of changes) {

@@ -2,10 +2,6 @@ import fc from 'fast-check';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { waitForEmptyOutbox } from '../../dev/headless/headlessSession';
 import {
-  createMemoryDevices,
-  createMemoryStorage,
-} from '../../dev/headless/memoryDevices';
-import {
   changeLine,
   cutLine,
   insertLine,
@@ -15,9 +11,7 @@ import { createScript } from '../../src/services/scripts/createScript';
 import { editScript } from '../../src/services/scripts/editScript';
 import { defineScriptContent } from '../../src/services/scripts/scriptCollections';
 import { loadScriptContent } from '../../src/services/scripts/scriptContent';
-import { scriptsModule } from '../../src/services/scripts/scriptsModule';
-import { openSession } from '../../src/services/session/openSession';
-import { TransientError } from '../../src/types/errors';
+import { FaultyPhone } from './FaultyPhone';
 import { SHORT_SCRIPT } from './scripts';
 
 const STEP_TYPES = [
@@ -53,77 +47,6 @@ const indexLiveLines = lines =>
       .filter(line => !line.isDeleted)
       .map(line => [line.id, pickComparedFields(line)]),
   );
-
-/** A phone whose network, replies and process can fail on demand. */
-class FaultyPhone {
-  isOnline = true;
-  lostReplyCount = 0;
-  run;
-  private readonly storage = createMemoryStorage();
-
-  constructor(
-    private readonly userId: string,
-    private readonly server,
-  ) {}
-
-  async restart() {
-    this.stop();
-    // `remainingWriteCount` reaches 0 at a crash, after which this run stores and sends nothing.
-    const run = { remainingWriteCount: Infinity, session: null };
-    const guardWrite = write => async input => {
-      if (run.remainingWriteCount === 0) {
-        throw new Error('The process has crashed');
-      }
-      run.remainingWriteCount--;
-      return write(input);
-    };
-    const guardRequest =
-      method =>
-      async (...args) => {
-        if (!this.isOnline || run.remainingWriteCount === 0) {
-          throw new TransientError('The request was not sent');
-        }
-        const response = await this.server[method](...args);
-        if (this.lostReplyCount > 0) {
-          this.lostReplyCount--;
-          throw new TransientError('The reply was lost');
-        }
-        return response;
-      };
-    const storage = {
-      ...this.storage,
-      setMany: guardWrite(this.storage.setMany),
-      removeMany: guardWrite(this.storage.removeMany),
-    };
-    const clock = {
-      now: Date.now,
-      schedule(callback) {
-        const immediate = setImmediate(callback);
-        return () => clearImmediate(immediate);
-      },
-    };
-    const backend = {
-      call: guardRequest('call'),
-      write: guardRequest('write'),
-      read: guardRequest('read'),
-      listen: (...args) => this.server.listen(...args),
-    };
-    run.session = await openSession({
-      userId: this.userId,
-      devices: createMemoryDevices({ storage, clock }),
-      backend,
-      modules: [scriptsModule],
-    });
-    this.run = run;
-  }
-
-  stop() {
-    if (this.run) {
-      this.run.remainingWriteCount = 0;
-      this.run.session.close();
-    }
-  }
-}
 
 function createChange(content, { type, number }, stepIndex) {
   const line = content.lines[number % content.lines.length];

@@ -54,7 +54,7 @@ async function deleteUnreferencedFiles(
   ];
   const keysByAuthorId = groupBy(keys, key => parseMediaKey(key).ownerId);
   for (const [authorId, authorKeys] of Object.entries(keysByAuthorId)) {
-    const { hasSynced, records } = await store.loadCollection(
+    const { isComplete, records } = await store.loadCollection(
       defineRecordings(script.id, authorId),
     );
     const referencedKeys = new Set<unknown>([
@@ -67,7 +67,7 @@ async function deleteUnreferencedFiles(
         .flatMap(({ patches }) => patches.map(({ fields }) => fields.mediaKey)),
     ]);
     for (const key of authorKeys.filter(
-      other => hasSynced && !referencedKeys.has(other),
+      other => isComplete && !referencedKeys.has(other),
     )) {
       await (authorId === userId
         ? deleteMedia(session, key)
@@ -124,7 +124,7 @@ async function deleteOrphanedFiles(
         ?.isDeleted
     ) {
       await deleteScriptFiles(session, keys, false);
-    } else if (owned.hasSynced && shared.hasSynced) {
+    } else if (owned.isComplete && shared.isComplete) {
       const since =
         missingScripts.state.getState().value.missingSince[scriptId] ?? now;
       missingSince[scriptId] = since;

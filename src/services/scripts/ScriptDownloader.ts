@@ -78,6 +78,9 @@ export class ScriptDownloader {
     if (nextId !== undefined && this.activeDownloads.size === 0) {
       this.startDownload(nextId);
     }
+    if (libraries.some(({ isComplete }) => !isComplete)) {
+      return;
+    }
     for (const scriptId of value.scriptIds.filter(
       id => !availableIds.includes(id),
     )) {

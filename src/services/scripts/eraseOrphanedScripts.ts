@@ -19,7 +19,7 @@ export async function eraseOrphanedScripts({
   const storedIds = new Set(collectionKeys.map(key => key.split('/')[1]!));
   for (const scriptId of storedIds) {
     const isOrphaned = libraries.every(
-      ({ hasSynced, recordsById }) => hasSynced && !recordsById.has(scriptId),
+      ({ isComplete, recordsById }) => isComplete && !recordsById.has(scriptId),
     );
     if (isOrphaned) {
       await store.clearCollections(`scripts/${scriptId}/`);

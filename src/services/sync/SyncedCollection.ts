@@ -12,6 +12,8 @@ export interface CollectionState<T> {
   isLoaded: boolean;
   /** True once the phone has had a complete copy, now or in an earlier run. */
   hasSynced: boolean;
+  /** `hasSynced`, and every cached document passes the schema, so an absent record is really gone. */
+  isComplete: boolean;
   /** Records that are not deleted, in no particular order. */
   records: readonly T[];
   recordsById: ReadonlyMap<string, T>;
@@ -29,13 +31,15 @@ export class SyncedCollection<T extends SyncedRecord> {
   readonly state = createStore<CollectionState<T>>(() => ({
     isLoaded: false,
     hasSynced: false,
+    isComplete: false,
     records: [],
     recordsById: new Map(),
   }));
   readonly loaded: Promise<void>;
   private patchesById = new Map<string, Patch[]>();
-  /** Cached documents that failed the schema when loaded, and were not read again yet. */
-  private invalidIds: string[] = [];
+  /** Cached documents that fail the schema. */
+  private readonly invalidIds = new Set<string>();
+  private idsToRepair: string[] = [];
   private retainCount = 0;
   private stopListener: Unsubscribe | null = null;
 
@@ -82,10 +86,7 @@ export class SyncedCollection<T extends SyncedRecord> {
     const patchedIds = this.indexPatches(outbox.operations.getState());
     const cachedIds = cache.listDocuments().map(({ id }) => id);
     this.refreshRecords([...cachedIds, ...patchedIds]);
-    const { recordsById } = this.state.getState();
-    this.invalidIds = cachedIds.filter(
-      id => !recordsById.has(id) && !this.findRecord(id),
-    );
+    this.idsToRepair = [...this.invalidIds];
     cache.onChange = changedIds => this.handleCacheChange(changedIds);
     outbox.operations.subscribe(operations => {
       const changedIds = this.indexPatches(operations);
@@ -130,6 +131,7 @@ export class SyncedCollection<T extends SyncedRecord> {
   }
 
   private refreshRecords(ids: readonly string[]): void {
+    const { cache } = this.dependencies;
     const recordsById = new Map(this.state.getState().recordsById);
     for (const id of ids) {
       const record = this.findRecord(id);
@@ -138,10 +140,17 @@ export class SyncedCollection<T extends SyncedRecord> {
       } else {
         recordsById.delete(id);
       }
+      if (!record && cache.getDocument(id)) {
+        this.invalidIds.add(id);
+      } else {
+        this.invalidIds.delete(id);
+      }
     }
+    const hasSynced = cache.cursor !== null;
     this.state.setState({
       isLoaded: true,
-      hasSynced: this.dependencies.cache.cursor !== null,
+      hasSynced,
+      isComplete: hasSynced && this.invalidIds.size === 0,
       records: [...recordsById.values()],
       recordsById,
     });
@@ -175,7 +184,7 @@ export class SyncedCollection<T extends SyncedRecord> {
   private async repairDocuments(): Promise<void> {
     const { cache, backend } = this.dependencies;
     const { path } = this.definition.query;
-    for (const documentId of this.invalidIds.splice(0)) {
+    for (const documentId of this.idsToRepair.splice(0)) {
       await cache.applyChanges(await backend.read({ path, documentId }));
     }
   }

@@ -69,12 +69,29 @@ test('a full disk rejects the operation with a user message', async () => {
   expect(listSummaries(outbox)).toEqual([]);
 });
 
-test('a corrupt entry does not prevent the others from loading', async () => {
+test('a corrupt entry is reported, and the others load', async () => {
   const storage = createMemoryStorage();
   await (
     await loadOutbox(storage)
   ).enqueue(createOperation('first'), createOperation('second'));
   await storage.setMany([['1', '{"formatVer']]);
 
-  expect(listSummaries(await loadOutbox(storage))).toEqual(['second']);
+  expect((await loadOutbox(storage)).operations.getState()).toMatchObject([
+    { refusal: expect.stringContaining('damaged') },
+    { summary: 'second', refusal: null },
+  ]);
+});
+
+test('an operation removed in flight is not stored again by its refusal', async () => {
+  const storage = createMemoryStorage();
+  const outbox = await loadOutbox(storage);
+  await outbox.enqueue(createOperation('upload'));
+
+  outbox.start(async operation => {
+    await outbox.remove(operation);
+    throw new AppError('media-missing', 'refused', 'No file.');
+  });
+  await yieldToEventLoop();
+
+  expect(listSummaries(await loadOutbox(storage))).toEqual([]);
 });
