@@ -11,18 +11,20 @@ import { useSession } from '../useServices';
 import { useToast } from '../useToast';
 import { useSummaries } from './useSummaries';
 
-const REFRESH_DELAY_MS = 600;
+const VISIBLE_TOTALS_DELAY_MS = 600;
+/** Longer than the gap between two answers, so that a pass stores its totals once. */
+const HIDDEN_TOTALS_DELAY_MS = 60000;
 
-function useTotalsRefresh(part: Part | null): void {
+function useTotalsRefresh(part: Part | null, delayMs: number): void {
   const session = useSession();
   const { showError } = useToast();
   const scheduleRefresh = useMemo(
     () =>
       debounce(
         (latest: Part) => void refreshTotals(session, latest).catch(showError),
-        REFRESH_DELAY_MS,
+        delayMs,
       ),
-    [session, showError],
+    [session, showError, delayMs],
   );
   const handleChange = useEffectEvent(() => {
     if (part) {
@@ -52,7 +54,11 @@ function useTotalsRefresh(part: Part | null): void {
 }
 
 /** Null until read from the phone. Keeps the script's summary current while mounted. */
-export function usePart(content: ScriptContent, role: Role): Part | null {
+export function usePart(
+  content: ScriptContent,
+  role: Role,
+  totalsDelayMs: number = HIDDEN_TOTALS_DELAY_MS,
+): Part | null {
   const { id } = content.script;
   const summaries = useSummaries();
   const progress = useCollection(defineLineProgress(useSession().userId, id));
@@ -63,7 +69,7 @@ export function usePart(content: ScriptContent, role: Role): Part | null {
     const summary = storedSummary ?? progressSummarySchema.parse({ id });
     return isLoaded ? { content, role, summary, progressByLineId } : null;
   }, [isLoaded, id, content, role, storedSummary, progressByLineId]);
-  useTotalsRefresh(part);
+  useTotalsRefresh(part, totalsDelayMs);
   return part;
 }
 
@@ -72,7 +78,7 @@ export function useScriptProgress(
   content: ScriptContent,
   role: Role,
 ): { memorizedPercent: number; weakLineIds: ReadonlySet<string> } {
-  const part = usePart(content, role);
+  const part = usePart(content, role, VISIBLE_TOTALS_DELAY_MS);
   return useMemo(
     () => ({
       memorizedPercent: part?.summary.totals?.memorizedPercent ?? 0,
