@@ -121,7 +121,5 @@ test('the cast board opens the recorder on the chosen part and scene', async () 
   await getButton(masha, /^On deck/).click();
 
   await expect(getButton(masha, 'Record')).toBeVisible();
-  await expect(
-    getText(masha, 'The captain believed every word.'),
-  ).toBeVisible();
+  await expect(getText(masha, 'Ben · line 3 of 3')).toBeVisible();
 });

@@ -13,11 +13,7 @@ import {
   getTrimmedDurationMs,
 } from '../../services/tape/takes';
 import { space } from '../../theme/tokens';
-import {
-  MAX_CLIP_MINUTES,
-  MAX_PHOTO_SIZE,
-  MAX_POST_MEGABYTES,
-} from '../../types/post';
+import { MAX_CLIP_MINUTES } from '../../types/post';
 import {
   AppText,
   Banner,
@@ -28,7 +24,7 @@ import {
   RowGroup,
 } from '../ui';
 
-const LIMITS_TEXT = `A clip can run for ${MAX_CLIP_MINUTES} minutes, and is compressed to ${MAX_POST_MEGABYTES} MB or less. A photo is scaled to fit ${MAX_PHOTO_SIZE} pixels. Location data is always removed.`;
+const LIMITS_TEXT = `A clip can run for ${MAX_CLIP_MINUTES} minutes. Clips and photos are made smaller for sharing. Location data is always removed.`;
 
 export function SourcePicker({
   selection,

@@ -19,11 +19,11 @@ import { Row, ToggleRow } from '../ui';
 
 function describeSharing(isShared: boolean, waitingCount: number): string {
   if (!isShared) {
-    return 'Only you can hear your recordings.';
+    return 'Turn on to let your troupe rehearse with them.';
   }
   return waitingCount > 0
     ? `${formatCount(waitingCount, 'recording')} still to upload.`
-    : 'They hear all that you record in this script.';
+    : 'Your troupe hears all that you record in this script.';
 }
 
 export function RecordingSharingRow({
@@ -55,7 +55,7 @@ export function RecordingSharingRow({
   return (
     <ToggleRow
       icon={Users}
-      title="Share with my troupe"
+      title="Share my recordings"
       subtitle={describeSharing(isShared, waitingCount)}
       value={isShared}
       onChange={value =>
