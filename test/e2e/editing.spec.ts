@@ -12,16 +12,16 @@ import {
   waitForSync,
 } from './support/app';
 
-/** SHORT_SCRIPT with Ben's first line reworded and Ana's last line cut. */
+/** SHORT_SCRIPT with Ana's first line reworded and Ben's second line cut. */
 const SECOND_DRAFT = [
   'SCENE 1',
   '[Dawn. Two suitcases.]',
-  'ANA: Did you bring the tickets?',
-  'BEN: I thought you had them in your handbag.',
+  'ANA: Did you bring the passports?',
+  'BEN: I thought you had them in your coat.',
   'ANA: [Searching.] Then we are swimming to the island.',
-  'BEN: You always wanted a quiet holiday.',
   'SCENE 2',
   'BEN: The captain believed every word.',
+  'ANA: He is my uncle, and he never listens.',
 ].join('\n\n');
 
 let scriptId;
@@ -120,8 +120,8 @@ test('a new draft keeps a note and sends a changed line back for review', async 
   await getButton(page, 'Got it').click();
   await getText(page, 'Line 2 of 2').waitFor();
   await getButton(page, 'Go back').click();
-  await getText(page, '42% memorized').waitFor();
-  await addNote(page, 'in your coat', 'Stall her.');
+  await getText(page, '25% memorized').waitFor();
+  await addNote(page, 'bring the tickets', 'She knows already.');
 
   await getButton(page, 'Script options').click();
   await getButton(page, 'Import a new draft').click();
@@ -134,8 +134,8 @@ test('a new draft keeps a note and sends a changed line back for review', async 
   await getButton(page, 'Use the new draft').click();
 
   await expect(getText(page, /^0% memorized/)).toBeVisible();
-  await getButton(page, /in your handbag/).click();
-  await expect(getText(page, 'Stall her.')).toBeVisible();
+  await getButton(page, /bring the passports/).click();
+  await expect(getText(page, 'She knows already.')).toBeVisible();
   await getButton(page, 'Close').click();
   await getButton(page, 'Go back').click();
   await expect(page.getByTestId('up-next')).toContainText('1 line to review');

@@ -7,12 +7,14 @@ import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Split from 'lucide-react-native/icons/split';
 import { useState, type ReactElement } from 'react';
 import { useToast } from '../../hooks/useToast';
+import { formatCharacterNames } from '../../memory/lineText';
 import {
   findNextLineInScene,
   getLinePosition,
   joinLines,
   listSplitOffsets,
 } from '../../services/editing/lineChanges';
+import type { Line, ScriptContent } from '../../types/script';
 import { Row, RowGroup, Sheet } from '../ui';
 import { InsertLineSheet } from './InsertLineSheet';
 import type { LineEditSheetProps } from './LineEditSheetProps';
@@ -20,6 +22,15 @@ import { LineHistorySheet } from './LineHistorySheet';
 import { MoveLineSheet } from './MoveLineSheet';
 import { SplitLineSheet } from './SplitLineSheet';
 import { SplitSceneSheet } from './SplitSceneSheet';
+
+/** A warning when the join changes who says the words of `nextLine`. */
+function describeJoin(content: ScriptContent, line: Line, nextLine: Line): string | undefined {
+  const speakerName = formatCharacterNames(content, line.characterIds);
+  if (speakerName === formatCharacterNames(content, nextLine.characterIds)) {
+    return undefined;
+  }
+  return speakerName ? `${speakerName} will say both` : 'Both will become action';
+}
 
 /** The less frequent edits of a line, each in a sheet of its own. */
 export function RearrangeLineSheet(props: LineEditSheetProps): ReactElement {
@@ -70,7 +81,7 @@ export function RearrangeLineSheet(props: LineEditSheetProps): ReactElement {
             {nextLine && (
               <Row
                 icon={Merge}
-                title="Join with the next line"
+                title="Join with the next line" subtitle={describeJoin(content, line, nextLine)}
                 onPress={() => {
                   onClose();
                   editor
