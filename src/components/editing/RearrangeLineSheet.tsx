@@ -24,12 +24,18 @@ import { SplitLineSheet } from './SplitLineSheet';
 import { SplitSceneSheet } from './SplitSceneSheet';
 
 /** A warning when the join changes who says the words of `nextLine`. */
-function describeJoin(content: ScriptContent, line: Line, nextLine: Line): string | undefined {
+function describeJoin(
+  content: ScriptContent,
+  line: Line,
+  nextLine: Line,
+): string | undefined {
   const speakerName = formatCharacterNames(content, line.characterIds);
   if (speakerName === formatCharacterNames(content, nextLine.characterIds)) {
     return undefined;
   }
-  return speakerName ? `${speakerName} will say both` : 'Both will become action';
+  return speakerName
+    ? `${speakerName} will say both`
+    : 'Both will become action';
 }
 
 /** The less frequent edits of a line, each in a sheet of its own. */
@@ -81,7 +87,8 @@ export function RearrangeLineSheet(props: LineEditSheetProps): ReactElement {
             {nextLine && (
               <Row
                 icon={Merge}
-                title="Join with the next line" subtitle={describeJoin(content, line, nextLine)}
+                title="Join with the next line"
+                subtitle={describeJoin(content, line, nextLine)}
                 onPress={() => {
                   onClose();
                   editor

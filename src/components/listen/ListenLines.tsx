@@ -1,17 +1,32 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Listening } from '../../hooks/listen/useListening';
 import { formatCharacterNames } from '../../memory/lineText';
 import type { Step } from '../../rehearsal/runningOrder';
 import { usePalette } from '../../theme/appearance';
 import { corner, space } from '../../theme/tokens';
+import type { Line } from '../../types/script';
 import { CountdownBar } from '../practice/CountdownBar';
 import { LineView } from '../script/LineView';
 import { Touchable } from '../ui';
 
 /** The share of the viewport above the current line, which shows the end of its cue. */
 const CUE_HEIGHT_SHARE = 0.18;
+
+/** A lead-in line has its own row, so that a long one cannot push the speech out of view. */
+interface TranscriptRow {
+  line: Line;
+  /** Undefined for a lead-in line. */
+  step?: Step;
+}
+
+function listRows(steps: readonly Step[]): TranscriptRow[] {
+  return steps.flatMap(step => [
+    ...step.leadInLines.map(line => ({ line })),
+    { line: step.line, step },
+  ]);
+}
 
 /** The transcript. It follows playback, and a tap moves playback to that line. */
 export function ListenLines({
@@ -20,58 +35,65 @@ export function ListenLines({
   listening: Listening;
 }): ReactElement {
   const palette = usePalette();
-  const listRef = useRef<FlashListRef<Step>>(null);
-  const [initialIndex] = useState(stepIndex);
+  const listRef = useRef<FlashListRef<TranscriptRow>>(null);
+  const rows = useMemo(() => listRows(steps), [steps]);
+  const rowIndex = rows.findIndex(
+    ({ line }) => line === steps[stepIndex]?.line,
+  );
+  const [initialIndex] = useState(rowIndex);
   const [isLaidOut, setIsLaidOut] = useState(false);
   useEffect(() => {
     const list = listRef.current;
-    if (list && isLaidOut) {
+    if (list && isLaidOut && rowIndex >= 0) {
       void list.scrollToIndex({
-        index: stepIndex,
+        index: rowIndex,
         viewOffset: -CUE_HEIGHT_SHARE * list.getWindowSize().height,
         animated: true,
       });
     }
-  }, [stepIndex, isLaidOut]);
+  }, [rowIndex, isLaidOut]);
 
-  const renderStep = (step: Step, index: number): ReactElement => {
-    const isCurrent = index === stepIndex;
+  const renderRow = (
+    { line, step }: TranscriptRow,
+    index: number,
+  ): ReactElement => {
+    if (!step) {
+      return (
+        <LineView
+          line={line}
+          speakerName={formatCharacterNames(content, line.characterIds)}
+        />
+      );
+    }
+    const isCurrent = index === rowIndex;
     const borderColor = step.isMine ? palette.accent : palette.warning;
     return (
-      <View>
-        {step.leadInLines.map(line => (
-          <LineView
-            key={line.id}
-            line={line}
-            speakerName={formatCharacterNames(content, line.characterIds)}
-          />
-        ))}
-        <Touchable
-          testID={isCurrent ? 'current-line' : undefined}
-          accessibilityHint="Moves playback to this line"
-          onPress={() => player.seekTo(index)}
-          style={[styles.line, isCurrent && { borderColor }]}
-        >
-          <LineView {...step} />
-          {isCurrent && segment?.kind === 'gap' && (
-            <View style={styles.countdown}>
-              <CountdownBar durationMs={segment.durationMs} />
-            </View>
-          )}
-        </Touchable>
-      </View>
+      <Touchable
+        testID={isCurrent ? 'current-line' : undefined}
+        accessibilityHint="Moves playback to this line"
+        onPress={() => player.seekTo(steps.indexOf(step))}
+        style={[styles.line, isCurrent && { borderColor }]}
+      >
+        <LineView {...step} />
+        {isCurrent && segment?.kind === 'gap' && (
+          <View style={styles.countdown}>
+            <CountdownBar durationMs={segment.durationMs} />
+          </View>
+        )}
+      </Touchable>
     );
   };
 
   return (
     <FlashList
       ref={listRef}
-      data={steps}
+      data={rows}
       keyExtractor={({ line }) => line.id}
+      getItemType={({ step }) => (step ? 'speech' : 'leadIn')}
       initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       onLoad={() => setIsLaidOut(true)}
       contentContainerStyle={styles.content}
-      renderItem={({ item, index }) => renderStep(item, index)}
+      renderItem={({ item, index }) => renderRow(item, index)}
     />
   );
 }
