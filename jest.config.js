@@ -43,7 +43,14 @@ module.exports = {
       preset: '@react-native/jest-preset',
       roots: ['<rootDir>/test'],
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      transform: {
+        // Metro resolves import() itself, so the Babel preset leaves it as it is.
+        '^(?!.*/node_modules/).*\\.tsx?$': [
+          'babel-jest',
+          { plugins: ['@babel/plugin-transform-dynamic-import'] },
+        ],
+        '\\.m?[jt]sx?$': 'babel-jest',
+      },
       transformIgnorePatterns: [
         `/node_modules/(?!.*node_modules/)(?!(${esModuleNames}|@?firebase|@?expo[^/]*|[^/]*react-na[^/]*|@shopify|@notifee|@dr.pogodin)/)`,
       ],

@@ -21,6 +21,7 @@ export const copyFile = (source, target) =>
   fs.copyFile(source, target, constants.COPYFILE_EXCL);
 export const moveFile = (source, target) =>
   copyFile(source, target).then(() => unlink(source));
+export const getFSInfo = async () => ({ freeSpace: 10 ** 10 });
 export const downloadFile = jest.fn();
 export const uploadFiles = jest.fn();
 
