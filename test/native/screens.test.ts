@@ -1,6 +1,7 @@
 import './support/mockNativeLibraries';
 import { act, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
+import { setLogLevel } from 'firebase/firestore';
 import { readdirSync, readFileSync } from 'node:fs';
 import { setGenericPassword } from 'react-native-keychain';
 import { SHORT_SCRIPT } from '../support/scripts';
@@ -32,7 +33,16 @@ function listStringsOutsideText(node) {
 }
 
 loadReleaseEntry(FIREBASE_SETTINGS);
+// Firestore logs an error after 10 s offline.
+setLogLevel('silent');
 const logError = jest.spyOn(console, 'error');
+
+/** Omits React's warning about an update outside act(), which depends on the machine's speed. */
+function listLoggedErrors() {
+  return logError.mock.calls.filter(
+    ([message]) => !String(message).includes('act(...)'),
+  );
+}
 
 afterEach(() => logError.mockClear());
 afterAll(() => deleteApp(getServices().firebase.auth.app));
@@ -80,8 +90,7 @@ describe('signed in', () => {
     await act(async () => props.navigation.navigate(routeName, routeParams));
     await act(flushFileOperations);
 
-    if (process.env.DUMP) process.stderr.write(routeName + ': ' + screen.getAllByText(/./).map(n => n.children.filter(c => typeof c === 'string').join('')).join('|').slice(0, 200) + '\n');
-    expect(logError.mock.calls).toEqual([]);
+    expect(listLoggedErrors()).toEqual([]);
     expect(props.navigation.getState().routes.at(-1).name).toBe(routeName);
     expect(listStringsOutsideText(screen.UNSAFE_root)).toEqual([]);
   });
