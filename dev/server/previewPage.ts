@@ -17,6 +17,8 @@ export function renderPreviewPage(isOptimized: boolean): string {
     <style>
       html, body, #root { height: 100%; margin: 0; overflow: hidden; }
       #root { display: flex; }
+      /* react-native-web ignores thumbColor while a switch is on. */
+      div:has(+ input[role='switch']) { background-color: #fff !important; }
     </style>
   </head>
   <body>
