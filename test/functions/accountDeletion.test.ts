@@ -137,7 +137,7 @@ test('a sign-in older than five minutes is refused', async () => {
   ).rejects.toMatchObject({ details: { refusal: 'sign-in-required' } });
 });
 
-test.each([1, 4, 9])(
+test.each([2, 5, 8, 11, 14])(
   'a job that fails at commit %i leaves nothing after its next run',
   async failingCommitNumber => {
     const { projectId, context } = await requestDeletionInCopy(true);

@@ -131,3 +131,24 @@ export async function updateCall<Result extends Call | undefined>(
     ? revised
     : updateCall(context, troupeId, getNextCall);
 }
+
+/** Removes every mention of `userId` from the troupe's call. */
+export async function removeUserFromCall(
+  context: CoreContext,
+  troupeId: string,
+  userId: string,
+): Promise<void> {
+  await updateCall(
+    context,
+    troupeId,
+    call =>
+      call &&
+      setParticipants(
+        {
+          ...call,
+          startedBy: call.startedBy === userId ? null : call.startedBy,
+        },
+        omit(call.participants, userId),
+      ),
+  );
+}

@@ -1,5 +1,5 @@
 import { troupeSchema } from '../../../src/types/troupe';
-import { updateCall } from '../calls/updateCall';
+import { removeUserFromCall } from '../calls/updateCall';
 import type { CoreContext } from '../shared/CoreContext';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
 import {
@@ -56,8 +56,8 @@ export async function leaveTroupes(
     if (keepsSharedScripts) {
       await transferSharedScripts(context, troupeId, userId);
     }
+    await removeUserFromCall(context, troupeId, userId);
+    // The membership goes last, because a later run finds the troupe through it.
     await removeUserFromTroupe(context, troupeId, userId);
-    // Any update drops former members from a running call.
-    await updateCall(context, troupeId, call => call);
   }
 }

@@ -6,9 +6,7 @@ import {
   defineOwnPosts,
 } from '../../../src/services/feed/feedQueries';
 
-const { indexes } = JSON.parse(
-  readFileSync('rules/60-feed.indexes.json', 'utf8'),
-);
+const { indexes } = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));
 
 /** Records the Admin SDK calls of `buildQuery` in the form of the app's queries. */
 function recordServerQuery(buildQuery) {

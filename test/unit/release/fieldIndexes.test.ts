@@ -1,11 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { USER_REFERENCES } from '../../../functions/src/deletion/userReferences';
 
 // The emulator runs a query without its index, and production does not.
-const fieldOverrides = readdirSync('rules')
-  .filter(name => name.endsWith('.indexes.json'))
-  .map(name => JSON.parse(readFileSync(`rules/${name}`, 'utf8')))
-  .flatMap(part => part.fieldOverrides ?? []);
+const { fieldOverrides } = JSON.parse(
+  readFileSync('firestore.indexes.json', 'utf8'),
+);
 
 test('no field is configured twice, since one would replace the other', () => {
   const paths = fieldOverrides.map(
