@@ -1,9 +1,5 @@
 import { portOffset } from '../ports';
-
-/** `isOptimized` selects React's production build, which tests and benchmarks use. */
-export function getBundlePath(isOptimized: boolean): string {
-  return `/dev/browser/index.bundle?platform=web&dev=${!isOptimized}&minify=false&lazy=false`;
-}
+import { OPTIMIZED_BUNDLE_PATH, getMetroBundlePath } from './previewBundle';
 
 export function renderPreviewPage(isOptimized: boolean): string {
   return `<!doctype html>
@@ -24,7 +20,7 @@ export function renderPreviewPage(isOptimized: boolean): string {
   <body>
     <div id="root"></div>
     <script>var previewPortOffset = ${portOffset};</script>
-    <script src="${getBundlePath(isOptimized)}"></script>
+    <script src="${isOptimized ? OPTIMIZED_BUNDLE_PATH : getMetroBundlePath(true)}"></script>
   </body>
 </html>`;
 }

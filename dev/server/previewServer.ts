@@ -4,13 +4,18 @@ import { once } from 'node:events';
 import type { Server } from 'node:http';
 import { HOST, ports } from '../ports';
 import { createImportRouter } from './importRouter';
+import {
+  METRO_URL,
+  OPTIMIZED_BUNDLE_PATH,
+  getOptimizedBundle,
+} from './previewBundle';
 import { renderPreviewPage } from './previewPage';
 import { createSpeechRouter } from './speechRouter';
 
 /** Serves the preview's page and its stand-ins' resources, and proxies the rest to Metro. */
 export async function startPreviewServer(): Promise<Server> {
   const metroProxy = createProxyMiddleware({
-    target: `http://${HOST}:${ports.metro}`,
+    target: METRO_URL,
     ws: true,
   });
   const server = express()
@@ -19,6 +24,9 @@ export async function startPreviewServer(): Promise<Server> {
       (request, response) =>
         void response.send(renderPreviewPage('optimized' in request.query)),
     )
+    .get(OPTIMIZED_BUNDLE_PATH, async (_, response) => {
+      response.type('js').end(await getOptimizedBundle());
+    })
     .use(createImportRouter())
     .use(createSpeechRouter())
     .use(metroProxy)

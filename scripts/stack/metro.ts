@@ -1,12 +1,11 @@
-import { once } from 'node:events';
-import { get, type IncomingMessage } from 'node:http';
 import { join } from 'node:path';
-import { text } from 'node:stream/consumers';
-import { HOST, ports } from '../../dev/ports';
-import { getBundlePath } from '../../dev/server/previewPage';
+import { ports } from '../../dev/ports';
+import {
+  METRO_URL,
+  fetchMetroBundle,
+  getOptimizedBundle,
+} from '../../dev/server/previewBundle';
 import { startService } from './processes';
-
-const METRO_URL = `http://${HOST}:${ports.metro}`;
 
 /** Keeps the Expo CLI from contacting any outside host. */
 export const EXPO_ENVIRONMENT = {
@@ -36,15 +35,5 @@ export async function startMetro(
         () => false,
       ),
   });
-  // Unlike fetch, http.get has no header timeout for a slow first build to exceed.
-  const [response] = (await once(
-    get(METRO_URL + getBundlePath(isOptimized)),
-    'response',
-  )) as [IncomingMessage];
-  const body = await text(response);
-  if (response.statusCode !== 200) {
-    throw new Error(
-      `Metro could not bundle the preview: ${body.slice(0, 2000)}`,
-    );
-  }
+  await (isOptimized ? getOptimizedBundle() : fetchMetroBundle(true));
 }
