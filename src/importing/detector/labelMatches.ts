@@ -51,7 +51,7 @@ async function removeIncompleteNames(
   );
 }
 
-/** Returns the matches of each line that has any. */
+/** Returns the matches of each line that has at least one. */
 export async function matchCandidates(
   candidatesByLine: readonly (readonly Label[])[],
   convention: LabelConvention,

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   characterSchema,
   lineSchema,
@@ -50,6 +51,25 @@ export function defineRoles(userId: string): CollectionDefinition<Role> {
   };
 }
 
+function hasLineFieldTypes(line: Partial<Line>): boolean {
+  return (
+    typeof line.text === 'string' &&
+    typeof line.sceneId === 'string' &&
+    typeof line.order === 'string' &&
+    typeof line.version === 'number' &&
+    typeof line.updatedAt === 'number' &&
+    typeof line.isDeleted === 'boolean' &&
+    (line.kind === 'dialogue' || line.kind === 'action') &&
+    Array.isArray(line.characterIds)
+  );
+}
+
+/** Lines were validated when written, so a complete one skips the full parse when a long play opens. */
+const storedLineSchema = z.union([
+  z.custom<Line>(line => hasLineFieldTypes(line as Partial<Line>)),
+  lineSchema,
+]);
+
 type ContentCollections = {
   characters: CollectionDefinition<Character>;
   scenes: CollectionDefinition<Scene>;
@@ -69,7 +89,7 @@ export function defineScriptContent(scriptId: string): ContentCollections {
     lines: {
       ...getLocation('lines'),
       changesPath: `scripts/${scriptId}/editedLines`,
-      schema: lineSchema,
+      schema: storedLineSchema,
     },
   };
 }
