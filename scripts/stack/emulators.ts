@@ -12,6 +12,8 @@ import { HOST, PROJECT_ID, ports } from '../../dev/ports';
 import firebaseConfig from '../../test/firebase.json';
 import { startService } from './processes';
 
+const PRELOAD_PATH = resolve('scripts/stack/disableKeepAlive.js');
+
 async function watchFunctions(outputDirectory: string): Promise<void> {
   const build = await createBuildContext({
     entryPoints: ['dev/functions/index.ts'],
@@ -95,6 +97,7 @@ export async function startEmulators(
     cwd: runDirectory,
     env: {
       TMPDIR: temporaryDirectory,
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require ${JSON.stringify(PRELOAD_PATH)}`,
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
