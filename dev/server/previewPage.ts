@@ -15,6 +15,8 @@ export function renderPreviewPage(isOptimized: boolean): string {
       #root { display: flex; }
       /* react-native-web ignores thumbColor while a switch is on. */
       div:has(+ input[role='switch']) { background-color: #fff !important; }
+      /* A covered screen keeps its size, as on a phone. With none, FlashList renders every row. */
+      div[aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
     </style>
   </head>
   <body>

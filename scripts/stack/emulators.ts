@@ -10,7 +10,7 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { HOST, PROJECT_ID, ports } from '../../dev/ports';
 import firebaseConfig from '../../test/firebase.json';
-import { startService } from './processes';
+import { registerCleanup, startService } from './processes';
 
 const PRELOAD_PATH = resolve('scripts/stack/disableKeepAlive.js');
 
@@ -22,6 +22,8 @@ async function watchFunctions(outputDirectory: string): Promise<void> {
     platform: 'node',
     packages: 'external',
   });
+  // A watching esbuild process can outlive its parent.
+  registerCleanup(() => build.dispose());
   await build.rebuild();
   await build.watch();
   writeFileSync(

@@ -10,6 +10,10 @@ const POLL_INTERVAL_MS = 250;
 const cleanupCallbacks: (() => Promise<unknown> | void)[] = [];
 let isExiting = false;
 
+export function registerCleanup(cleanUp: () => Promise<unknown> | void): void {
+  cleanupCallbacks.push(cleanUp);
+}
+
 async function exitAfterCleanup(
   exitCode: number,
   message?: string,
@@ -48,7 +52,7 @@ export async function runCommand(
   args: readonly string[],
 ): Promise<void> {
   const child = spawn(command, args, { stdio: 'inherit' });
-  cleanupCallbacks.push(() => void child.kill());
+  registerCleanup(() => void child.kill());
   const [exitCode] = await once(child, 'exit');
   if (exitCode !== 0) {
     throw new Error(`${command} exited with code ${exitCode}`);
@@ -87,7 +91,7 @@ export async function startService({
       `${command} exited with code ${exitCode}. See ${logPath}`,
     ),
   );
-  cleanupCallbacks.push(async () => {
+  registerCleanup(async () => {
     child.kill('SIGINT');
     await Promise.race([exited, sleep(SHUTDOWN_TIMEOUT_MS)]);
     process.kill(-child.pid!, 'SIGKILL');

@@ -46,7 +46,7 @@ export function RecallPanel({
       <ControlPanel
         status={
           position.method === 'words' ? (
-            <View style={styles.fill}>
+            <View style={styles.action}>
               <HideLevelSlider
                 value={position.hideLevel}
                 onChange={learning.previewHideLevel}
@@ -59,7 +59,7 @@ export function RecallPanel({
         {view === 'studying' ? (
           <Button
             label="Hide it and try again"
-            style={styles.fill}
+            style={styles.action}
             onPress={retry}
           />
         ) : (
@@ -67,12 +67,12 @@ export function RecallPanel({
             <Button
               variant="secondary"
               label="Again"
-              style={styles.fill}
+              style={styles.action}
               onPress={() => answer.run('again')}
             />
             <Button
               label="Got it"
-              style={styles.fill}
+              style={styles.action}
               onPress={() => answer.run('gotIt')}
             />
           </>
@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   steps: { flexDirection: 'row', justifyContent: 'space-between' },
-  fill: { flex: 1 },
+  action: { flex: 1, marginHorizontal: space.xs },
 });

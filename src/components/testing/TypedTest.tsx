@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useAnswerDraft } from '../../hooks/learning/useAnswerDraft';
 import { useAction } from '../../hooks/useAction';
 import { getCuedLine } from '../../services/learning/part';
+import { space } from '../../theme/tokens';
 import { SCRIPT_LIMITS } from '../../types/script';
 import { LineCue } from '../learning/LineCue';
 import { AppText, Button, ControlPanel, IconButton, TextField } from '../ui';
@@ -93,5 +94,5 @@ export function TypedTest(props: TestModeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1, flexShrink: 1, marginHorizontal: space.xs },
 });
