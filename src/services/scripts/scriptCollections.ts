@@ -51,8 +51,11 @@ export function defineRoles(userId: string): CollectionDefinition<Role> {
   };
 }
 
-function hasLineFieldTypes(line: Partial<Line>): boolean {
+const LINE_FIELD_COUNT = Object.keys(lineSchema.shape).length;
+
+function hasExactLineFields(line: Partial<Line>): boolean {
   return (
+    Object.keys(line).length === LINE_FIELD_COUNT &&
     typeof line.text === 'string' &&
     typeof line.sceneId === 'string' &&
     typeof line.order === 'string' &&
@@ -66,7 +69,7 @@ function hasLineFieldTypes(line: Partial<Line>): boolean {
 
 /** Lines were validated when written, so a complete one skips the full parse when a long play opens. */
 const storedLineSchema = z.union([
-  z.custom<Line>(line => hasLineFieldTypes(line as Partial<Line>)),
+  z.custom<Line>(line => hasExactLineFields(line as Partial<Line>)),
   lineSchema,
 ]);
 
