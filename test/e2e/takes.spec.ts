@@ -46,7 +46,8 @@ test('acceptance 6: only the kept, trimmed take is exported', async ({
   // Only the first take is 720p, which identifies it in the exported file.
   await recordTake(page, 4);
   await chooseOptions(page, 'Camera', ['1080p']);
-  await recordTake(page, 1);
+  // On a busy machine the software encoder needs over a second for its first 1080p frame.
+  await recordTake(page, 4);
   await getButton(page, 'Takes').click();
   await expect(getButton(page, 'Keep and export Take 2')).toBeVisible();
 
@@ -73,13 +74,13 @@ test('offline, a take and a slate are filmed and joined under a typed name', asy
   context,
 }) => {
   // The preview loads its video library with the first take.
-  await recordTake(page, 1);
+  await recordTake(page, 2);
   await context.setOffline(true);
   await getButton(page, 'Takes').click();
   await getButton(page, 'Record another').click();
   await getButton(page, /^Record a slate/).click();
   await expect(getText(page, "I'm Ana Lee, reading for Ben")).toBeVisible();
-  await recordTake(page, 1);
+  await recordTake(page, 2);
   await getButton(page, 'Takes').click();
 
   let expectedDurationMs = 0;
@@ -102,7 +103,7 @@ test('offline, a take and a slate are filmed and joined under a typed name', asy
 test('undoing a discard brings the take back with its note', async ({
   page,
 }) => {
-  await recordTake(page, 1);
+  await recordTake(page, 2);
   await getButton(page, 'Takes').click();
   await getButton(page, 'Note').click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Best ending');
@@ -117,7 +118,7 @@ test('undoing a discard brings the take back with its note', async ({
 test("a deleted script's take is listed in Storage, and plays after its space is freed", async ({
   page,
 }) => {
-  await recordTake(page, 1);
+  await recordTake(page, 2);
   await waitForSync(page);
   await getButton(page, 'Go back').click();
   await getButton(page, 'Script options').click();
