@@ -42,19 +42,23 @@ export function BrowserViewfinder({
 }: ViewfinderProps): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   const recorderRef = useRef<MediaRecorder>(null);
+  const releaseRef = useRef(Promise.resolve());
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
-    const request = navigator.mediaDevices
-      .getUserMedia({
-        video: {
-          facingMode: facing === 'front' ? 'user' : 'environment',
-          height: parseInt(quality, 10),
-          aspectRatio: isPortrait ? 9 / 16 : 16 / 9,
-        },
-        // Echo cancellation would remove the reader from the take.
-        audio: { echoCancellation: false, noiseSuppression: false },
-      })
+    // Chromium records at the size of an earlier stream that still holds the camera.
+    const request = releaseRef.current
+      .then(() =>
+        navigator.mediaDevices.getUserMedia({
+          video: {
+            facingMode: facing === 'front' ? 'user' : 'environment',
+            height: parseInt(quality, 10),
+            aspectRatio: isPortrait ? 9 / 16 : 16 / 9,
+          },
+          // Echo cancellation would remove the reader from the take.
+          audio: { echoCancellation: false, noiseSuppression: false },
+        }),
+      )
       .catch(() => null);
     void request.then(stream => {
       if (!stream) {
@@ -68,7 +72,9 @@ export function BrowserViewfinder({
         videoRef.current.srcObject = stream;
       }
     });
-    return () => void request.then(stopStream);
+    return () => {
+      releaseRef.current = request.then(stopStream);
+    };
   }, [facing, quality, isPortrait]);
 
   useImperativeHandle(
