@@ -10,7 +10,6 @@ import {
 import { installSpeechProbe } from './support/speech';
 import {
   CAPTURE_PERMISSIONS,
-  chooseOptions,
   dragTrimHandle,
   getTakeRow,
   inspectVideo,
