@@ -161,13 +161,18 @@ export class SyncedCollection<T extends SyncedRecord> {
     const { cache, backend, clock } = this.dependencies;
     const { query, mode, changesPath = query.path } = this.definition;
     const path = cache.cursor === null ? query.path : changesPath;
+    // A late "missing" snapshot must not remove a document that was created after the listener started.
+    let canRemove =
+      query.documentId === undefined ||
+      cache.getDocument(query.documentId) !== undefined;
     this.stopListener = backend.listen(
       mode === 'snapshot'
         ? query
         : { ...query, path, updatedAfter: cache.cursor ?? 0 },
       snapshot => {
         failureCount = 0;
-        this.storeSnapshot(snapshot);
+        canRemove ||= snapshot.changed.length > 0;
+        this.storeSnapshot(snapshot, canRemove);
         // After a failure, the next start finds the same documents.
         this.repairDocuments().catch(() => undefined);
       },
@@ -189,14 +194,17 @@ export class SyncedCollection<T extends SyncedRecord> {
     }
   }
 
-  private storeSnapshot({ changed, getAll }: ServerSnapshot): void {
+  private storeSnapshot(
+    { changed, getAll }: ServerSnapshot,
+    canRemove: boolean,
+  ): void {
     const { cache } = this.dependencies;
     const cursor = changed.reduce(
       (latest, { updatedAt }) => Math.max(latest, Number(updatedAt ?? 0)),
       cache.cursor ?? 0,
     );
     let removedIds: string[] = [];
-    if (this.definition.mode === 'snapshot') {
+    if (this.definition.mode === 'snapshot' && canRemove) {
       const matchingIds = new Set(getAll().map(({ id }) => id));
       removedIds = cache
         .listDocuments()
