@@ -10,8 +10,8 @@ import {
   VisibilityPicker,
 } from '../components/feed/VisibilityPicker';
 import {
-  Banner,
   Button,
+  ErrorBanner,
   FormField,
   IconButton,
   LeaveGuard,
@@ -74,9 +74,7 @@ export function NewPostScreen({
       footer={
         source && (
           <>
-            {submission.errorMessage !== null && (
-              <Banner tone="danger" message={submission.errorMessage} />
-            )}
+            <ErrorBanner message={submission.errorMessage} />
             {submission.isPending && source.kind === 'clip' && (
               <ProgressBar
                 label="Preparing your clip"

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { AppText, Banner } from '../ui';
+import { AppText, ErrorBanner } from '../ui';
 
 export function AppleSignInSection(): ReactElement | null {
   const { auth, devices } = useServices();
@@ -21,9 +21,7 @@ export function AppleSignInSection(): ReactElement | null {
         or
       </AppText>
       <devices.AppleSignInButton onPress={() => signIn.run()} />
-      {signIn.errorMessage !== null && (
-        <Banner tone="danger" message={signIn.errorMessage} />
-      )}
+      <ErrorBanner message={signIn.errorMessage} />
     </>
   );
 }

@@ -11,7 +11,7 @@ import {
   emailSchema,
   newPasswordSchema,
 } from '../../types/account';
-import { Banner, Button, FormField, PromptSheet } from '../ui';
+import { Button, ErrorBanner, FormField, PromptSheet } from '../ui';
 
 const signUpSchema = z.object({
   displayName: displayNameSchema,
@@ -80,9 +80,7 @@ export function CredentialsForm({
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-      {authentication.errorMessage !== null && (
-        <Banner tone="danger" message={authentication.errorMessage} />
-      )}
+      <ErrorBanner message={authentication.errorMessage} />
       <Button
         label={isNewAccount ? 'Create account' : 'Sign in'}
         isBusy={authentication.isPending}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { LineAnalysis } from '../../hooks/analysis/useLineAnalysis';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { LineSheetProps } from '../script/LinePreview';
-import { AppText, Banner, Button, OfflineBanner } from '../ui';
+import { AppText, Button, ErrorBanner, OfflineBanner } from '../ui';
 import { AnalysisFrame } from './AnalysisFrame';
 
 export function AnalysisOfferSheet({
@@ -35,9 +35,7 @@ export function AnalysisOfferSheet({
         This uses one analysis. Coming back to it is free, even offline.
       </AppText>
       <OfflineBanner message="Go online to analyse a new line. The ones you have analysed still open." />
-      {isOnline && request.errorMessage !== null && (
-        <Banner tone="danger" message={request.errorMessage} />
-      )}
+      {isOnline && <ErrorBanner message={request.errorMessage} />}
     </AnalysisFrame>
   );
 }

@@ -4,7 +4,7 @@ import { useAction, type Action } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Analysis } from '../../types/analysis';
 import type { LineSheetProps } from '../script/LinePreview';
-import { Banner, Button, OfflineBanner } from '../ui';
+import { Banner, Button, ErrorBanner, OfflineBanner } from '../ui';
 import { AnalysisFrame } from './AnalysisFrame';
 import { QuestionPanel } from './QuestionPanel';
 import { ReadingList } from './ReadingList';
@@ -36,14 +36,11 @@ export function AnalysisResultSheet({
       onClose={() => closing.run()}
       footer={
         <>
-          {closing.errorMessage !== null && (
-            <Banner
-              tone="danger"
-              title="Your answers aren't saved"
-              message={closing.errorMessage}
-              action={{ label: 'Close without saving', onPress: onClose }}
-            />
-          )}
+          <ErrorBanner
+            title="Your answers aren't saved"
+            message={closing.errorMessage}
+            action={{ label: 'Close without saving', onPress: onClose }}
+          />
           <Button
             label="Save to my notes"
             isBusy={closing.isPending}

@@ -6,7 +6,7 @@ import { useReadingChoice } from '../../hooks/analysis/useReadingChoice';
 import { space } from '../../theme/tokens';
 import type { Reading } from '../../types/analysis';
 import type { Line, ScriptContent } from '../../types/script';
-import { Banner, Button, GroupTitle, IconButton, Row } from '../ui';
+import { Button, ErrorBanner, GroupTitle, IconButton, Row } from '../ui';
 
 interface ReadingListProps {
   content: ScriptContent;
@@ -43,9 +43,7 @@ export function ReadingList({
           />
         ))}
       </View>
-      {choice.errorMessage !== null && (
-        <Banner tone="danger" message={choice.errorMessage} />
-      )}
+      <ErrorBanner message={choice.errorMessage} />
       {choice.discardedCount > 0 && (
         <Button
           variant="link"

@@ -9,7 +9,7 @@ import {
 } from '../../services/troupes/comments';
 import { space } from '../../theme/tokens';
 import { MAX_COMMENT_LENGTH, commentBodySchema } from '../../types/comment';
-import { AppText, Banner, Button, TextField } from '../ui';
+import { AppText, Button, ErrorBanner, TextField } from '../ui';
 
 const COUNTER_THRESHOLD = 100;
 
@@ -32,9 +32,7 @@ export function CommentComposer({
   const remainingCount = MAX_COMMENT_LENGTH - draft.trim().length;
   return (
     <>
-      {posting.errorMessage !== null && (
-        <Banner tone="danger" message={posting.errorMessage} />
-      )}
+      <ErrorBanner message={posting.errorMessage} />
       <View style={styles.row}>
         <View style={styles.field}>
           <TextField

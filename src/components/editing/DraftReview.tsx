@@ -19,6 +19,7 @@ import {
   Banner,
   Button,
   Card,
+  ErrorBanner,
   GroupTitle,
   Screen,
   Segments,
@@ -115,9 +116,7 @@ export function DraftReview({
       onBack={onBack}
       footer={
         <>
-          {acceptance.errorMessage !== null && (
-            <Banner tone="danger" message={acceptance.errorMessage} />
-          )}
+          <ErrorBanner message={acceptance.errorMessage} />
           {plan.changes.length > 0 ? (
             <Button
               label="Use the new draft"

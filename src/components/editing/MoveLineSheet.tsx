@@ -13,10 +13,10 @@ import { LineView } from '../script/LineView';
 import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import {
   AppText,
-  Banner,
   Button,
   Chip,
   ChipGroup,
+  ErrorBanner,
   GroupTitle,
   Sheet,
 } from '../ui';
@@ -97,9 +97,7 @@ export function MoveLineSheet({
               />
             )}
           </ChipGroup>
-          {move.errorMessage !== null && (
-            <Banner tone="danger" message={move.errorMessage} />
-          )}
+          <ErrorBanner message={move.errorMessage} />
           <Button
             label="Move here"
             isBusy={move.isPending}

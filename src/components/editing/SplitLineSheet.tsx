@@ -5,7 +5,7 @@ import {
   listSplitOffsets,
   splitLine,
 } from '../../services/editing/lineChanges';
-import { AppText, Banner, Button, Chip, ChipGroup, Sheet } from '../ui';
+import { AppText, Button, Chip, ChipGroup, ErrorBanner, Sheet } from '../ui';
 import type { LineEditSheetProps } from './LineEditSheetProps';
 
 export function SplitLineSheet({
@@ -31,9 +31,7 @@ export function SplitLineSheet({
       onClose={onClose}
       footer={
         <>
-          {split.errorMessage !== null && (
-            <Banner tone="danger" message={split.errorMessage} />
-          )}
+          <ErrorBanner message={split.errorMessage} />
           <Button
             label="Split here"
             isDisabled={selectedOffset === 0}

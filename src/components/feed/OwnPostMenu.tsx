@@ -7,9 +7,9 @@ import { useSession } from '../../hooks/useServices';
 import { deletePost, sharePost, updatePost } from '../../services/feed/posts';
 import { captionSchema, type Post } from '../../types/post';
 import {
-  Banner,
   Button,
   ConfirmSheet,
+  ErrorBanner,
   PromptSheet,
   Row,
   RowGroup,
@@ -42,9 +42,7 @@ function VisibilitySheet({ post, onClose }: PostSheetProps): ReactElement {
     >
       {post.kind === 'clip' && <ConfidentialityReminder />}
       <VisibilityPicker value={visibility} onChange={setVisibility} />
-      {saving.errorMessage !== null && (
-        <Banner tone="danger" message={saving.errorMessage} />
-      )}
+      <ErrorBanner message={saving.errorMessage} />
     </Sheet>
   );
 }
@@ -64,11 +62,7 @@ export function OwnPostMenu({ post, onClose }: PostSheetProps): ReactElement {
           title="Your post"
           isPadded={false}
           onClose={onClose}
-          footer={
-            sharing.errorMessage !== null && (
-              <Banner tone="danger" message={sharing.errorMessage} />
-            )
-          }
+          footer={<ErrorBanner message={sharing.errorMessage} />}
         >
           <RowGroup>
             <Row

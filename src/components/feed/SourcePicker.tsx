@@ -16,7 +16,7 @@ import { space } from '../../theme/tokens';
 import { MAX_CLIP_MINUTES } from '../../types/post';
 import {
   AppText,
-  Banner,
+  ErrorBanner,
   GroupItem,
   GroupTitle,
   LoadingView,
@@ -43,9 +43,7 @@ export function SourcePicker({
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>
-          {selection.errorMessage !== null && (
-            <Banner tone="danger" message={selection.errorMessage} />
-          )}
+          <ErrorBanner message={selection.errorMessage} />
           <RowGroup title="From your gallery" footnote={LIMITS_TEXT}>
             <Row
               icon={ImageIcon}

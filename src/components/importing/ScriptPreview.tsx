@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import type { ReadResult } from '../../services/importing/readSource';
 import type { ParsedScript } from '../../types/parsedScript';
 import { useToast } from '../../hooks/useToast';
-import { Banner, Button, IconButton, LeaveGuard, Screen } from '../ui';
+import { Button, ErrorBanner, IconButton, LeaveGuard, Screen } from '../ui';
 import { PreviewTabs } from './PreviewTabs';
 import { SelectionSheet } from './SelectionSheet';
 
@@ -63,9 +63,7 @@ export function ScriptPreview({
       }
       footer={
         <>
-          {confirmation.errorMessage !== null && (
-            <Banner tone="danger" message={confirmation.errorMessage} />
-          )}
+          <ErrorBanner message={confirmation.errorMessage} />
           <Button
             label={isDraft ? 'Compare with my script' : 'Add to Library'}
             isBusy={confirmation.isPending}

@@ -8,7 +8,7 @@ import type { Learning } from '../../hooks/learning/useLearning';
 import type { Recall } from '../../hooks/learning/useRecall';
 import { space } from '../../theme/tokens';
 import { HideLevelSlider } from '../practice/HidingControls';
-import { Banner, Button, Chip, ControlPanel, IconButton } from '../ui';
+import { Button, Chip, ControlPanel, ErrorBanner, IconButton } from '../ui';
 
 export function RecallPanel({
   learning,
@@ -20,9 +20,7 @@ export function RecallPanel({
   const { position, line, lineIds, passageIndex } = learning;
   return (
     <View style={styles.footer}>
-      {answer.errorMessage !== null && (
-        <Banner tone="danger" message={answer.errorMessage} />
-      )}
+      <ErrorBanner message={answer.errorMessage} />
       <View style={styles.steps}>
         <IconButton
           icon={ChevronLeft}

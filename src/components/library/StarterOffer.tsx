@@ -6,10 +6,10 @@ import { addStarterScene } from '../../services/scripts/addStarterScene';
 import {
   AppText,
   Avatar,
-  Banner,
   Button,
   Card,
   CueLamp,
+  ErrorBanner,
   Row,
   RowGroup,
   Screen,
@@ -71,9 +71,7 @@ export function StarterOffer({
           />
         ))}
       </RowGroup>
-      {addition.errorMessage !== null && (
-        <Banner tone="danger" message={addition.errorMessage} />
-      )}
+      <ErrorBanner message={addition.errorMessage} />
     </Screen>
   );
 }

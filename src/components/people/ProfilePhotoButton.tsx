@@ -12,7 +12,7 @@ import {
 } from '../../services/feed/photos';
 import { canShareMedia } from '../../services/media/mediaStores';
 import { MEDIA_SHARING_UNAVAILABLE_MESSAGE } from '../../types/media';
-import { AppText, Banner, Button, Chip, ChipGroup, Sheet } from '../ui';
+import { AppText, Button, Chip, ChipGroup, ErrorBanner, Sheet } from '../ui';
 
 function ProfilePhotoSheet({
   hasPhoto,
@@ -64,7 +64,7 @@ function ProfilePhotoSheet({
           ? 'Everyone on Cuelight can see your name and photo. Location data is removed first.'
           : MEDIA_SHARING_UNAVAILABLE_MESSAGE}
       </AppText>
-      {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useSession } from '../../hooks/useServices';
 import { sendReport } from '../../services/feed/safety';
 import type { ReportReason, ReportTarget } from '../../types/report';
-import { Banner, Button, Row, RowGroup, Sheet } from '../ui';
+import { Button, ErrorBanner, Row, RowGroup, Sheet } from '../ui';
 
 const REASONS: { value: ReportReason; title: string }[] = [
   { value: 'confidential', title: 'Confidential or stolen material' },
@@ -41,9 +41,7 @@ export function ReportSheet({
       onClose={onClose}
       footer={
         <>
-          {submission.errorMessage !== null && (
-            <Banner tone="danger" message={submission.errorMessage} />
-          )}
+          <ErrorBanner message={submission.errorMessage} />
           <Button
             label="Send report"
             isDisabled={!reason}

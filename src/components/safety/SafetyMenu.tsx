@@ -12,9 +12,9 @@ import { createHide, setBlocked, setHidden } from '../../services/feed/safety';
 import type { ReportTarget } from '../../types/report';
 import {
   AppText,
-  Banner,
   Button,
   ConfirmSheet,
+  ErrorBanner,
   OfflineBanner,
   Row,
   RowGroup,
@@ -54,9 +54,7 @@ export function SafetyMenu({
   const { kind } = target;
   const hiddenContent =
     kind === 'profile' ? 'their posts in your feed' : `this ${kind}`;
-  const hidingError = hiding.errorMessage !== null && (
-    <Banner tone="danger" message={hiding.errorMessage} />
-  );
+  const hidingError = <ErrorBanner message={hiding.errorMessage} />;
 
   switch (step) {
     case 'menu':

@@ -7,7 +7,7 @@ import { useSession } from '../../hooks/useServices';
 import { formatCueScript } from '../../services/exporting/formatCueScript';
 import { formatFountain } from '../../services/exporting/formatFountain';
 import { shareTextFile } from '../../services/exporting/shareTextFile';
-import { Banner, Row, RowGroup, Sheet } from '../ui';
+import { ErrorBanner, Row, RowGroup, Sheet } from '../ui';
 import type { OpenScript } from './ScriptGate';
 
 export function ExportScriptSheet({
@@ -41,11 +41,7 @@ export function ExportScriptSheet({
       title="Export"
       isPadded={false}
       onClose={onClose}
-      footer={
-        sharing.errorMessage !== null && (
-          <Banner tone="danger" message={sharing.errorMessage} />
-        )
-      }
+      footer={<ErrorBanner message={sharing.errorMessage} />}
     >
       <RowGroup>
         <Row

@@ -8,7 +8,7 @@ import {
   summarizeRole,
   updateRole,
 } from '../../services/scripts/roles';
-import { Avatar, Banner, Button, Row, RowGroup, Sheet } from '../ui';
+import { Avatar, Button, ErrorBanner, Row, RowGroup, Sheet } from '../ui';
 import type { OpenScript } from './ScriptGate';
 
 interface RolePickerSheetProps extends OpenScript {
@@ -44,9 +44,7 @@ export function RolePickerSheet({
       onClose={onClose}
       footer={
         <>
-          {save.errorMessage !== null && (
-            <Banner tone="danger" message={save.errorMessage} />
-          )}
+          <ErrorBanner message={save.errorMessage} />
           <Button label="Done" isBusy={save.isPending} onPress={save.run} />
         </>
       }

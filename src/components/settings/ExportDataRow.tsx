@@ -7,8 +7,8 @@ import { useSession } from '../../hooks/useServices';
 import { useToast } from '../../hooks/useToast';
 import { exportAccount } from '../../services/exporting/exportAccount';
 import {
-  Banner,
   Button,
+  ErrorBanner,
   OfflineBanner,
   Row,
   RowGroup,
@@ -38,9 +38,7 @@ function ExportDataSheet({ onClose }: { onClose(): void }): ReactElement {
       footer={
         <>
           <OfflineBanner message="Go online to export your data." />
-          {dataExport.errorMessage !== null && (
-            <Banner tone="danger" message={dataExport.errorMessage} />
-          )}
+          <ErrorBanner message={dataExport.errorMessage} />
           <Button
             label="Export"
             isBusy={dataExport.isPending}

@@ -4,7 +4,7 @@ import { formatCount } from '../../constants/format';
 import { useTakeExport } from '../../hooks/tape/useTakeExport';
 import { useToast } from '../../hooks/useToast';
 import type { Take } from '../../types/take';
-import { AppText, Banner, Button, ProgressBar, Sheet } from '../ui';
+import { AppText, Button, ErrorBanner, ProgressBar, Sheet } from '../ui';
 import { ExportOptions } from './ExportOptions';
 
 export function ExportSheet({
@@ -45,9 +45,7 @@ export function ExportSheet({
       onClose={onClose}
       footer={
         <>
-          {errorMessage !== null && (
-            <Banner tone="danger" message={errorMessage} />
-          )}
+          <ErrorBanner message={errorMessage} />
           <Button
             icon={Share}
             label={`Share ${formatCount(files.length, 'video')}`}

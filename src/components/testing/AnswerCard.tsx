@@ -11,7 +11,7 @@ import type { Part } from '../../services/learning/part';
 import { space } from '../../theme/tokens';
 import type { Answer } from '../../types/attempt';
 import { WordDiffText } from '../script/WordDiffText';
-import { AppText, Banner, Card, Chip, ChipGroup } from '../ui';
+import { AppText, Card, Chip, ChipGroup, ErrorBanner } from '../ui';
 
 const CUE_WORD_COUNT = 3;
 
@@ -70,9 +70,7 @@ export function AnswerCard({
           <Chip icon={Check} label="I said it right" onPress={overrule.run} />
         </ChipGroup>
       )}
-      {overrule.errorMessage !== null && (
-        <Banner tone="danger" message={overrule.errorMessage} />
-      )}
+      <ErrorBanner message={overrule.errorMessage} />
     </Card>
   );
 }

@@ -7,8 +7,8 @@ import type { TestRun } from '../../hooks/learning/useTestRun';
 import { space } from '../../theme/tokens';
 import {
   AppText,
-  Banner,
   ConfirmSheet,
+  ErrorBanner,
   IconButton,
   ProgressBar,
   Screen,
@@ -81,13 +81,10 @@ export function TestFrame({
           fraction={answerCount / attempt.lineCount}
         />
       </View>
-      {finish.errorMessage !== null && (
-        <Banner
-          tone="danger"
-          message={finish.errorMessage}
-          action={{ label: 'Try again', onPress: finish.run }}
-        />
-      )}
+      <ErrorBanner
+        message={finish.errorMessage}
+        action={{ label: 'Try again', onPress: finish.run }}
+      />
       <View style={styles.body}>{children}</View>
       {isConfirmingEnd && (
         <ConfirmSheet

@@ -11,7 +11,7 @@ import {
 import type { Revision } from '../../types/scriptEdits';
 import type { ScriptContent } from '../../types/script';
 import { SpeechText } from '../script/SpeechText';
-import { AppText, Banner, Button, Card, Sheet } from '../ui';
+import { AppText, Button, Card, ErrorBanner, Sheet } from '../ui';
 
 interface ConflictSheetProps {
   content: ScriptContent;
@@ -93,7 +93,7 @@ export function ConflictSheet({
         </AppText>
         <SpeechText text={revision.text} selectable />
       </Card>
-      {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
     </Sheet>
   );
 }

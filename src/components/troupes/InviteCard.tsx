@@ -15,7 +15,15 @@ import {
   regenerateInviteCodeCallable,
   type Troupe,
 } from '../../types/troupe';
-import { AppText, Banner, Button, Card, Sheet, Touchable } from '../ui';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  ErrorBanner,
+  Sheet,
+  Touchable,
+} from '../ui';
 import { InviteQrCode } from './InviteQrCode';
 
 const QR_CODE_SIZE = 140;
@@ -53,9 +61,7 @@ function ExpiredInvite({ troupe }: { troupe: Troupe }): ReactElement {
           To invite someone, ask {ownerName} for a new one.
         </AppText>
       )}
-      {regeneration.errorMessage !== null && (
-        <Banner tone="danger" message={regeneration.errorMessage} />
-      )}
+      <ErrorBanner message={regeneration.errorMessage} />
     </Card>
   );
 }

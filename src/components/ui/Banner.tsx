@@ -47,6 +47,20 @@ export function Banner({
   );
 }
 
+interface ErrorBannerProps extends Pick<BannerProps, 'title' | 'action'> {
+  message: string | null;
+}
+
+/** Renders nothing while `message` is null. */
+export function ErrorBanner({
+  message,
+  ...props
+}: ErrorBannerProps): ReactElement | null {
+  return message === null ? null : (
+    <Banner tone="danger" message={message} {...props} />
+  );
+}
+
 /** Renders nothing while the phone is online. */
 export function OfflineBanner({
   message,

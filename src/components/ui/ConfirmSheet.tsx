@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { AppText } from './AppText';
-import { Banner } from './Banner';
+import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 
@@ -46,9 +46,7 @@ export function ConfirmSheet({
       }
     >
       <AppText tone="quiet">{message}</AppText>
-      {confirmation.errorMessage !== null && (
-        <Banner tone="danger" message={confirmation.errorMessage} />
-      )}
+      <ErrorBanner message={confirmation.errorMessage} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 export { AppText } from './AppText';
 export { Avatar } from './Avatar';
-export { Banner, OfflineBanner } from './Banner';
+export { Banner, ErrorBanner, OfflineBanner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipGroup } from './Chip';

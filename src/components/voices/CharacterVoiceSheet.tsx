@@ -13,7 +13,7 @@ import { saveCharacterVoice } from '../../services/voices/characterVoices';
 import { space } from '../../theme/tokens';
 import type { Character } from '../../types/script';
 import { syntheticVoiceIdSchema, type VoiceChoice } from '../../types/voices';
-import { AppText, Banner, Button, OptionSection, Row, Sheet } from '../ui';
+import { AppText, Button, ErrorBanner, OptionSection, Row, Sheet } from '../ui';
 import {
   MemberOptionRow,
   VoiceOptionRow,
@@ -88,7 +88,7 @@ export function CharacterVoiceSheet({
       onClose={onClose}
       footer={
         <>
-          {errorMessage !== null && <Banner message={errorMessage} />}
+          <ErrorBanner message={errorMessage} />
           <Button label="Done" onPress={onClose} />
         </>
       }

@@ -3,7 +3,14 @@ import { formatCount, formatDuration } from '../../constants/format';
 import { usePlan } from '../../hooks/billing/usePlan';
 import type { ScenePreparation } from '../../hooks/voices/useScenePreparation';
 import { PaywallSheet } from '../billing/PaywallSheet';
-import { AppText, Banner, Button, ProgressBar, Sheet } from '../ui';
+import {
+  AppText,
+  Banner,
+  Button,
+  ErrorBanner,
+  ProgressBar,
+  Sheet,
+} from '../ui';
 import { getOfferLabel } from './voiceText';
 
 /** Shows what a scene's synthetic cues cost, then their progress. Renders nothing until requested. */
@@ -80,7 +87,7 @@ export function PreparationSheet({
       <AppText variant="caption" tone="quiet">
         After that they play free, offline too.
       </AppText>
-      {errorMessage !== null && <Banner tone="danger" message={errorMessage} />}
+      <ErrorBanner message={errorMessage} />
       {remainingSeconds > 0 && remainingSeconds < estimatedSeconds && (
         <Banner
           message="That won't cover them all. The neutral voice will read the rest."

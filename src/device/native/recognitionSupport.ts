@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { getDeviceLocale, isSameLocale, rankByLocale } from '../speech/locales';
 import type { RecognitionEngine } from '../speechDevices';
 
-export interface RecognitionSupport {
+interface RecognitionSupport {
   engine: RecognitionEngine;
   /** iOS accepts only a locale from its own list, never a bare language. */
   locale: string;

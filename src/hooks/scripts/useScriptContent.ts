@@ -9,7 +9,7 @@ import { useCollection } from '../useCollection';
 import { useSession } from '../useServices';
 import { useScripts } from './useScripts';
 
-export type ScriptContentState =
+type ScriptContentState =
   | { status: 'loading' | 'downloading' | 'missing' | 'corrupt' }
   | { status: 'ready'; content: ScriptContent; role: Role };
 

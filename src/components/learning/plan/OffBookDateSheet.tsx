@@ -6,7 +6,14 @@ import { useAction } from '../../../hooks/useAction';
 import { useSession } from '../../../hooks/useServices';
 import type { Part } from '../../../services/learning/part';
 import { saveOffBookDay } from '../../../services/learning/saveProgress';
-import { Banner, Button, Chip, ChipGroup, LoadingView, Sheet } from '../../ui';
+import {
+  Button,
+  Chip,
+  ChipGroup,
+  ErrorBanner,
+  LoadingView,
+  Sheet,
+} from '../../ui';
 
 const PRESET_WEEK_COUNTS = [1, 2, 3];
 
@@ -38,9 +45,7 @@ export function OffBookDateSheet({
       onClose={onClose}
       footer={
         <>
-          {save.errorMessage !== null && (
-            <Banner tone="danger" message={save.errorMessage} />
-          )}
+          <ErrorBanner message={save.errorMessage} />
           {plan && (
             <Button
               variant="secondary"
