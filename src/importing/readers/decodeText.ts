@@ -2,14 +2,15 @@ import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { latin1toString } from '@exodus/bytes/single-byte.js';
 import { detect } from 'jschardet';
 
-/** The encodings that editors save without a byte-order mark. Rarer ones only add wrong guesses. */
+/**
+ * The encodings that editors save without a byte-order mark. Rarer ones add wrong guesses:
+ * jschardet takes some German in Windows-1252 for ISO-8859-7.
+ */
 const ENCODINGS = [
   'UTF-8',
   'windows-1251',
   'windows-1252',
-  'windows-1253',
   'windows-1255',
-  'ISO-8859-7',
   'KOI8-R',
   'Big5',
   'EUC-KR',

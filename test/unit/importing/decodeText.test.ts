@@ -11,6 +11,8 @@ const LATIN_TEXTS = Object.entries({
   'one accent after 250 KB': `${ASCII_EXCHANGE.repeat(4000)}ZOË: Hello.`,
   French: 'HÉLÈNE. — Où étais-tu ?\nRENÉ. — À côté, déjà prêt.',
   German: 'JÜRGEN: Schön, daß du da bist.\nANNA: Grüß dich.',
+  'German with dashes':
+    'JÖRG: Ich weiß es – daß du müde wärst, hätte ich gewußt. – Größer wär’ schöner.',
   Spanish: 'MARÍA: ¿Qué pasó, señor?\nJOSÉ: ¡Nada!',
 });
 const CYRILLIC_TEXTS = Object.entries({
