@@ -2,6 +2,10 @@ import { AppError } from '../types/errors';
 import { SCRIPT_LIMITS } from '../types/script';
 import { IMPORT_LIMITS } from './importLimits';
 
+/** A recognizer returns nothing for a bad picture, and also for some alphabets that it lacks. */
+export const UNREAD_PICTURE_ADVICE =
+  "Retake it flat, in good light, with the whole page in view. If it's already sharp, this phone can't read its alphabet from a picture: ask for a Word file or a PDF with selectable text, or paste the text.";
+
 const USER_MESSAGES = {
   'import-cancelled': 'The import was cancelled.',
   'import-empty': "It's empty: there is no text in it.",
@@ -26,8 +30,7 @@ const USER_MESSAGES = {
     "It isn't a script file. Cuelight reads PDF, Word, ODT, RTF, Final Draft, Fountain, text and photos.",
   'import-ocr-unavailable':
     "It's a picture of text, and text recognition isn't available on this device.",
-  'import-no-text-recognized':
-    'No text could be read in the picture. Retake it flat, in good light, with the whole page in view.',
+  'import-no-text-recognized': `No text could be read in the picture. ${UNREAD_PICTURE_ADVICE}`,
 } as const;
 
 type ImportErrorCode = keyof typeof USER_MESSAGES;

@@ -1,11 +1,11 @@
-import uniqBy from 'lodash/uniqBy';
 import { createImportError } from '../importErrors';
 import { IMPORT_LIMITS } from '../importLimits';
 import type { ImportTask } from '../ImportTask';
 import type { LayoutDocument } from '../layout/layoutDocument';
 import { layOutPages } from '../layout/layOutPages';
 import type { TextFragment } from '../layout/pageRows';
-import { assertLegible, isIllegible } from '../ocrLegibility';
+import { createIllegibleError, isIllegible } from '../ocrLegibility';
+import type { OcrPage } from '../ocrPage';
 import { getMatchRatio } from '../statistics';
 import { openPdf, type PdfDocument } from './openPdf';
 import { PdfTextExtractor } from './PdfTextExtractor';
@@ -33,7 +33,44 @@ async function extractPages(
 }
 
 function hasTextLayer(fragments: readonly TextFragment[]): boolean {
-  return uniqBy(fragments, 'baseline').length > MAX_STAMP_ROW_COUNT;
+  const baselines = new Set(fragments.map(fragment => fragment.baseline));
+  return baselines.size > MAX_STAMP_ROW_COUNT;
+}
+
+/** Replaces each of `pages` that has no text with its OCR, and returns whether any was legible. */
+async function recognizePages(
+  pages: TextFragment[][],
+  isScan: boolean,
+  recognizePage: (pageNumber: number) => Promise<OcrPage>,
+  task: ImportTask,
+): Promise<boolean> {
+  const illegibleNumbers: number[] = [];
+  let legibleCount = 0;
+  for (const [index, fragments] of pages.entries()) {
+    if (isScan ? hasTextLayer(fragments) : fragments.length > 0) {
+      continue;
+    }
+    task.reportProgress('recognizing', index + 1, pages.length);
+    const page = await recognizePage(index + 1);
+    const recognizedFragments = convertOcrPage(page);
+    if (isIllegible(page)) {
+      illegibleNumbers.push(index + 1);
+    } else if (hasTextLayer(recognizedFragments)) {
+      legibleCount++;
+    }
+    const runStartNumber = illegibleNumbers.at(-ILLEGIBLE_RUN_LENGTH);
+    if (isScan && runStartNumber === index + 2 - ILLEGIBLE_RUN_LENGTH) {
+      throw createIllegibleError(runStartNumber);
+    }
+    if (fragments.length === 0 || hasTextLayer(recognizedFragments)) {
+      pages[index] = recognizedFragments;
+    }
+    await task.yieldControl();
+  }
+  if (isScan && illegibleNumbers.length > legibleCount) {
+    throw createIllegibleError(illegibleNumbers[0]!);
+  }
+  return legibleCount > 0;
 }
 
 async function readPages(
@@ -43,34 +80,19 @@ async function readPages(
   const { recognizePdfPage } = task.options;
   const pages = await extractPages(pdf, task);
   const isScan = getMatchRatio(pages, hasTextLayer) < 0.5;
-  let hasRecognizedText = false;
-  let illegibleCount = 0;
-  if (recognizePdfPage) {
-    for (const [index, fragments] of pages.entries()) {
-      if (isScan ? !hasTextLayer(fragments) : fragments.length === 0) {
-        task.reportProgress('recognizing', index + 1, pages.length);
-        const page = await recognizePdfPage(index + 1);
-        illegibleCount = isIllegible(page) ? illegibleCount + 1 : 0;
-        if (
-          isScan &&
-          illegibleCount === Math.min(ILLEGIBLE_RUN_LENGTH, pages.length)
-        ) {
-          assertLegible(page, index + 1);
-        }
-        const recognizedFragments = convertOcrPage(page);
-        if (fragments.length === 0 || hasTextLayer(recognizedFragments)) {
-          pages[index] = recognizedFragments;
-          hasRecognizedText ||= hasTextLayer(recognizedFragments);
-        }
-        await task.yieldControl();
-      }
-    }
-  } else if (isScan && pages.some(fragments => fragments.length === 0)) {
+  if (
+    !recognizePdfPage &&
+    isScan &&
+    pages.some(fragments => fragments.length === 0)
+  ) {
     throw createImportError(
       'import-ocr-unavailable',
       'recognizePdfPage is not set',
     );
   }
+  const hasRecognizedText =
+    recognizePdfPage &&
+    (await recognizePages(pages, isScan, recognizePdfPage, task));
   return isScan || hasRecognizedText
     ? layOutRecognizedPages(pages, task)
     : {

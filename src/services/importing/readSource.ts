@@ -1,6 +1,9 @@
 import type { Devices } from '../../device/Devices';
 import type { FileSource, TextSource } from '../../device/importDevices';
-import { createImportError } from '../../importing/importErrors';
+import {
+  createImportError,
+  UNREAD_PICTURE_ADVICE,
+} from '../../importing/importErrors';
 import { IMPORT_LIMITS } from '../../importing/importLimits';
 import type {
   ImportOptions,
@@ -129,7 +132,7 @@ async function readPhotos(
       throw new AppError(
         'import-blank-photo',
         `OCR found no lines at pageNumber ${pageNumber}`,
-        `No text could be read on page ${pageNumber}. Retake it flat, in good light, with the whole page in view.`,
+        `No text could be read on page ${pageNumber}. ${UNREAD_PICTURE_ADVICE}`,
       );
     }
     pages.push(page);

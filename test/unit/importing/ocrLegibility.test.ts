@@ -37,9 +37,18 @@ const MISREAD_CYRILLIC_PAGE = createPage([
   'BOPUC: Jloma, untan KHury, Tbl 3Haewb.',
 ]);
 const MISREAD_GREEK_PAGE = createPage(['ANNA: Mob rjoouy oan pepa;'], 0.4);
+const BLANK_PAGE = createPage([]);
 
 test.each([
   ['lookalike letters', MISREAD_CYRILLIC_PAGE],
+  [
+    'Latin and Cyrillic in one word',
+    createPage(['Пou noouv oлn meрa, пaidi mou'], 1),
+  ],
+  [
+    'middling confidence and a few malformed words',
+    createPage(['ANNA: TTou noouv oAn mepa; Ze mepipeva and to mpwi.'], 0.5),
+  ],
   ['low confidence', MISREAD_GREEK_PAGE],
 ])('a photo with %s is refused by its page number', async (_, page) => {
   await expect(importOcrPages([ENGLISH_PAGE, page])).rejects.toMatchObject({
@@ -66,6 +75,32 @@ test.each([
     expect(recognizePdfPage).toHaveBeenCalledTimes(expectedCount);
   },
 );
+
+test('a scan with a blank page after each illegible page is refused', async () => {
+  const { result } = importScan([
+    MISREAD_CYRILLIC_PAGE,
+    BLANK_PAGE,
+    MISREAD_CYRILLIC_PAGE,
+    BLANK_PAGE,
+  ]);
+
+  await expect(result).rejects.toMatchObject({ code: 'import-illegible' });
+});
+
+test('a scan with no recognized text names the alphabet as a cause', async () => {
+  await expect(importScan([BLANK_PAGE]).result).rejects.toMatchObject({
+    userMessage: expect.stringContaining("can't read its alphabet"),
+  });
+});
+
+test('correctly recognized Cyrillic is legible', async () => {
+  const page = createPage(
+    ['АНЯ: Где ты был весь день?', 'БОРИС: Дома, читал книгу.'],
+    1,
+  );
+
+  expect(listSpeeches(await importOcrPages([page]))).toHaveLength(2);
+});
 
 test('a scan with an illegible cover is imported', async () => {
   const { result } = importScan([MISREAD_GREEK_PAGE, ENGLISH_PAGE]);
