@@ -3,10 +3,10 @@ export function getPercentile(
   values: readonly number[],
   fraction: number,
 ): number {
-  const counts = [...countValues(values)].sort(([a], [b]) => a - b);
+  const counts = countValues(values);
   let remainingCount = Math.round(fraction * (values.length - 1));
-  for (const [value, count] of counts) {
-    remainingCount -= count;
+  for (const value of [...counts.keys()].sort((a, b) => a - b)) {
+    remainingCount -= counts.get(value)!;
     if (remainingCount < 0) {
       return value;
     }

@@ -52,6 +52,8 @@ const DECORATION_PATTERN =
 const CORNER_BRACKET_PATTERN = /^([^「:：]{1,20})「(.*?)」?$/;
 const CONTINUED_PATTERN =
   / ?\( ?(?:cont(?:inued|inuing|['’‘]?d|\.)?\.?|suite|forts\.|продолж\S*) ?\)| CONT['’]D\.?$/gi;
+/** Two words in lower case start a label only before a colon or a dash. */
+const MID_SENTENCE_PATTERN = /^\p{Ll}+ \p{Ll}[^:：—–\t-]*$/u;
 const COMMA_DIRECTION_PATTERN = /^, ?([^.:—–!?]{2,200}?)(?=[.:—–]|--|$)/;
 
 function parseSeparator(text: string): {
@@ -122,6 +124,10 @@ function parseTail(text: string): LabelTail | undefined {
   };
 }
 
+function hasNameLength(name: string): boolean {
+  return name.split(' ').length <= MAX_NAME_WORD_COUNT;
+}
+
 function isNameLike(name: string): boolean {
   if (NON_NAME_PATTERN.test(name)) {
     return false;
@@ -129,9 +135,8 @@ function isNameLike(name: string): boolean {
   return (
     !name.includes(' ') ||
     (!SENTENCE_WORD_PATTERN.test(name) &&
-      name
-        .split(CONJUNCTION_PATTERN)
-        .every(part => part.split(' ').length <= MAX_NAME_WORD_COUNT))
+      (hasNameLength(name) ||
+        name.split(CONJUNCTION_PATTERN).every(hasNameLength)))
   );
 }
 
@@ -158,6 +163,9 @@ function markStyleBoundaries({
   styledPrefix,
   italicPhrases,
 }: LayoutLine): string {
+  if (!styledPrefix && !italicPhrases) {
+    return text;
+  }
   const direction = italicPhrases?.[0] ?? '';
   const start = text.indexOf(direction);
   const rest = text.slice(start + direction.length);
@@ -179,6 +187,9 @@ export function findLabelCandidates(
   line: LayoutLine,
   lineIndex: number,
 ): Label[] {
+  if (MID_SENTENCE_PATTERN.test(line.text)) {
+    return [];
+  }
   const markedText = markStyleBoundaries(line)
     .replace(CORNER_BRACKET_PATTERN, '$1:$2')
     .replace(

@@ -18,7 +18,6 @@ export interface Block {
   maxWidth: number;
   followsShortLine: boolean;
   isItalic: boolean;
-  italicPhrases: string[];
 }
 
 const MAX_BLOCK_LINE_COUNT = 200;
@@ -153,7 +152,6 @@ export async function segmentBlocks(
       block.lineCount++;
       block.maxWidth = Math.max(block.maxWidth, line.width);
       block.isItalic &&= line.isItalic ?? false;
-      line.italicPhrases?.forEach(phrase => block.italicPhrases.push(phrase));
     } else {
       blocks.push({
         firstLine: line,
@@ -165,7 +163,6 @@ export async function segmentBlocks(
           index > 0 &&
           isShortLine(lines[index - 1]!, line, profile),
         isItalic: line.isItalic ?? false,
-        italicPhrases: line.italicPhrases?.slice() ?? [],
       });
     }
     if (

@@ -1,6 +1,10 @@
 import type { ImportTask } from '../ImportTask';
 import { countValues, getMedian, getPercentile } from '../statistics';
-import { POINTS_PER_COLUMN, type LayoutLine } from './layoutDocument';
+import {
+  POINTS_PER_COLUMN,
+  type LayoutLine,
+  type TextRun,
+} from './layoutDocument';
 import { findPageFurniture } from './pageFurniture';
 import {
   groupIntoColumns,
@@ -8,7 +12,7 @@ import {
   type RowCell,
   type TextFragment,
 } from './pageRows';
-import { createStyledText, joinRuns } from './styledText';
+import { createStyledText } from './styledText';
 
 const PAGE_BATCH_SIZE = 5;
 const WATERMARK_FONT_RATIO = 2.2;
@@ -45,7 +49,7 @@ function removeWatermarks(
 }
 
 function isMarginMark(cell: RowCell): boolean {
-  return MARGIN_MARK_PATTERN.test(joinRuns(cell.runs).trim());
+  return MARGIN_MARK_PATTERN.test(cell.text.trim());
 }
 
 function getLeftMargin(rows: readonly PageRow[]): number {
@@ -71,7 +75,7 @@ function removeMarginMarks(
   const isInBody = (cell: RowCell) =>
     cell.right > leftMargin &&
     cell.left < rightMargin &&
-    !ARROW_PATTERN.test(joinRuns(cell.runs));
+    !ARROW_PATTERN.test(cell.text);
   return rows
     .map(row => ({
       ...row,
@@ -92,6 +96,12 @@ function measureLinePitch(
   return getPercentile(distances.map(Math.round), 0.1) || fontSize;
 }
 
+function joinCells(cells: readonly RowCell[]): TextRun[] {
+  return cells
+    .map(cell => cell.runs)
+    .reduce((runs, nextRuns) => runs.concat({ text: '\t' }, nextRuns));
+}
+
 function createLines(
   { page, rows, offset }: PageColumn,
   leftMargin: number,
@@ -109,9 +119,7 @@ function createLines(
       cellIndents: cells.length > 1 ? cellIndents : undefined,
       page,
       isPageStart: index === 0,
-      ...createStyledText(
-        cells.flatMap(cell => [...cell.runs, { text: '\t' }]),
-      ),
+      ...createStyledText(joinCells(cells)),
     };
   });
 }

@@ -43,8 +43,9 @@ export async function findPageFurniture(
   { fontSize, linePitch }: PageMetrics,
   task: ImportTask,
 ): Promise<Set<PageRow>> {
+  const allRows = pages.flat();
   const totalCounts = new Map<string, number>();
-  await task.forEach(pages.flat(), row =>
+  await task.forEach(allRows, row =>
     incrementCount(totalCounts, getRepetitionKey(row)),
   );
   const edges = pages.flatMap(rows => [
@@ -57,7 +58,7 @@ export async function findPageFurniture(
     incrementCount(edgeCounts, getRepetitionKey(row)),
   );
 
-  const rowsByPosition = groupBy(pages.flat(), getPositionKey);
+  const rowsByPosition = groupBy(allRows, getPositionKey);
   const edgeRowSet = new Set(edgeRows);
   // Text at a position where other pages have running text is in the body.
   const marginRatios = mapValues(rowsByPosition, rows =>

@@ -1,6 +1,5 @@
 import maxBy from 'lodash/maxBy';
-import sortBy from 'lodash/sortBy';
-import { getMedian, getPercentile } from '../statistics';
+import { getMatchRatio, getPercentile } from '../statistics';
 import type { TextRun } from './layoutDocument';
 import { joinRuns } from './styledText';
 
@@ -14,6 +13,7 @@ export interface TextFragment extends TextRun {
 
 /** Text with no wide gap in it. */
 export interface RowCell {
+  text: string;
   runs: TextRun[];
   left: number;
   right: number;
@@ -34,7 +34,7 @@ const MIN_COLUMN_ROW_COUNT = 8;
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 export function getRowText(row: PageRow): string {
-  return row.cells.map(cell => joinRuns(cell.runs)).join('\t');
+  return row.cells.map(cell => cell.text).join('\t');
 }
 
 /** Some producers make text bold by printing it twice, slightly apart. */
@@ -58,18 +58,18 @@ function createRow(fragments: readonly TextFragment[]): PageRow {
   for (const fragment of fragments
     .filter(item => !isFootnoteMark(item))
     .sort((a, b) => a.left - b.left)) {
-    const { left, right } = fragment;
+    const { text, left, right } = fragment;
     const cell = cells.at(-1);
     const gap = cell ? (left - cell.right) / fontSize : Infinity;
     // The arrow of a "START -->" mark can nearly touch the text.
     if (cell && gap < MIN_CELL_GAP && !/->$|→$/.test(cell.runs.at(-1)!.text)) {
-      cell.runs.push(
-        { text: gap > MIN_SPACE_WIDTH ? ' ' : '' },
-        removeOverprint(fragment, cell),
-      );
+      const space = gap > MIN_SPACE_WIDTH ? ' ' : '';
+      const run = removeOverprint(fragment, cell);
+      cell.text += space + run.text;
+      cell.runs.push({ text: space }, run);
       cell.right = Math.max(cell.right, right);
     } else {
-      cells.push({ runs: [fragment], left, right });
+      cells.push({ text, runs: [fragment], left, right });
     }
   }
   return { cells, baseline, fontSize };
@@ -77,7 +77,9 @@ function createRow(fragments: readonly TextFragment[]): PageRow {
 
 function groupByBaseline(fragments: readonly TextFragment[]): PageRow[] {
   const groups: TextFragment[][] = [];
-  for (const fragment of sortBy(fragments, 'baseline')) {
+  for (const fragment of [...fragments].sort(
+    (a, b) => a.baseline - b.baseline,
+  )) {
     const group = groups.at(-1);
     const distance = fragment.baseline - (group?.[0]?.baseline ?? -Infinity);
     if (group && distance < fragment.fontSize * BASELINE_TOLERANCE) {
@@ -134,9 +136,9 @@ function findGutter(rows: readonly PageRow[]): number | undefined {
 function orientFragments(
   fragments: readonly TextFragment[],
 ): readonly TextFragment[] {
-  const isRightToLeft = getMedian(
-    fragments.map(({ text }) => Number(RIGHT_TO_LEFT_PATTERN.test(text))),
-  );
+  const isRightToLeft =
+    getMatchRatio(fragments, ({ text }) => RIGHT_TO_LEFT_PATTERN.test(text)) >=
+    0.5;
   return isRightToLeft
     ? fragments.map(item => ({ ...item, left: -item.right, right: -item.left }))
     : fragments;

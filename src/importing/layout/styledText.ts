@@ -29,7 +29,7 @@ function normalizeLineText(text: string): string {
 }
 
 export function joinRuns(runs: readonly TextRun[]): string {
-  return runs.map(run => run.text).join('');
+  return runs.reduce((text, run) => text + run.text, '');
 }
 
 /** Merges neighbours of equal style. Whitespace has no visible style. */

@@ -24,14 +24,16 @@ function getAngle(item: TextItem): number {
 
 /** Keeps the text in the page's main orientation, which drops slanted watermarks. */
 function selectBodyItems(items: readonly TextItem[]): TextItem[] {
-  const axisAlignedItems = items.filter(
-    item => Math.abs(Math.sin(2 * getAngle(item))) < 0.1,
+  const axisAlignedGroups = Object.values(groupBy(items, getAngle)).filter(
+    group => Math.abs(Math.sin(2 * getAngle(group[0]!))) < 0.1,
   );
-  return (
-    maxBy(Object.values(groupBy(axisAlignedItems, getAngle)), group =>
-      sumBy(uniqBy(group, 'str'), item => item.str.length),
-    ) ?? []
-  );
+  const mainGroup =
+    axisAlignedGroups.length > 1
+      ? maxBy(axisAlignedGroups, group =>
+          sumBy(uniqBy(group, 'str'), item => item.str.length),
+        )
+      : axisAlignedGroups[0];
+  return mainGroup ?? [];
 }
 
 /** Extracts positioned, styled text from the pages of one document. */
