@@ -8,9 +8,14 @@ import {
 } from '../src/services/backend/firebaseClient';
 import { HOST, PROJECT_ID, ports } from './ports';
 
+interface EmulatorClientOptions {
+  appName?: string;
+  firestorePort?: number;
+}
+
 export function createEmulatorClient(
   persistence: Persistence,
-  appName?: string,
+  { appName, firestorePort = ports.firestore }: EmulatorClientOptions = {},
 ): FirebaseClient {
   const client = createFirebaseClient(
     { projectId: PROJECT_ID, apiKey: 'emulator' },
@@ -20,7 +25,7 @@ export function createEmulatorClient(
   connectAuthEmulator(client.auth, `http://${HOST}:${ports.auth}`, {
     disableWarnings: true,
   });
-  connectFirestoreEmulator(client.firestore, HOST, ports.firestore);
+  connectFirestoreEmulator(client.firestore, HOST, firestorePort);
   connectRestEmulator(client.restFirestore, HOST, ports.firestore);
   connectFunctionsEmulator(client.functions, HOST, ports.functions);
   return client;

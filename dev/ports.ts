@@ -20,6 +20,7 @@ export const ports = {
   metro: 8081 + portOffset,
   auth: emulators.auth.port + portOffset,
   firestore: emulators.firestore.port + portOffset,
+  firestoreGrpcProxy: 8092 + portOffset,
   firestoreWebsocket: emulators.firestore.websocketPort + portOffset,
   functions: emulators.functions.port + portOffset,
   functionsInspector: 9239 + portOffset,

@@ -19,8 +19,8 @@ import type {
   SessionModule,
 } from '../../src/services/session/Session';
 import { createEmulatorClient } from '../emulators';
+import { ports } from '../ports';
 import { createMemoryDevices } from './memoryDevices';
-import { recoverFromCorruptStreams } from './streamRecovery';
 
 export interface Login {
   displayName: string;
@@ -75,7 +75,10 @@ export async function openHeadlessSession(
     extraModules = [],
   }: HeadlessOptions = {},
 ): Promise<HeadlessSession> {
-  const firebase = createEmulatorClient(inMemoryPersistence, randomUUID());
+  const firebase = createEmulatorClient(inMemoryPersistence, {
+    appName: randomUUID(),
+    firestorePort: ports.firestoreGrpcProxy,
+  });
   const authenticate = isNewAccount
     ? createUserWithEmailAndPassword
     : signInWithEmailAndPassword;
@@ -87,7 +90,6 @@ export async function openHeadlessSession(
     backend: new FirebaseBackend(firebase, userId, devices.connectivity),
     modules: [accountModule, scriptsModule, ...extraModules],
   });
-  const stopRecovery = recoverFromCorruptStreams(session.backend);
   if (isNewAccount) {
     await ensureAccount(session, displayName);
     await waitForEmptyOutbox(session);
@@ -95,7 +97,6 @@ export async function openHeadlessSession(
   return Object.assign(session, {
     firebase,
     async dispose() {
-      stopRecovery();
       session.close();
       await deleteApp(firebase.auth.app);
     },

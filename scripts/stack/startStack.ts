@@ -1,5 +1,6 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { startGrpcProxy } from '../../dev/firestore/grpcProxy';
 import { startMediaServer } from '../../dev/media/mediaServer';
 import { emulatorEnvironment, ports } from '../../dev/ports';
 import { startPreviewServer } from '../../dev/server/previewServer';
@@ -31,6 +32,7 @@ export async function startStack({
   await Promise.all([
     startEmulators(runDirectory, dataDirectory),
     startMetro(runDirectory, isOptimized),
+    startGrpcProxy(),
     startPreviewServer(),
     startMediaServer(mediaDirectory, ports.mediaHost),
   ]);

@@ -46,7 +46,12 @@ export function setUpRules(activeUserIds: string[]) {
         userId === null
           ? environment.unauthenticatedContext()
           : environment.authenticatedContext(userId);
-      databases.set(userId, context.firestore());
+      const database = context.firestore();
+      database.settings({
+        host: `${HOST}:${ports.firestoreGrpcProxy}`,
+        merge: true,
+      });
+      databases.set(userId, database);
     }
     return databases.get(userId);
   };
