@@ -14,6 +14,7 @@ const FOOTNOTE_MARK_PATTERN =
   / ?(?:\[\d{1,4}\]|\{\d{1,4}\}|\(\d{1,2}\)|<\d{1,4}>)/g;
 const PARENTHESES_PATTERN = /[(（](?:[^()（）]|\([^()]*\)){1,2000}[)）]/g;
 const SQUARE_BRACKETS_PATTERN = /\[(?:[^[\]]|\[[^[\]]*\]){1,4000}(?:\]|$)/g;
+const UNCLOSED_DIRECTION_PATTERN = /^\[[^\]]*\.$/;
 const TRAILING_EXIT_PATTERN =
   /(?<=[.!?]\s{1,2})(?:Exit|Exeunt)\b[^\n!?]{0,60}$/;
 const DIALOGUE_DASH_PATTERN = /^(?:--|[—–-]) ?/;
@@ -111,6 +112,7 @@ export class SpeechFormatter {
       .replace(FOOTNOTE_MARK_PATTERN, '')
       .replace(/\t([^\t\n]+)$/gm, (match, cell: string) =>
         DIRECTION_START_PATTERN.test(cell) ||
+        UNCLOSED_DIRECTION_PATTERN.test(cell) ||
         (endsSentence(cell) && this.model.scoreText(cell) > 0)
           ? ` ${formatDirection(cell)}`
           : match,

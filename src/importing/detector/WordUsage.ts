@@ -6,7 +6,11 @@ import {
   startsInLowerCase,
   startsWithBracket,
 } from './textPatterns';
-import { CAST_HEADING_PATTERN, DIRECTION_START_PATTERN } from './vocabulary';
+import {
+  CAST_HEADING_PATTERN,
+  DIRECTION_START_PATTERN,
+  MINOR_ROLE_PATTERN,
+} from './vocabulary';
 
 const MAX_CAST_LINE_COUNT = 30;
 const MAX_SAMPLE_LINE_COUNT = 8000;
@@ -47,7 +51,7 @@ export class WordUsage {
 
   /** Whether `phrase` can be a character that speaks only once or twice. */
   isPlausibleName(phrase: string): boolean {
-    if (/\d|voice|voix|voz|stimme|голос/i.test(phrase)) {
+    if (MINOR_ROLE_PATTERN.test(phrase)) {
       return true;
     }
     const words = splitWords(phrase);

@@ -38,7 +38,7 @@ function scoreLayout(
   profile: LayoutProfile,
   isDirectionIndent: (indent: number) => boolean,
 ): number {
-  const { indent, styledPrefix } = block.firstLine;
+  const { indent, styledPrefix, gapBefore } = block.firstLine;
   const distance = indent - profile.speechIndent;
   const isAligned = profile.isSpeechIndent(indent);
   if (profile.hasActionColumn) {
@@ -49,9 +49,11 @@ function scoreLayout(
   }
   const isSetApart =
     isDirectionIndent(indent) || distance > RIGHT_ALIGNED_DISTANCE;
+  // Where directions have their own indent, italics in line with a speech are a quotation or a song.
+  const italicScore = isAligned && !isSetApart && gapBefore === 0 ? 2 : 7;
   return (
     (isAligned ? 0 : isSetApart ? 6 : 1.5) +
-    (block.isItalic || styledPrefix?.text === block.text ? 7 : 0) +
+    (block.isItalic || styledPrefix?.text === block.text ? italicScore : 0) +
     scoreWidth(block, profile)
   );
 }

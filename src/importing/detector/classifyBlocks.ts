@@ -30,6 +30,17 @@ function scoreContext(
   const isScreenplay =
     profile.isScreenplay ||
     (!hasGaps && Number.isFinite(profile.maxSpeechWidth));
+  // With no gap above, text under a cue or a parenthetical is speech at any indent.
+  if (
+    profile.isScreenplay &&
+    hasGaps &&
+    gapBefore === 0 &&
+    !isPageStart &&
+    (context === 'name' ||
+      (context === 'speech' && isMarkedDirection(previous)))
+  ) {
+    return -25;
+  }
   if (context === 'name') {
     return -12;
   }
@@ -59,12 +70,14 @@ function scoreContext(
     return 0;
   }
   if (isScreenplay) {
+    if (isMarkedDirection(previous)) {
+      return -8;
+    }
     // Wrapped dialogue has no short line before its last.
-    return hasGaps || isMarkedDirection(previous)
-      ? -8
-      : block.followsShortLine
-        ? 8
-        : -1;
+    if (block.followsShortLine) {
+      return hasGaps ? -4 : 8;
+    }
+    return hasGaps ? -8 : -1;
   }
   return (
     (hasGaps ? -2 : -0.5) -

@@ -1,7 +1,8 @@
 import maxBy from 'lodash/maxBy';
+import uniq from 'lodash/uniq';
 import type { ImportTask } from '../ImportTask';
 import type { LayoutDocument, LayoutLine } from '../layout/layoutDocument';
-import { countValues, getMatchRatio } from '../statistics';
+import { countValues, getMatchRatio, sampleEvenly } from '../statistics';
 import type { Label } from './labelCandidates';
 import {
   isInterjection,
@@ -16,6 +17,7 @@ import {
 } from './labelMatches';
 import { isStanzaOpening } from './labelPosition';
 import { getNameKey } from './names';
+import { startsWithBracket } from './textPatterns';
 import { CONJUNCTION_PATTERN, JOINT_SPEAKER_PATTERN } from './vocabulary';
 import { WordUsage } from './WordUsage';
 
@@ -32,6 +34,8 @@ interface Evidence {
   /** The number of labels that establishes a name. */
   minCount: number;
   usesCommaDirections: boolean;
+  /** Whether nearly every paragraph of speech starts with a label, so that a rare one does too. */
+  labelsEveryParagraph: boolean;
   /** Measured only for an ambiguous convention. */
   usage: WordUsage | undefined;
 }
@@ -48,7 +52,7 @@ function isEstablished(
 
 function isPlausibleMixedCaseName(
   label: Label,
-  { usage, lines }: Evidence,
+  { usage, lines, labelsEveryParagraph }: Evidence,
 ): boolean {
   const { name, lineIndex, placement } = label;
   const { text, gapBefore, indent } = lines[lineIndex]!;
@@ -67,9 +71,11 @@ function isPlausibleMixedCaseName(
     (gapBefore > 0 || Math.abs(nextLine.indent - indent) > 2);
   const hasDirection =
     text.startsWith(`${name} (`) && label.separator !== 'none';
+  const opensParagraph =
+    labelsEveryParagraph && gapBefore > 0 && placement === 'run-in';
   return (
     !usage ||
-    (wordCount <= 2 && (isSetApart || hasDirection)) ||
+    (wordCount <= 2 && (isSetApart || hasDirection || opensParagraph)) ||
     JOINT_SPEAKER_PATTERN.test(name) ||
     usage.isPlausibleName(name)
   );
@@ -163,6 +169,23 @@ function appendLabel(
   });
 }
 
+/** Returns the ratio of unmarked paragraphs, between the first label and the last, that have one. */
+function measureLabelledRatio(
+  { examples }: LabelConvention,
+  lines: readonly LayoutLine[],
+): number {
+  const names = uniq(examples.map(label => label.name));
+  const firstLines = lines
+    .slice(examples[0]!.lineIndex, examples.at(-1)!.lineIndex)
+    .filter(
+      line =>
+        line.gapBefore > 0 && !line.isItalic && !startsWithBracket(line.text),
+    );
+  return getMatchRatio(sampleEvenly(firstLines, 200), ({ text }) =>
+    names.some(name => text.startsWith(name)),
+  );
+}
+
 async function applyConvention(
   convention: LabelConvention,
   candidatesByLine: readonly (readonly Label[])[],
@@ -189,6 +212,7 @@ async function applyConvention(
     minCount: convention.examples.length > 100 ? 3 : 2,
     usesCommaDirections:
       convention.model.letterCase === 'upper' || commaRatio > 0.03,
+    labelsEveryParagraph: measureLabelledRatio(convention, lines) > 0.9,
     usage: convention.isAmbiguous
       ? await WordUsage.measure(lines, task)
       : undefined,

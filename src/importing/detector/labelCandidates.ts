@@ -3,11 +3,13 @@ import { getNameKey, isUpperCaseName } from './names';
 import {
   findBracketEnd,
   formatDirection,
+  splitWords,
   startsInLowerCase,
   startsWithBracket,
 } from './textPatterns';
 import {
   CONJUNCTION_PATTERN,
+  DIRECTION_WORDS,
   HONORIFIC_PATTERN,
   SENTENCE_WORD_PATTERN,
 } from './vocabulary';
@@ -50,10 +52,13 @@ const DECORATION_PATTERN =
   /^@|^\d{1,3}[.)]\s+(?=\S.{0,30}:)|^[-–—] (.{1,60}) [-–—]$|^[【[]([^\]】a-zа-я]{1,20})[\]】](?= ?\s?\S)| ?\^$/g;
 /** Japanese scripts quote each speech: 花子「…」. */
 const CORNER_BRACKET_PATTERN = /^([^「:：]{1,20})「(.*?)」?$/;
+/** "ANA V.O." for "ANA (V.O.)". */
+const BARE_EXTENSION_PATTERN = / (V[./]?O\.?|O[./]?S\.?|O[./]C\.?)(?=$|:| \()/;
 const CONTINUED_PATTERN =
   / ?\( ?(?:cont(?:inued|inuing|['’‘]?d|\.)?\.?|suite|forts\.|продолж\S*) ?\)| CONT['’]D\.?$/gi;
 /** Two words in lower case start a label only before a colon or a dash. */
 const MID_SENTENCE_PATTERN = /^\p{Ll}+ \p{Ll}[^:：—–\t-]*$/u;
+const PARTICLE_PATTERN = /^(?:v\.|v[ao]n|d[eiu]) (?=\S+$)/;
 const COMMA_DIRECTION_PATTERN = /^, ?([^.:—–!?]{2,200}?)(?=[.:—–]|--|$)/;
 
 function parseSeparator(text: string): {
@@ -146,7 +151,9 @@ function createLabel(
   tail: LabelTail,
   isContinued: boolean,
 ): Label {
-  const otherCase = startsInLowerCase(name) ? 'lower' : 'title';
+  const otherCase = startsInLowerCase(name.replace(PARTICLE_PATTERN, ''))
+    ? 'lower'
+    : 'title';
   return {
     lineIndex,
     name: name.replace(/\s+/g, ' '),
@@ -183,6 +190,23 @@ function markStyleBoundaries({
     : text;
 }
 
+/** Drops "K. Edw" where bold or italic type shows that the name is "K. Edw. Third". */
+function removePartialNames(
+  labels: Label[],
+  { styledPrefix }: LayoutLine,
+): Label[] {
+  const index = labels.findIndex(
+    ({ name, placement }) =>
+      placement === 'run-in' &&
+      `${name}.` === styledPrefix?.text &&
+      !splitWords(name).some(
+        word =>
+          startsInLowerCase(word) || DIRECTION_WORDS.has(word.toLowerCase()),
+      ),
+  );
+  return labels.slice(Math.max(0, index));
+}
+
 export function findLabelCandidates(
   line: LayoutLine,
   lineIndex: number,
@@ -192,6 +216,7 @@ export function findLabelCandidates(
   }
   const markedText = markStyleBoundaries(line)
     .replace(CORNER_BRACKET_PATTERN, '$1:$2')
+    .replace(BARE_EXTENSION_PATTERN, ' ($1)')
     .replace(
       DECORATION_PATTERN,
       (_, dashedName?: string, boxedName?: string) =>
@@ -241,7 +266,7 @@ export function findLabelCandidates(
   const prefixLength = line.styledPrefix?.text.length ?? Infinity;
   return prefixLength > MAX_LABEL_LENGTH
     ? labels
-    : labels.map(label => ({
+    : removePartialNames(labels, line).map(label => ({
         ...label,
         isStyled:
           prefixLength <= label.name.length + 2 ||

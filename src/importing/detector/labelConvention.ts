@@ -14,6 +14,9 @@ import {
 import { isUpperCase } from './textPatterns';
 import { INTERJECTION_PATTERN } from './vocabulary';
 
+/** The full stop of "WALTER, JR." or "J.D." belongs to the name. */
+const ABBREVIATED_END_PATTERN = /[ .](?:[JS][Rr]|\p{Lu})$/u;
+
 /** How one document writes its speakers' names. */
 export interface LabelConvention {
   /** A label of the commonest form. */
@@ -149,7 +152,10 @@ function countFormMismatches(
     separators.has(label.separator) ||
     (label.directionStyle !== undefined &&
       (label.separator === 'none' || label.separator === 'gap')) ||
-    (label.separator === 'gap' && model.separator === 'space');
+    (label.separator === 'gap' && model.separator === 'space') ||
+    (label.separator === 'period' &&
+      model.separator === 'none' &&
+      ABBREVIATED_END_PATTERN.test(label.name));
   if (isSamePlacement && isSameSeparator) {
     return 0;
   }

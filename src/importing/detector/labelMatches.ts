@@ -6,6 +6,9 @@ import { isInterjection, type LabelConvention } from './labelConvention';
 import { isStanzaOpening } from './labelPosition';
 import { INTERJECTION_PATTERN } from './vocabulary';
 
+const MIN_INTERJECTION_COUNT = 5;
+const MIN_INTERJECTION_RATIO = 0.02;
+
 /** A candidate that follows the convention, or departs from it in one way. */
 export interface LabelMatch {
   label: Label;
@@ -77,6 +80,7 @@ export async function countNames(
   task: ImportTask,
 ): Promise<Map<string, number>> {
   const counts = new Map<string, number>();
+  const interjectionCounts = new Map<string, number>();
   const rawCounts = countValues(
     matchesByLine.map(([match]) => match!.label.key),
   );
@@ -88,10 +92,13 @@ export async function countNames(
       !label ||
       canBeVocative(label) ||
       label.lineIndex === speechIndex ||
-      isInterjection(label) ||
       isStanzaOpening(label, lines) ||
       !convention.hasSpeech(label)
     ) {
+      return;
+    }
+    if (isInterjection(label)) {
+      incrementCount(interjectionCounts, label.key);
       return;
     }
     incrementCount(counts, label.key);
@@ -99,5 +106,13 @@ export async function countNames(
       speechIndex = label.lineIndex + 1;
     }
   });
-  return counts;
+  // "RIGHT" or "Well." is a name where it has as many speeches as a character.
+  const minCount = Math.max(
+    MIN_INTERJECTION_COUNT,
+    convention.examples.length * MIN_INTERJECTION_RATIO,
+  );
+  return new Map([
+    ...counts,
+    ...[...interjectionCounts].filter(([, count]) => count >= minCount),
+  ]);
 }

@@ -1,7 +1,9 @@
+import inRange from 'lodash/inRange';
 import type { LayoutDocument, LayoutLine } from '../layout/layoutDocument';
 import {
   createPositionMatcher,
   getMatchRatio,
+  getMedian,
   getPercentile,
   sampleEvenly,
 } from '../statistics';
@@ -15,9 +17,16 @@ export const RULE_RATIO = 0.85;
 export const VARIANT_RATIO = 0.04;
 
 const MIN_CUE_INDENT = 18;
+/** How far right of its dialogue a screenplay's cue starts. */
+const MIN_CUE_OFFSET = 5;
 
 function getCenter(line: LayoutLine): number {
   return line.indent + line.width / 2;
+}
+
+/** Returns how far right of the next line a line starts. */
+function getOffset(lines: readonly LayoutLine[], lineIndex: number): number {
+  return lines[lineIndex]!.indent - (lines[lineIndex + 1]?.indent ?? 0);
 }
 
 function createAlignmentTest(
@@ -60,6 +69,8 @@ export function createPositionTest(
     getMatchRatio(exampleLines, line => line.styledPrefix) >= RULE_RATIO;
   const allowsItalic =
     getMatchRatio(exampleLines, line => line.styledPrefix?.isItalic) >= 0.3;
+  const hasItalicSpeeches =
+    getMatchRatio(exampleLines, line => line.isItalic) >= 0.3;
   const isAligned = createAlignmentTest(exampleLines, indentTolerance);
   const wrapWidth = getPercentile(
     sampleEvenly(lines).map(line => line.width),
@@ -67,8 +78,17 @@ export function createPositionTest(
   );
   // A name with no punctuation has only its position to show that it is one.
   const alignmentWeight = examples[0]!.separator === 'none' ? 2 : 1;
+  const cueOffset = getMedian(
+    examples.map(label => getOffset(lines, label.lineIndex)),
+  );
+  // In copied text, a page can have its own margin, and its first line can lose its indent.
+  const isShiftedCue = (lineIndex: number): boolean =>
+    cueOffset >= MIN_CUE_OFFSET &&
+    lines[lineIndex + 1]?.gapBefore === 0 &&
+    ((lines[lineIndex]!.isPageStart === true && !lines[lineIndex]!.page) ||
+      inRange(getOffset(lines, lineIndex), MIN_CUE_OFFSET - 2, cueOffset + 4));
 
-  return ({ lineIndex, placement, separator }) => {
+  return ({ lineIndex, placement, separator, letterCase, directionStyle }) => {
     const line = lines[lineIndex]!;
     const previousLine = lines[lineIndex - 1]!;
     // A typed speech often has no full stop, and "Bo:" after it is still a label.
@@ -80,11 +100,21 @@ export function createPositionTest(
       !hasGap(line) &&
       previousLine.width > wrapWidth * 0.75 &&
       !endsSentence(previousLine.text);
+    const isItalicSentence =
+      placement === 'run-in' &&
+      directionStyle !== 'bracket' &&
+      line.isItalic === true &&
+      !hasItalicSpeeches;
+    // Screenplays set whole flashbacks in italics, cues included.
+    const italicWeight = separator === 'none' && letterCase === 'upper' ? 1 : 2;
     const count =
       Number(needsGap && !hasGap(line)) +
       Number(needsStyle && !line.styledPrefix) +
-      Number(!allowsItalic && line.styledPrefix?.isItalic === true) * 2 +
-      Number(!isAligned(line)) * alignmentWeight +
+      Number(!allowsItalic && line.styledPrefix?.isItalic === true) *
+        italicWeight +
+      Number(isItalicSentence) +
+      Number(!isAligned(line)) *
+        (isShiftedCue(lineIndex) ? 1 : alignmentWeight) +
       Number(isMidSentence) * (isAmbiguous && placement === 'run-in' ? 2 : 1);
     // A punctuated name alone after a finished sentence is a label that was set wrongly.
     const isMisplaced =
@@ -149,10 +179,8 @@ export function createSpeechTest(
     indentTolerance + 1,
     0.15,
   );
-  const getOffset = (lineIndex: number) =>
-    lines[lineIndex]!.indent - (lines[lineIndex + 1]?.indent ?? 0);
   const matchesOffset = createPositionMatcher(
-    examples.map(label => getOffset(label.lineIndex)),
+    examples.map(label => getOffset(lines, label.lineIndex)),
     indentTolerance,
     0.5,
   );
@@ -165,13 +193,18 @@ export function createSpeechTest(
     ) {
       return true;
     }
+    // A verse that two characters share starts further right for the second.
+    const canBeSharedVerse =
+      lines[lineIndex]!.indent < MIN_CUE_INDENT &&
+      getOffset(lines, lineIndex) < 0;
     return (
       line !== undefined &&
       line.width <= maxWidth &&
       (!isAttached || line.gapBefore === 0) &&
       (!needsIndent ||
+        canBeSharedVerse ||
         matchesIndent(line.indent) ||
-        matchesOffset(getOffset(lineIndex)))
+        matchesOffset(getOffset(lines, lineIndex)))
     );
   };
 }

@@ -1,6 +1,7 @@
 import type { ImportTask } from '../ImportTask';
 import type { LayoutDocument, LayoutLine } from '../layout/layoutDocument';
 import { getMatchRatio } from '../statistics';
+import { findHomonymNames } from './findHomonymNames';
 import { findLabels, type AcceptedLabel } from './findLabels';
 import { parseHeading, type Heading } from './headings';
 import { findLabelCandidates, parseStatedLabel } from './labelCandidates';
@@ -21,13 +22,14 @@ const NON_SPEAKER_PATTERNS = [
   CAST_HEADING_PATTERN,
 ];
 
+const FOOTNOTE_PATTERN = /^\[\d{1,3}\] \P{Lu}*\p{Lu}\P{Lu}/u;
 /** A line with no lower case outside parentheses. */
 const CUE_OR_LYRIC_PATTERN = /^[^\p{Ll}(]*(?:\(|$)/u;
 
 export interface MarkedLine extends LayoutLine {
   heading?: Heading;
   label?: AcceptedLabel;
-  /** A sound cue, a transition or the like, which is never spoken. */
+  /** A sound cue, a transition, a footnote or the like, which is never spoken. */
   isTechnicalCue?: boolean;
 }
 
@@ -46,6 +48,7 @@ export async function markLines(
   task: ImportTask,
 ): Promise<MarkedLine[]> {
   const lines: MarkedLine[] = [];
+  const homonymKeys = findHomonymNames(document.lines);
   const candidatesByLine = await task.map(
     document.lines,
     (layoutLine, index) => {
@@ -64,16 +67,19 @@ export async function markLines(
       if (line.role || line.heading) {
         return [];
       }
-      if (PRODUCTION_CUE_PATTERN.test(line.text)) {
+      if (
+        PRODUCTION_CUE_PATTERN.test(line.text) ||
+        (line.gapBefore > 0 && FOOTNOTE_PATTERN.test(line.text))
+      ) {
         line.isTechnicalCue = true;
         return [];
       }
       const candidates = findLabelCandidates(line, index);
       const [candidate] = candidates;
-      if (
-        candidate &&
-        NON_SPEAKER_PATTERNS.some(pattern => pattern.test(candidate.name))
-      ) {
+      if (!candidate || homonymKeys.has(candidate.key)) {
+        return candidates;
+      }
+      if (NON_SPEAKER_PATTERNS.some(pattern => pattern.test(candidate.name))) {
         line.isTechnicalCue =
           !startsWithBracket(line.text) &&
           (candidate.letterCase === 'upper' ||
@@ -82,13 +88,12 @@ export async function markLines(
         return [];
       }
       if (
-        candidate &&
-        (DIRECTION_START_PATTERN.test(candidate.name) ||
-          CREDIT_PATTERN.test(document.lines[index + 1]?.text ?? ''))
+        DIRECTION_START_PATTERN.test(candidate.name) ||
+        CREDIT_PATTERN.test(document.lines[index + 1]?.text ?? '')
       ) {
         return [];
       }
-      if (candidate && SHOT_PATTERN.test(candidate.name)) {
+      if (SHOT_PATTERN.test(candidate.name)) {
         // Beside other capitals, the line can be a lyric or a shouted speech.
         line.isTechnicalCue =
           isUpperCase(line.text) &&

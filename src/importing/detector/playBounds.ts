@@ -15,7 +15,7 @@ interface Bounds {
 const LICENCE_HEADER_END_PATTERN =
   /^\W*START OF TH\w+ PROJECT GUTENBERG|^\W*END\W*THE SMALL PRINT/i;
 const LICENCE_FOOTER_PATTERN =
-  /^\W*END OF (?:TH\w+ )?(?:PROJECT GUTENBERG|ETEXT)/i;
+  /^\W*(?:ENDE?|FIN) (?:\w+ ){1,2}(?:PROJE[CK]?T GUTENBERG|ETEXT)/i;
 const TITLE_FIELD_PATTERN = /^(?:title|credit|authors?|by):/i;
 const FADE_IN_PATTERN = /^(?:FADE IN|OVER BLACK)/;
 const MAX_TITLE_PAGE_LINE_COUNT = 20;

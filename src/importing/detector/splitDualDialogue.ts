@@ -25,6 +25,21 @@ function isDualCue(
   );
 }
 
+function continuesSpeeches(
+  line: LayoutLine | undefined,
+  previous: LayoutLine,
+  cue: LayoutLine,
+): boolean {
+  if (!line || line.gapBefore > 0 || line.isPageStart) {
+    return false;
+  }
+  const followsLeftSpeech =
+    previous.indent < cue.indent && !/[()]/.test(previous.text);
+  const isAction =
+    followsLeftSpeech && !line.cellIndents && line.indent < previous.indent - 3;
+  return !isAction;
+}
+
 function createSpeeches(
   cue: LayoutLine,
   rows: readonly LayoutLine[],
@@ -68,7 +83,7 @@ export async function splitDualDialogue(
       return;
     }
     endIndex = index + 2;
-    while (lines[endIndex]?.gapBefore === 0 && !lines[endIndex]?.isPageStart) {
+    while (continuesSpeeches(lines[endIndex], lines[endIndex - 1]!, line)) {
       endIndex++;
     }
     result.push(...createSpeeches(line, lines.slice(index + 1, endIndex)));

@@ -69,6 +69,11 @@ export const NON_SPEAKER_PATTERN = createWholePattern(
   rideau vorhang tel[oó]n sipario занавес пауза молчание fin finis ende конец`,
 );
 
+/** Cues and directions that are also names, or abbreviations as "Beat." is of Beatrice. */
+export const HOMONYM_NAME_PATTERN = createPrefixPattern(
+  'author beat fin light music set silence song super time',
+);
+
 /** A numbered song title, or a radio script's spot effect. */
 export const PRODUCTION_CUE_PATTERN =
   /^(?:#|N[Oo]\.|Song|SONG) ?#?\d{1,2}[A-Za-z]?[\s.:–—-]+(?:["“][^"”]*[^.!?"”]["”]|[^\p{Ll}]*\p{Lu})(?: \(.*\))?$|^(?:\d+\.\s)?SPOT:[^\p{Ll}!?]+$/u;
@@ -118,6 +123,15 @@ export const INTERJECTION_PATTERN = createWholePattern(
 
 export const JOINT_SPEAKER_PATTERN = createWholePattern(
   'all both omnes everyone chorus ensemble company tous toutes alle beide tod[oa]s tutti все оба обе',
+);
+
+/** Unnamed parts: "First guest", "Guard 2", "A voice" or "One of the merchants". */
+export const MINOR_ROLE_PATTERN = new RegExp(
+  `\\d|voice|voix|voz|stimme|голос|^${createAlternatives(
+    `first second third fourth premi[eè]re? deuxième troisième (?:eine?_)?(?:erste|zweite|dritte)r?
+    (?:перв|втор|трет|четв[её]рт)(?:ый|ой|ий|ая|ья) од(?:ин|на)_из`,
+  )}(?: \\S+)?$`,
+  'i',
 );
 
 /** Words typical of stage directions. */

@@ -15,6 +15,8 @@ type Matrix = [number, number, number, number, number, number];
 
 /** Font names cost a second pass over a page, so only this many pages get one. */
 const MAX_FONT_LOOKUP_COUNT = 12;
+/** Older Mac programs write the apostrophe with the code that other fonts give to "Õ". */
+const MAC_APOSTROPHE_PATTERN = /Õ(?=(?:[dmstDMST]|ll|re|ve|LL|RE|VE)\b)/g;
 const ANGLE_STEP = Math.PI / 18;
 
 function getAngle(item: TextItem): number {
@@ -56,7 +58,7 @@ export class PdfTextExtractor {
       const left = x * cosine + y * sine;
       const text = removeLetterSpacing(item.str);
       return {
-        text,
+        text: text.replace(MAC_APOSTROPHE_PATTERN, '’'),
         isLetterSpaced: text !== item.str,
         left,
         right: left + item.width,

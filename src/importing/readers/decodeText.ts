@@ -4,13 +4,12 @@ import { detect } from 'jschardet';
 
 /**
  * The encodings that editors save without a byte-order mark. Rarer ones add wrong guesses:
- * jschardet takes some German in Windows-1252 for ISO-8859-7.
+ * jschardet takes some German in Windows-1252 for Greek, and some French for Hebrew.
  */
 const ENCODINGS = [
   'UTF-8',
   'windows-1251',
   'windows-1252',
-  'windows-1255',
   'KOI8-R',
   'Big5',
   'EUC-KR',

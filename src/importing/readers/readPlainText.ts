@@ -13,6 +13,9 @@ const MAX_WRAP_WIDTH = 125;
 const MAX_ITALIC_LINE_COUNT = 40;
 const UNDERSCORE_PATTERN = /(?<!_)_(?!_)/;
 const TYPED_LABEL_PATTERN = /^\p{L}+(?: [\p{L}\d]+)?(?: \([^()]*\))? ?:/u;
+/** Transcribers write bold, small capitals and letter-spacing as =Ana=, +Ana+ or ~Ana~. */
+const TRANSCRIBED_BOLD_PATTERN =
+  /(?<![^\s([])([=+~])\1?(\p{L}[^=+~]{0,60}[^\s=+~])\1{1,2}/gu;
 const MARKDOWN_HEADING_PATTERN = /^#{1,6} /;
 
 function hasClosingUnderscore(
@@ -22,7 +25,8 @@ function hasClosingUnderscore(
   const line = sourceLines
     .slice(startIndex, startIndex + MAX_ITALIC_LINE_COUNT)
     .find(text => text.includes('_') || text.trim() === '');
-  return line?.includes('_') ?? false;
+  // An underscore at the start of a word opens other italics.
+  return /^[^_]*[^\s_([]_|^[^_]*_(?!\S)/.test(line ?? '');
 }
 
 /** Returns a parser of consecutive lines, since `_italics_` can span a paragraph. */
@@ -94,7 +98,8 @@ export async function readPlainText(
   await task.forEach(sourceLines, (sourceLine, index) => {
     const text = normalizeCharacters(sourceLine)
       .replaceAll('\t', TAB_SPACES)
-      .replace(MARKDOWN_HEADING_PATTERN, '');
+      .replace(MARKDOWN_HEADING_PATTERN, '')
+      .replace(TRANSCRIBED_BOLD_PATTERN, '**$2**');
     const styledText = createStyledText(parseEmphasis(text, index));
     if (styledText.text === '') {
       gapBefore++;

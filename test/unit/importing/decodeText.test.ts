@@ -10,6 +10,8 @@ const LATIN_TEXTS = Object.entries({
   'one dash': 'ANA: But I—\nBO: No.',
   'one accent after 250 KB': `${ASCII_EXCHANGE.repeat(4000)}ZOË: Hello.`,
   French: 'HÉLÈNE. — Où étais-tu ?\nRENÉ. — À côté, déjà prêt.',
+  'French with grave accents':
+    'PÈRE : Ma chère mère a été très sévère à côté de mon frère.',
   German: 'JÜRGEN: Schön, daß du da bist.\nANNA: Grüß dich.',
   'German with dashes':
     'JÖRG: Ich weiß es – daß du müde wärst, hätte ich gewußt. – Größer wär’ schöner.',

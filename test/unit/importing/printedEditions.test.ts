@@ -1,0 +1,143 @@
+import { importText } from '../../../src/importing/importScript';
+import { listLines } from '../../support/importing/summaries';
+
+/** Returns the lines of `text`, read after enough of `exchange` to establish its convention. */
+async function readAfter(exchange: string, text: string) {
+  const opening = exchange.repeat(12);
+  const openingLength = listLines(await importText(opening)).length;
+  return listLines(await importText(opening + text)).slice(openingLength);
+}
+
+describe('prose with run-in names', () => {
+  const EXCHANGE =
+    'Ana. Have the children come back from the harbour, or are they\nstill out in this weather?\n\nBo. They are still out.\n\n';
+
+  test.each([
+    [
+      'a common noun as a rare name',
+      'Children. Here we are!',
+      ['Children: Here we are!'],
+    ],
+    [
+      'an ordinal as a rare name',
+      'Second porter. Mind the step!',
+      ['Second porter: Mind the step!'],
+    ],
+    ['a name with a particle', 'v. Moor. Good day!', ['v. Moor: Good day!']],
+    ['a name between tildes', '~Ana.~ Call them.', ['Ana: Call them.']],
+    ['a name between equals signs', '=Ana.= Call them.', ['Ana: Call them.']],
+    [
+      'an answer on the line of its question',
+      'Ana. Will you call them? Bo. I will not.\n\nAna. Then I will.',
+      ['Ana: Will you call them?', 'Bo: I will not.', 'Ana: Then I will.'],
+    ],
+    [
+      'a call to the next speaker',
+      'Ana. Will you call them? Bo. Look at me.\n\nBo. I will not.',
+      ['Ana: Will you call them? Bo. Look at me.', 'Bo: I will not.'],
+    ],
+    [
+      'a footnote between speeches',
+      '[3] The harbour is a mile away.\n\nAna. Call them.',
+      ['![3] The harbour is a mile away.', 'Ana: Call them.'],
+    ],
+  ])('reads %s', async (_, text, expectedLines) => {
+    expect(await readAfter(EXCHANGE, text)).toEqual(expectedLines);
+  });
+
+  test.each(['Beat', 'Light', 'Well'])(
+    'takes %s for a name if it often speaks',
+    async name => {
+      const lines = await readAfter(
+        EXCHANGE,
+        `${name}. Shall I call them?\n\nBo. Do.\n\n`.repeat(5),
+      );
+
+      expect(lines[0]).toBe(`${name}: Shall I call them?`);
+    },
+  );
+});
+
+describe('verse with italic names', () => {
+  const EXCHANGE =
+    '_Ana._ The tide has left the harbour to the gulls,\n   And I have left my coat upon the wall,\n   Beside the nets.\n_K. Bo._ Then fetch it in before the morning comes,\n   Or leave it there for any man to find.\n';
+
+  test.each([
+    [
+      'a name of several abbreviations',
+      '_K. Bo. Third._ I found it.',
+      ['K. Bo. Third: I found it.'],
+    ],
+    [
+      'a direction that its line leaves open',
+      '_Ana._ I give it now, with all it holds     [Kneels to him.\n   Of salt and sand, to you.',
+      [
+        'Ana: I give it now, with all it holds [Kneels to him.]\nOf salt and sand, to you.',
+      ],
+    ],
+    [
+      'a stray underscore',
+      '_Ana._ The coat_ is gone, and with it gone the key,\n   The door is shut.\n_K. Bo._ Then knock.',
+      [
+        'Ana: The coat_ is gone, and with it gone the key,\nThe door is shut.',
+        'K. Bo: Then knock.',
+      ],
+    ],
+  ])('reads %s', async (_, text, expectedLines) => {
+    expect(await readAfter(EXCHANGE, text)).toEqual(expectedLines);
+  });
+});
+
+test('a shared verse is read under a bare name', async () => {
+  const exchange =
+    'Ana\nThe tide has left the harbour to the gulls,\nAnd I have left my coat upon the wall.\nBo\nThen fetch it in before the morning comes.\n';
+
+  expect(
+    await readAfter(exchange, `Ana\nI dare not.\nBo\n${' '.repeat(20)}Why?`),
+  ).toEqual(['Ana: I dare not.', 'Bo: Why?']);
+});
+
+describe('a screenplay', () => {
+  const printSpeech = (name: string, text: string, margin = 20) =>
+    `\n${' '.repeat(margin + 10)}${name}\n${' '.repeat(margin)}${text}\n`;
+  const EXCHANGE = `\n          INT. DINER - NIGHT\n\n          Rain runs down the windows of a diner that has seen\n          better days.\n${printSpeech('JUNE', 'You said ten.')}${printSpeech('RAY', 'I said around ten.')}`;
+
+  test.each([
+    [
+      'a cue that ends with an abbreviation',
+      printSpeech('RAY, JR.', 'Dad?'),
+      'Ray, Jr: Dad?',
+    ],
+    [
+      'an extension with no brackets',
+      printSpeech('JUNE V.O.', 'He lied.'),
+      'June: [V.O.] He lied.',
+    ],
+    ['a cue in italics', printSpeech('_JUNE_', '_He lied._'), 'June: He lied.'],
+    [
+      'a page with another margin',
+      printSpeech('JUNE', 'He lied.', 10),
+      'June: He lied.',
+    ],
+    [
+      'an interjection as a frequent cue',
+      printSpeech('RIGHT', 'He lied.').repeat(5),
+      'Right: He lied.',
+    ],
+  ])('reads %s', async (_, text, expectedLine) => {
+    expect((await readAfter(EXCHANGE, text))[0]).toBe(expectedLine);
+  });
+
+  test('ends dual dialogue at action with no gap above it', async () => {
+    const text = `
+                    JUNE                    RAY
+               After you.              No, after you.
+          Nobody moves.`;
+
+    expect(await readAfter(EXCHANGE, text)).toEqual([
+      'June: After you.',
+      'Ray: No, after you.',
+      '!Nobody moves.',
+    ]);
+  });
+});
