@@ -133,6 +133,9 @@ export async function waitForSync(page: Page) {
 
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, so axe needs no second page to merge their results.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     // A phone scrolls by touch, so its scroll views take no keyboard focus.
     .disableRules(['scrollable-region-focusable'])
     .analyze();
