@@ -16,10 +16,16 @@ const esModuleNames = Object.keys(packages)
   .map(directory => directory.split('node_modules/').pop())
   .join('|');
 
+// These packages ship Flow, JSX or worklets, which need Babel.
+const REACT_NATIVE_PACKAGES =
+  '@?expo[^/]*|[^/]*react-na[^/]*|@shopify|@notifee|@dr.pogodin';
+
+const swcTransform = ['@swc/jest', { jsc: { target: 'es2022' } }];
+
 const nodeProject = {
   testEnvironment: 'node',
   roots: ['<rootDir>/test'],
-  transform: { '\\.m?[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  transform: { '\\.m?[jt]sx?$': swcTransform },
   transformIgnorePatterns: [
     `/node_modules/(?!.*node_modules/)(?!(${esModuleNames})/)`,
   ],
@@ -45,14 +51,16 @@ module.exports = {
       testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
       transform: {
         // Metro resolves import() itself, so the Babel preset leaves it as it is.
-        '^(?!.*/node_modules/).*\\.tsx?$': [
+        '^(?!.*/node_modules/).*\\.[jt]sx?$': [
           'babel-jest',
           { plugins: ['@babel/plugin-transform-dynamic-import'] },
         ],
-        '\\.m?[jt]sx?$': 'babel-jest',
+        [`/node_modules/(${REACT_NATIVE_PACKAGES})/.*\\.m?[jt]sx?$`]:
+          'babel-jest',
+        '\\.m?[jt]sx?$': swcTransform,
       },
       transformIgnorePatterns: [
-        `/node_modules/(?!.*node_modules/)(?!(${esModuleNames}|@?firebase|@?expo[^/]*|[^/]*react-na[^/]*|@shopify|@notifee|@dr.pogodin)/)`,
+        `/node_modules/(?!.*node_modules/)(?!(${esModuleNames}|@?firebase|${REACT_NATIVE_PACKAGES})/)`,
       ],
     },
   ],
