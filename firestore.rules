@@ -521,6 +521,13 @@ service cloud.firestore {
         && !hasBlocked(request.auth.uid, userId);
     }
 
+    // Triggers count the writes. functions/src/shared/rateLimit.ts has the same function.
+    function isRateLimited(collection) {
+      let path = /databases/$(database)/documents/users/$(request.auth.uid)/rateLimits/$(collection);
+      return exists(path) && get(path).data.isExhausted
+        && request.time.toMillis() < get(path).data.windowEndsAt;
+    }
+
     function isContactOf(userId) {
       return getData('follows', request.auth.uid + '_' + userId).status == 'accepted';
     }
@@ -541,6 +548,12 @@ service cloud.firestore {
           && isText(getIncoming().caption, 0, getIncoming().isDeleted ? 0 : 500);
       }
 
+      function narrowsAudience() {
+        return (getIncoming().isDeleted && !resource.data.isDeleted)
+          || (getIncoming().visibility == 'private' && resource.data.visibility != 'private')
+          || (getIncoming().visibility == 'contacts' && resource.data.visibility == 'public');
+      }
+
       allow read: if isActive() && (isUser(resource.data.authorId) || isPostAudience(resource.data));
       allow create: if isId(postId) && hasValidContent()
         && isOwnerWrite(getIncoming().authorId, [
@@ -549,10 +562,12 @@ service cloud.firestore {
         && getIncoming().kind in ['clip', 'photo']
         && getIncoming().mediaKey.matches(request.auth.uid + '/posts/' + postId + '[.](jpg|mp4)')
         && getIncoming().aspectRatio > 0.001 && getIncoming().aspectRatio < 1000
-        && getIncoming().createdAt is int;
+        && getIncoming().createdAt is int
+        && !isRateLimited('posts');
       allow update: if isOwnerUpdate(resource.data.authorId, ['caption', 'visibility', 'isUploaded', 'isDeleted'])
         && hasValidContent()
-        && (getIncoming().isDeleted || !resource.data.isDeleted);
+        && (getIncoming().isDeleted || !resource.data.isDeleted)
+        && (narrowsAudience() || !isRateLimited('posts'));
     }
 
     match /users/{userId}/timeline/{postId} {
@@ -566,6 +581,10 @@ service cloud.firestore {
           && getIncoming().status == 'accepted' && !getIncoming().isDeleted;
       }
 
+      function isUnfollow() {
+        return resource != null && getIncoming().isDeleted;
+      }
+
       allow get: if isSignedIn() && resource == null && request.auth.uid in followId.split('_');
       allow read: if isActive() && (isUser(resource.data.followerId) || isUser(resource.data.followeeId));
       allow create, update: if isOwnerWrite(getIncoming().followerId, ['followerId', 'followeeId', 'createdAt', 'status'])
@@ -573,16 +592,22 @@ service cloud.firestore {
         && followId == request.auth.uid + '_' + getIncoming().followeeId
         && getIncoming().createdAt is int
         && (getIncoming().get('status', 'pending') == 'pending' || keepsAcceptance())
-        && (getIncoming().isDeleted || isReachable(getIncoming().followeeId));
+        && (getIncoming().isDeleted || isReachable(getIncoming().followeeId))
+        && (isUnfollow() || !isRateLimited('follows'));
     }
 
     // The blocked user is not told.
     match /blocks/{blockId} {
+      function isNewBlock() {
+        return !getIncoming().isDeleted && (resource == null || resource.data.isDeleted);
+      }
+
       allow read: if isUser(resource.data.blockerId);
       allow create, update: if isOwnerWrite(getIncoming().blockerId, ['blockerId', 'blockedId'])
         && !isUser(getIncoming().blockedId)
         && blockId == request.auth.uid + '_' + getIncoming().blockedId
-        && getData('users', getIncoming().blockedId).status == 'active';
+        && getData('users', getIncoming().blockedId).status == 'active'
+        && (isNewBlock() || !isRateLimited('blocks'));
     }
 
     match /users/{userId}/hides/{hiddenId} {

@@ -28,6 +28,8 @@ export const reportSchema = z.object({
   reason: reportReasonSchema,
   /** Written by the server, then by a moderator. */
   status: z.enum(['open', 'actioned', 'dismissed']).catch('open'),
+  /** A report past its reporter's limit reaches moderators, but hides nothing by itself. */
+  isRateLimited: z.boolean().catch(false),
 });
 export type Report = z.infer<typeof reportSchema>;
 

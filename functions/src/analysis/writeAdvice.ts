@@ -14,6 +14,7 @@ import {
   type Callable,
 } from '../shared/createCallable';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
+import { enforceRateLimit } from '../shared/rateLimit';
 import { generateAdvice } from './advice/generateAdvice';
 
 export function createWriteAdvice(context: CoreContext): Callable {
@@ -30,6 +31,7 @@ export function createWriteAdvice(context: CoreContext): Callable {
           `users/${userId} is not Pro`,
         );
       }
+      await enforceRateLimit(context, userId, 'writeAdvice');
       const [scriptSnapshot, attemptSnapshot] = await Promise.all([
         firestore.doc(`scripts/${scriptId}`).get(),
         firestore

@@ -10,9 +10,6 @@ import type { BillingContext } from './BillingContext';
 import { InvalidReceiptError } from './ReceiptVerifier';
 import { recordTransaction } from './recordTransaction';
 
-/** Protects the store APIs' quotas, which all users share. */
-const RATE_LIMIT = { maxCount: 60, windowMs: 10 * 60 * 1000 };
-
 export function createRedeemReceipt(
   context: CoreContext & BillingContext,
 ): Callable {
@@ -28,12 +25,7 @@ export function createRedeemReceipt(
           `no verifier is configured for ${store}`,
         );
       }
-      await enforceRateLimit(
-        context,
-        redeemReceiptCallable,
-        account.id,
-        RATE_LIMIT,
-      );
+      await enforceRateLimit(context, account.id, 'redeemReceipt');
       const report = await verifier
         .verifyReceipt(productId, receipt)
         .catch((error: unknown) => {

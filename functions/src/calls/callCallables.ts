@@ -19,9 +19,6 @@ import { enforceRateLimit } from '../shared/rateLimit';
 import type { CallContext } from './CallContext';
 import { setParticipants, updateCall } from './updateCall';
 
-/** Each start rings the whole troupe. */
-const START_RATE_LIMIT = { maxCount: 10, windowMs: 5 * 60 * 1000 };
-
 /** Idempotent for one `peerId`. A new `peerId` replaces the user's earlier join. */
 function addParticipant(
   call: Call,
@@ -43,12 +40,7 @@ export function createStartCall(context: CoreContext & CallContext): Callable {
     context,
     startCallCallable,
     async ({ troupeId, peerId }, account) => {
-      await enforceRateLimit(
-        context,
-        startCallCallable,
-        account.id,
-        START_RATE_LIMIT,
-      );
+      await enforceRateLimit(context, account.id, 'startCall');
       return {
         iceServers,
         call: await updateCall(context, troupeId, (call, memberIds) => {

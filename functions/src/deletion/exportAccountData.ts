@@ -15,8 +15,6 @@ import {
 import { enforceRateLimit } from '../shared/rateLimit';
 import { USER_REFERENCES, queryReferences } from './userReferences';
 
-const RATE_LIMIT = { maxCount: 2000, windowMs: 24 * 60 * 60 * 1000 };
-
 /** The server's own bookkeeping under `users/{uid}`. */
 const DERIVED_COLLECTIONS = ['rateLimits', 'syntheticCues', 'timeline'];
 
@@ -138,12 +136,7 @@ export function createExportAccountData(context: CoreContext): Callable {
     context,
     exportAccountDataCallable,
     async (part, { id: userId }) => {
-      await enforceRateLimit(
-        context,
-        exportAccountDataCallable,
-        userId,
-        RATE_LIMIT,
-      );
+      await enforceRateLimit(context, userId, 'exportAccountData');
       if (part.type === 'account') {
         return {
           documents: indexByPath(await readAccount(firestore, userId)),

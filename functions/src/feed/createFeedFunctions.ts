@@ -13,6 +13,7 @@ import { handlePostChange } from './posts';
 import { handleReportChange } from './reports';
 import { createSearchPeople, refreshNameIndex } from './searchPeople';
 import { createSuggestPeople } from './suggestPeople';
+import { countClientWrite, createCheckWriteLimit } from './writeLimits';
 
 /** A failed event is delivered again, so `handleChange` must be idempotent and safe out of order. */
 function createTrigger<Path extends string>(
@@ -36,15 +37,19 @@ export function createFeedFunctions(
     removeFollower: createRemoveFollower(context),
     searchPeople: createSearchPeople(context),
     suggestPeople: createSuggestPeople(context),
-    onPostWritten: createTrigger('posts/{postId}', change =>
-      handlePostChange(context, change),
-    ),
-    onFollowWritten: createTrigger('follows/{followId}', change =>
-      handleFollowChange(context, change),
-    ),
-    onBlockWritten: createTrigger('blocks/{blockId}', change =>
-      handleBlockChange(context, change),
-    ),
+    checkWriteLimit: createCheckWriteLimit(context),
+    onPostWritten: createTrigger('posts/{postId}', async change => {
+      await handlePostChange(context, change);
+      await countClientWrite(context, 'posts', change);
+    }),
+    onFollowWritten: createTrigger('follows/{followId}', async change => {
+      await handleFollowChange(context, change);
+      await countClientWrite(context, 'follows', change);
+    }),
+    onBlockWritten: createTrigger('blocks/{blockId}', async change => {
+      await handleBlockChange(context, change);
+      await countClientWrite(context, 'blocks', change);
+    }),
     onReportWritten: createTrigger('reports/{reportId}', change =>
       handleReportChange(context, change),
     ),

@@ -14,6 +14,7 @@ import {
 } from '../../../src/types/report';
 import type { CoreContext } from '../shared/CoreContext';
 import { addTimestamp } from '../shared/documents';
+import { tryCountRequest } from '../shared/rateLimit';
 
 const HIDING_REPORTER_COUNT = 3;
 
@@ -21,7 +22,9 @@ function getOutcome(reports: Report[]): Post['status'] {
   if (reports.some(({ status }) => status === 'actioned')) {
     return 'removed';
   }
-  const openReports = reports.filter(({ status }) => status === 'open');
+  const openReports = reports.filter(
+    ({ status, isRateLimited }) => status === 'open' && !isRateLimited,
+  );
   return uniqBy(openReports, 'reporterId').length >= HIDING_REPORTER_COUNT
     ? 'hidden'
     : 'live';
@@ -29,10 +32,11 @@ function getOutcome(reports: Report[]): Post['status'] {
 
 /** Opens a new report, with a copy of the text that its author could later edit or delete. */
 function openReport(
-  { firestore, now }: CoreContext,
+  context: CoreContext,
   reference: DocumentReference,
   targetPath: string,
 ): Promise<void> {
+  const { firestore, now } = context;
   return firestore.runTransaction(async transaction => {
     const report = await transaction.get(reference);
     if (!report.exists || report.get('targetPath')) {
@@ -46,12 +50,19 @@ function openReport(
       transaction.delete(reference);
       return;
     }
+    const isWithinLimit = await tryCountRequest(
+      context,
+      transaction,
+      report.get('reporterId'),
+      'reports',
+    );
     const { caption, body, displayName, mediaKey, avatarKey } =
       target.data() ?? {};
     transaction.update(
       reference,
       addTimestamp({
         status: report.get('status') ?? 'open',
+        isRateLimited: !isWithinLimit,
         createdAt: now(),
         authorId,
         targetPath,

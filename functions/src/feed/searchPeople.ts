@@ -8,7 +8,6 @@ import { enforceRateLimit } from '../shared/rateLimit';
 import { readRelationships } from './relationships';
 
 const MAX_RESULT_COUNT = 30;
-const RATE_LIMIT = { maxCount: 200, windowMs: 5 * 60 * 1000 };
 
 function splitWords(text: string): string[] {
   return toSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
@@ -48,12 +47,7 @@ export function createSearchPeople(context: CoreContext): Callable {
     context,
     searchPeopleCallable,
     async ({ text }, account) => {
-      await enforceRateLimit(
-        context,
-        searchPeopleCallable,
-        account.id,
-        RATE_LIMIT,
-      );
+      await enforceRateLimit(context, account.id, 'searchPeople');
       const { docs } = await firestore
         .collection('nameIndex')
         .where('searchKeys', 'array-contains', splitWords(text).join(''))

@@ -10,18 +10,12 @@ import { queryLivePosts, readRelationships } from './relationships';
 
 const RECENT_POST_COUNT = 100;
 const MAX_SUGGESTION_COUNT = 20;
-const RATE_LIMIT = { maxCount: 30, windowMs: 5 * 60 * 1000 };
 
 /** Troupe mates, then the authors of recent public posts, whom the caller could follow. */
 export function createSuggestPeople(context: CoreContext): Callable {
   const { firestore } = context;
   return createCallable(context, suggestPeopleCallable, async (_, account) => {
-    await enforceRateLimit(
-      context,
-      suggestPeopleCallable,
-      account.id,
-      RATE_LIMIT,
-    );
+    await enforceRateLimit(context, account.id, 'suggestPeople');
     const [troupes, posts] = await Promise.all([
       firestore
         .collection('troupes')

@@ -7,6 +7,7 @@ import {
   type Callable,
 } from '../shared/createCallable';
 import { addTimestamp } from '../shared/documents';
+import { enforceRateLimit } from '../shared/rateLimit';
 import { resolveChange } from './resolveChange';
 import { getAccessibleScript } from './scriptAccess';
 
@@ -18,6 +19,7 @@ export function createEditScript(context: CoreContext): Callable {
     context,
     editScriptCallable,
     async ({ scriptId, editId, changes }, { id: editorId }) => {
+      await enforceRateLimit(context, editorId, 'editScript');
       const scriptReference = firestore.doc(`scripts/${scriptId}`);
       // This marker makes a retry of the same editId a no-op.
       const editReference = scriptReference

@@ -1,4 +1,3 @@
-import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import {
   TROUPE_LIMITS,
   createTroupeCallable,
@@ -16,21 +15,13 @@ import { enforceRateLimit } from '../shared/rateLimit';
 import { findTroupeIdByCode, generateInvite } from './generateInvite';
 import { removeUserFromTroupe, updateTroupe } from './updateTroupe';
 
-const CREATE_RATE_LIMIT = { maxCount: 20, windowMs: millisecondsInHour };
-const JOIN_RATE_LIMIT = { maxCount: 10, windowMs: 10 * millisecondsInMinute };
-
 export function createCreateTroupe(context: CoreContext): Callable {
   const { firestore, now } = context;
   return createCallable(
     context,
     createTroupeCallable,
     async ({ troupeId, name }, { id: userId }) => {
-      await enforceRateLimit(
-        context,
-        createTroupeCallable,
-        userId,
-        CREATE_RATE_LIMIT,
-      );
+      await enforceRateLimit(context, userId, 'createTroupe');
       const invite = await generateInvite(context);
       const reference = firestore.doc(`troupes/${troupeId}`);
       await firestore.runTransaction(async transaction => {
@@ -79,12 +70,7 @@ export function createJoinTroupe(context: CoreContext): Callable {
         );
 
       // Counting before the look-up keeps parallel guesses within the limit.
-      await enforceRateLimit(
-        context,
-        joinTroupeCallable,
-        userId,
-        JOIN_RATE_LIMIT,
-      );
+      await enforceRateLimit(context, userId, 'joinTroupe');
       const troupeId = await findTroupeIdByCode(context, code);
       if (troupeId === undefined) {
         throw createCodeRefusal('code-unknown');

@@ -9,6 +9,7 @@ import {
   type Callable,
 } from '../shared/createCallable';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
+import { enforceRateLimit } from '../shared/rateLimit';
 import { createAudienceResolver } from './commentAudience';
 
 export function createPublishComment(context: CoreContext): Callable {
@@ -17,6 +18,7 @@ export function createPublishComment(context: CoreContext): Callable {
     context,
     publishCommentCallable,
     async ({ scriptId, commentId }, account) => {
+      await enforceRateLimit(context, account.id, 'publishComment');
       const reference = firestore.doc(
         `scripts/${scriptId}/comments/${commentId}`,
       );

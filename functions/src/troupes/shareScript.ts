@@ -13,6 +13,7 @@ import {
   type Callable,
 } from '../shared/createCallable';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
+import { enforceRateLimit } from '../shared/rateLimit';
 import { refreshCommentAudiences } from './commentAudience';
 import { getSharingFields } from './updateTroupe';
 
@@ -57,6 +58,7 @@ export function createShareScript(context: CoreContext): Callable {
     context,
     shareScriptCallable,
     async ({ scriptId, troupeId }, { id: userId }) => {
+      await enforceRateLimit(context, userId, 'shareScript');
       const reference = firestore.doc(`scripts/${scriptId}`);
       await firestore.runTransaction(async transaction => {
         const script = getAccessibleScript(

@@ -30,7 +30,6 @@ const OPTIONS: CallableOptions = {
   timeoutSeconds: 180,
   maxInstances: 10,
 };
-const RATE_LIMIT = { maxCount: 1000, windowMs: 60 * 60 * 1000 };
 
 interface CueState {
   ledger: QuotaLedger;
@@ -121,12 +120,7 @@ export function createSynthesizeCue(context: Context): Callable {
     context,
     synthesizeCueCallable,
     async (cue, { id: userId }) => {
-      await enforceRateLimit(
-        context,
-        synthesizeCueCallable,
-        userId,
-        RATE_LIMIT,
-      );
+      await enforceRateLimit(context, userId, 'synthesizeCue');
       const mp3 = await getOrCreateAudio(context, userId, cue);
       return {
         mediaKey: getSyntheticMediaKey(userId, cue),

@@ -7,10 +7,11 @@ import { StallError } from '../sync/operationErrors';
 import { callPayloadSchema } from '../sync/operations';
 import { Outbox } from '../sync/Outbox';
 import { RecordStore } from '../sync/RecordStore';
+import { sendWriteOperation } from './sendWriteOperation';
 import type { OperationHandler, Session, SessionModule } from './Session';
 
 const GENERIC_HANDLERS: Record<string, OperationHandler> = {
-  write: ({ backend }, { patches }) => backend.write(patches),
+  write: sendWriteOperation,
   async call({ backend }, { payload }) {
     const { name, request, refusals } = callPayloadSchema.parse(payload);
     await backend.call(

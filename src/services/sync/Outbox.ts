@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../../types/clock';
+import { hasErrorCode } from '../../types/errors';
 import type { JsonStorage } from '../storage/JsonStorage';
 import { isRefusal, isStall } from './operationErrors';
 import { findSendableOperation } from './operationOrder';
@@ -14,6 +15,8 @@ import { getRetryDelayMs } from './retryDelay';
 
 const RETRY_COUNT_BEFORE_STALL = 4;
 export const STALL_RETRY_DELAY_MS = 2 * 60 * 1000;
+const RATE_LIMIT_STALL_REASON =
+  "You've sent a lot in a short time. This is saved, and Cuelight will send it a little later.";
 
 /**
  * The durable queue of one account's unsent changes. Storing an operation is
@@ -176,7 +179,11 @@ export class Outbox {
         const hasFailedRepeatedly =
           failureCount >= RETRY_COUNT_BEFORE_STALL ||
           operation.stallReason !== undefined;
-        if (hasFailedRepeatedly && isStall(error)) {
+        if (hasErrorCode(error, 'rate-limited')) {
+          // Quick retries cannot succeed, and would delay a block or a report queued behind.
+          void this.pauseOperation(operation, RATE_LIMIT_STALL_REASON);
+          failureCount = 0;
+        } else if (hasFailedRepeatedly && isStall(error)) {
           void this.pauseOperation(operation, error.userMessage);
           failureCount = 0;
         } else {

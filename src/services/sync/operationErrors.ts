@@ -14,17 +14,14 @@ export class StallError extends AppError {
 
 /** True for a retryable failure that is specific to one operation. */
 export function isStall(error: unknown): error is AppError {
-  return (
-    error instanceof StallError ||
-    error instanceof ServerError ||
-    hasErrorCode(error, 'rate-limited')
-  );
+  return error instanceof StallError || error instanceof ServerError;
 }
 
 export function isRefusal(error: unknown): error is AppError {
   const isRetryable =
     error instanceof TransientError ||
     hasErrorCode(error, 'storage-failed') ||
+    hasErrorCode(error, 'rate-limited') ||
     isStall(error);
   return error instanceof AppError && !isRetryable;
 }
