@@ -1,8 +1,8 @@
 import express, { type Request, type RequestHandler } from 'express';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { createWriteStream } from 'node:fs';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { createWriteStream, existsSync } from 'node:fs';
+import { link, mkdir, readdir, rm } from 'node:fs/promises';
 import type { Server } from 'node:http';
 import { dirname, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
@@ -51,6 +51,26 @@ function getKey({ path }: Request): string {
   return mediaKeySchema.parse(path.slice('/files/'.length));
 }
 
+/** Resolves to the response's status. */
+async function storeFile(
+  rootDirectory: string,
+  request: Request,
+): Promise<number> {
+  const path = join(rootDirectory, getKey(request));
+  const stagingPath = join(rootDirectory, `${randomUUID()}.partial`);
+  try {
+    await pipeline(request, createWriteStream(stagingPath));
+    await mkdir(dirname(path), { recursive: true });
+    // Unlike rename, link fails if `path` exists.
+    await link(stagingPath, path);
+    return 200;
+  } catch {
+    return existsSync(path) ? 412 : 500;
+  } finally {
+    await rm(stagingPath, { force: true });
+  }
+}
+
 function createApp(rootDirectory: string): express.Express {
   const app = express().use(allowCrossOrigin, requireSignature);
 
@@ -80,17 +100,7 @@ function createApp(rootDirectory: string): express.Express {
       response.sendStatus(413);
       return;
     }
-    const path = join(rootDirectory, getKey(request));
-    const stagingPath = join(rootDirectory, `${randomUUID()}.partial`);
-    try {
-      await pipeline(request, createWriteStream(stagingPath));
-      await mkdir(dirname(path), { recursive: true });
-      await rename(stagingPath, path);
-      response.sendStatus(200);
-    } catch {
-      await rm(stagingPath, { force: true });
-      response.sendStatus(500);
-    }
+    response.sendStatus(await storeFile(rootDirectory, request));
   });
 
   app.delete('/files/*key', async (request, response) => {

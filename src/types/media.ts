@@ -40,6 +40,7 @@ export function parseMediaKey(key: string): MediaKeyParts {
   return { ownerId, kind: mediaKindSchema.parse(kind), name };
 }
 
+/** Outlasts the longest posted clip. The server signs anything but a video for less. */
 export const MEDIA_URL_TTL_SECONDS = 300;
 
 export const MEDIA_SHARING_UNAVAILABLE_MESSAGE =
@@ -67,6 +68,7 @@ export const signMediaUrlCallable = defineCallable({
   refusals: {
     'media-unavailable': MEDIA_SHARING_UNAVAILABLE_MESSAGE,
     'media-forbidden': "You don't have access to this any more.",
+    'media-exists': 'This file is already uploaded.',
     'media-too-large':
       'This file is too large to upload. It stays on this phone.',
   },

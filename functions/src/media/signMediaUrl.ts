@@ -1,6 +1,8 @@
 import {
+  MEDIA_URL_TTL_SECONDS,
   parseMediaKey,
   signMediaUrlCallable,
+  type MediaKeyParts,
   type MediaKind,
 } from '../../../src/types/media';
 import type { CoreContext } from '../shared/CoreContext';
@@ -9,6 +11,7 @@ import {
   createRefusal,
   type Callable,
 } from '../shared/createCallable';
+import { enforceRateLimit } from '../shared/rateLimit';
 import type { MediaContext, MediaGrant } from './MediaContext';
 import { avatarsPolicy } from './policies/avatarsPolicy';
 import type { MediaAccess, MediaPolicy } from './policies/MediaPolicy';
@@ -26,6 +29,21 @@ const POLICIES: Record<MediaKind, MediaPolicy | null> = {
   exports: null,
 };
 
+/** The host checks the expiry when a request starts, so a long transfer needs no more. */
+const SINGLE_REQUEST_TTL_SECONDS = 60;
+
+/** A video player keeps sending Range requests while it plays. */
+function getMaxTtlSeconds(
+  method: MediaGrant['method'],
+  { kind, name }: MediaKeyParts,
+): number {
+  const isVideo =
+    kind === 'takes' || (kind === 'posts' && name.endsWith('.mp4'));
+  return method === 'GET' && isVideo
+    ? MEDIA_URL_TTL_SECONDS
+    : SINGLE_REQUEST_TTL_SECONDS;
+}
+
 async function isAllowed(
   context: CoreContext,
   policy: MediaPolicy,
@@ -38,6 +56,29 @@ async function isAllowed(
   return method === 'PUT' && policy.canUpload
     ? policy.canUpload(context, access)
     : true;
+}
+
+async function enforceUploadLimits(
+  context: CoreContext,
+  policy: MediaPolicy,
+  access: MediaAccess,
+  sizeBytes: number,
+): Promise<void> {
+  if (sizeBytes > policy.maxSizeBytes) {
+    throw createRefusal(
+      signMediaUrlCallable,
+      'media-too-large',
+      `sizeBytes ${sizeBytes} exceeds ${policy.maxSizeBytes}`,
+    );
+  }
+  if (await policy.isPublished?.(context, access)) {
+    throw createRefusal(
+      signMediaUrlCallable,
+      'media-exists',
+      `key ${access.key} is published`,
+    );
+  }
+  await enforceRateLimit(context, access.userId, policy.uploadRateLimit);
 }
 
 export function createSignMediaUrl(
@@ -65,14 +106,11 @@ export function createSignMediaUrl(
           `the caller may not ${method} key ${key}`,
         );
       }
-      if (request.method === 'PUT' && request.sizeBytes > policy.maxSizeBytes) {
-        throw createRefusal(
-          signMediaUrlCallable,
-          'media-too-large',
-          `sizeBytes ${request.sizeBytes} exceeds ${policy.maxSizeBytes}`,
-        );
+      if (request.method === 'PUT') {
+        await enforceUploadLimits(context, policy, access, request.sizeBytes);
       }
-      const expiresAt = now() + 1000 * ttlSeconds;
+      const expiresAt =
+        now() + 1000 * Math.min(ttlSeconds, getMaxTtlSeconds(method, access));
       return {
         url: await mediaHost.signUrl({ ...request, expiresAt }),
         expiresAt,

@@ -1,4 +1,5 @@
 import { AppError, ServerError, TransientError } from '../../types/errors';
+import { signMediaUrlCallable } from '../../types/media';
 
 /** 403 is included because a URL can expire in transit, and a retry signs a new one. */
 const RETRYABLE_CLIENT_STATUSES = [403, 408, 429];
@@ -16,6 +17,13 @@ export function createHttpError(key: string, status: number): AppError {
   const message = `Media host returned status ${status} for key ${key}`;
   if (status === 404) {
     return createMissingMediaError(key);
+  }
+  if (status === 412) {
+    return new AppError(
+      'media-exists',
+      message,
+      signMediaUrlCallable.refusals['media-exists'],
+    );
   }
   if (status === 500) {
     return new ServerError(message);

@@ -1,5 +1,7 @@
 import omitBy from 'lodash/omitBy';
 import { z } from 'zod';
+import type { UploadOptions } from '../../device/mediaDevices';
+import { hasErrorCode } from '../../types/errors';
 import { mediaKeySchema, parseMediaKey } from '../../types/media';
 import type { OperationHandler, Session } from '../session/Session';
 import {
@@ -87,6 +89,25 @@ export async function deleteMedia(
   await getFileStore(session).deleteFile(key);
 }
 
+/** A key is written once, so `media-exists` means that an earlier attempt arrived. */
+async function putFile(
+  session: Session,
+  key: string,
+  options: UploadOptions,
+): Promise<void> {
+  try {
+    await getMediaStore(session)?.put(
+      key,
+      await getStoredFile(session, key),
+      options,
+    );
+  } catch (error) {
+    if (!hasErrorCode(error, 'media-exists')) {
+      throw error;
+    }
+  }
+}
+
 const uploadMedia: OperationHandler = async (session, { payload }) => {
   const { key, followUps } = uploadPayloadSchema.parse(payload);
   const { uploadFractions, uploadControllers } = getTransfers(session);
@@ -94,7 +115,7 @@ const uploadMedia: OperationHandler = async (session, { payload }) => {
   const { signal } = controller;
   uploadControllers.set(key, controller);
   try {
-    await getMediaStore(session)?.put(key, await getStoredFile(session, key), {
+    await putFile(session, key, {
       signal,
       onProgress: fraction => uploadFractions.setState({ [key]: fraction }),
     });

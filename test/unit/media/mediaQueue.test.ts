@@ -63,6 +63,12 @@ beforeEach(async () => {
   await restartSession();
 });
 
+test('sends the follow-up when an earlier attempt already stored the file', async () => {
+  mediaStore.put.mockRejectedValueOnce(createHttpError(KEY, 412));
+  await uploadFile();
+  expect(backend.write).toHaveBeenCalledTimes(1);
+});
+
 test('sends the follow-up only after a failed upload is retried', async () => {
   mediaStore.put.mockRejectedValueOnce(createHttpError(KEY, 503));
   await uploadFile();

@@ -88,6 +88,11 @@ test('refuses a body larger than the signed size', async () => {
   expect(await getStatus('ana/takes/two.mp4')).toBe(404);
 });
 
+test('never replaces a stored file', async () => {
+  expect((await putFile(KEY, '9876543210')).status).toBe(412);
+  expect(await (await fetch(await signUrl('GET'))).text()).toBe(BODY);
+});
+
 test('deleting a key twice succeeds', async () => {
   await host.deleteKey(KEY);
   await host.deleteKey(KEY);

@@ -3,13 +3,18 @@ import { isPostAudience, readRelationships } from '../../feed/relationships';
 import { parseSnapshot } from '../../shared/documents';
 import { MEBIBYTE, type MediaPolicy } from './MediaPolicy';
 
+function getPostPath(fileName: string): string {
+  const [postId] = fileName.split('.');
+  return `posts/${postId}`;
+}
+
 export const postsPolicy: MediaPolicy = {
   maxSizeBytes: MAX_POST_MEGABYTES * MEBIBYTE,
+  uploadRateLimit: 'uploadPost',
 
   async canRead({ firestore }, { key, name, ownerId, userId }) {
-    const [postId] = name.split('.');
     const [snapshot, [relationship]] = await Promise.all([
-      firestore.doc(`posts/${postId}`).get(),
+      firestore.doc(getPostPath(name)).get(),
       readRelationships(firestore, [{ readerId: userId, authorId: ownerId }]),
     ]);
     const post = parseSnapshot(snapshot, postSchema);
@@ -18,5 +23,10 @@ export const postsPolicy: MediaPolicy = {
       relationship !== undefined &&
       isPostAudience(post, relationship)
     );
+  },
+
+  async isPublished({ firestore }, { name }) {
+    const post = await firestore.doc(getPostPath(name)).get();
+    return post.get('publishedAt') !== undefined;
   },
 };

@@ -4,6 +4,7 @@ import { MEBIBYTE, type MediaPolicy } from './MediaPolicy';
 
 export const recordingsPolicy: MediaPolicy = {
   maxSizeBytes: 20 * MEBIBYTE,
+  uploadRateLimit: 'uploadRecording',
 
   async canRead({ firestore }, { name, ownerId, userId }) {
     const scriptId = findRecordingScriptId(name);
