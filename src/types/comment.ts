@@ -21,8 +21,8 @@ export const commentSchema = syncedRecordSchema.extend({
   createdAt: z.number(),
   /** The server writes the fields below, which are absent until it publishes the comment. */
   publishedAt: z.number().nullable().default(null),
-  /** `hidden` is pending review; `removed` is a moderator's decision. */
-  status: z.enum(['live', 'hidden', 'removed']).default('live'),
+  /** `hidden` is pending review; `removed` is a moderator's decision. A mistyped value hides it too. */
+  status: z.enum(['live', 'hidden', 'removed']).default('live').catch('hidden'),
   audienceIds: z.array(z.string()).default([]),
 });
 export type Comment = z.infer<typeof commentSchema>;

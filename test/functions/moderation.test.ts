@@ -126,6 +126,11 @@ describe.each([POST, COMMENT])('a $kind', target => {
     expect(await readState(target)).toEqual(REMOVED);
   });
 
+  test('is taken down by a mistyped status', async () => {
+    await server.editInConsole(getTargetPath(target), { status: 'Removed ' });
+    expect((await readState(target)).isDelivered).toBe(false);
+  });
+
   test('follows a status that is set in the console', async () => {
     await server.editInConsole(getTargetPath(target), { status: 'removed' });
     expect(await readState(target)).toEqual(REMOVED);
@@ -153,11 +158,6 @@ test("a console edit moves updatedAt, which the author's phone listens for", asy
   expect(
     (await server.readDocument('posts/post')).updatedAt.toMillis(),
   ).toBeGreaterThan(updatedAt.toMillis());
-});
-
-test('a mistyped status takes the post down', async () => {
-  await server.editInConsole('posts/post', { status: 'Removed ' });
-  expect((await readState(POST)).isDelivered).toBe(false);
 });
 
 test('reports of a profile wait for a moderator, and change nothing', async () => {

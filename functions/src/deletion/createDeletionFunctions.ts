@@ -4,11 +4,10 @@ import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import type { MediaContext } from '../media/MediaContext';
 import type { CoreContext } from '../shared/CoreContext';
+import { BULK_OPTIONS } from '../shared/globalOptions';
 import { createDeleteAccount } from './deleteAccount';
 import { createDeletionJob, runDeletionJob } from './deletionJob';
 import { createExportAccountData } from './exportAccountData';
-
-const JOB_OPTIONS = { memory: '512MiB', timeoutSeconds: 540 } as const;
 
 async function runPendingJobs(
   context: CoreContext & MediaContext,
@@ -32,11 +31,11 @@ export function createDeletionFunctions(
     deleteAccount: createDeleteAccount(context),
     exportAccountData: createExportAccountData(context),
     onDeletionJobCreated: onDocumentCreated(
-      { ...JOB_OPTIONS, document: 'deletionJobs/{userId}' },
+      { ...BULK_OPTIONS, document: 'deletionJobs/{userId}' },
       ({ params }) => runDeletionJob(context, params.userId),
     ),
     resumeDeletionJobs: onSchedule(
-      { ...JOB_OPTIONS, schedule: 'every 60 minutes' },
+      { ...BULK_OPTIONS, schedule: 'every 60 minutes' },
       () => runPendingJobs(context),
     ),
     // Covers a login that is deleted in the Firebase console.

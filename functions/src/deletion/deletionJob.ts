@@ -1,3 +1,4 @@
+import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { toPlainDocument } from '../../../src/types/firestoreData';
@@ -41,6 +42,20 @@ export function createDeletionJob(
       });
     }
   });
+}
+
+/** Idempotent, like `deleteUsers`, which Firebase limits to one call a second. */
+async function deleteLogin(auth: Auth, userId: string): Promise<void> {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    const isMissing =
+      error instanceof FirebaseAuthError &&
+      error.code === 'auth/user-not-found';
+    if (!isMissing) {
+      throw error;
+    }
+  }
 }
 
 async function removeReferences(
@@ -100,12 +115,7 @@ export async function runDeletionJob(
   }
 
   // The login goes before users/{uid}, or ensureAccount could recreate the account.
-  const { errors } = await auth.deleteUsers([userId]);
-  if (errors[0]) {
-    throw new Error(
-      `deleteUsers failed for uid ${userId}: ${errors[0].error.message}`,
-    );
-  }
+  await deleteLogin(auth, userId);
   await leaveTroupes(context, userId, job.keepsSharedScripts);
   for (const reference of USER_REFERENCES) {
     await removeReferences(firestore, reference, userId);

@@ -2,6 +2,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { Change, ParamsOf } from 'firebase-functions/v2';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import type { FunctionsContext } from '../FunctionsContext';
+import { BULK_OPTIONS } from '../shared/globalOptions';
 import { refreshCommentAudiences } from '../troupes/commentAudience';
 import { handleBlockChange } from './blocks';
 import {
@@ -24,7 +25,7 @@ function createTrigger<Path extends string>(
   ) => Promise<void>,
 ): unknown {
   return onDocumentWritten(
-    { document, retry: true },
+    { ...BULK_OPTIONS, document, retry: true },
     ({ data, params }) => data && handleChange(data, params),
   );
 }

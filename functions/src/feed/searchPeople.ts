@@ -8,9 +8,15 @@ import { enforceRateLimit } from '../shared/rateLimit';
 import { readRelationships } from './relationships';
 
 const MAX_RESULT_COUNT = 30;
+/** Normalization can expand a character to 18, and the keys must fit in one document. */
+const MAX_SEARCH_TEXT_LENGTH = 100;
 
 function splitWords(text: string): string[] {
-  return toSearchText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+  return (
+    toSearchText(text)
+      .slice(0, MAX_SEARCH_TEXT_LENGTH)
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
 }
 
 /** Every prefix of the name from each word on, without spaces: "obri" and "brien" both find "Sam O'Brien". */

@@ -1,6 +1,11 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type {
+  Firestore,
+  Query,
+  QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 import chunk from 'lodash/chunk';
 import union from 'lodash/union';
+import { Readable } from 'node:stream';
 import { postSchema, type TimelineEntry } from '../../../src/types/post';
 import { parseSnapshot } from '../shared/documents';
 import {
@@ -10,6 +15,7 @@ import {
 } from './relationships';
 
 const ENTRIES_PER_TRANSACTION = 100;
+const CONCURRENT_TRANSACTION_COUNT = 10;
 /** How many of an author's earlier posts a new follower's timeline receives. */
 const BACKFILL_POST_COUNT = 50;
 
@@ -55,25 +61,50 @@ function writeEntries(
   });
 }
 
+/** Streams `query`, so that memory holds ids and no snapshots. */
+function collectIds(
+  query: Query,
+  getId: (snapshot: QueryDocumentSnapshot) => string,
+): Promise<string[]> {
+  return Readable.from(query.stream()).map(getId).toArray();
+}
+
 /** Updates one post in every timeline that has it or should have it. */
 export async function refreshPostEntries(
   firestore: Firestore,
   authorId: string,
   postId: string,
 ): Promise<void> {
-  const [follows, entries] = await Promise.all([
-    firestore.collection('follows').where('followeeId', '==', authorId).get(),
-    firestore.collectionGroup('timeline').where('postId', '==', postId).get(),
-  ]);
-  const readerIds = union<string>(
-    follows.docs.map(follow => follow.get('followerId')),
-    entries.docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []),
-  );
-  await Promise.all(
-    chunk(readerIds, ENTRIES_PER_TRANSACTION).map(batch =>
-      writeEntries(firestore, authorId, batch, [postId]),
+  const [followerIds, timelineOwnerIds] = await Promise.all([
+    collectIds(
+      firestore
+        .collection('follows')
+        .where('followeeId', '==', authorId)
+        .select('followerId'),
+      follow => follow.get('followerId'),
     ),
+    collectIds(
+      firestore
+        .collectionGroup('timeline')
+        .where('postId', '==', postId)
+        .select(),
+      entry => entry.ref.parent.parent!.id,
+    ),
+  ]);
+  const batches = chunk(
+    union(followerIds, timelineOwnerIds),
+    ENTRIES_PER_TRANSACTION,
   );
+  for (const concurrentBatches of chunk(
+    batches,
+    CONCURRENT_TRANSACTION_COUNT,
+  )) {
+    await Promise.all(
+      concurrentBatches.map(readerIds =>
+        writeEntries(firestore, authorId, readerIds, [postId]),
+      ),
+    );
+  }
 }
 
 /** Updates one author's posts in one reader's timeline. */

@@ -8,6 +8,7 @@ import {
   type Callable,
 } from '../shared/createCallable';
 import { addTimestamp, parseSnapshot } from '../shared/documents';
+import { BULK_OPTIONS } from '../shared/globalOptions';
 import { eraseScriptContent } from './eraseScriptContent';
 
 export function createDeleteScript(
@@ -44,5 +45,6 @@ export function createDeleteScript(
       await eraseScriptContent(context, script);
       return {};
     },
+    BULK_OPTIONS,
   );
 }

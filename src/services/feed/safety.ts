@@ -32,7 +32,8 @@ export function setHidden(
       'Change what you hide',
       hides.map(({ id, profileId }) =>
         createPatch(defineHides(userId), id, {
-          profileId,
+          // The rules look up each profileId: a batch may make 20 look-ups, and the account may be gone.
+          profileId: isHidden ? profileId : null,
           isDeleted: !isHidden,
         }),
       ),

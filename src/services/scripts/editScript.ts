@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import max from 'lodash/max';
 import type { Script } from '../../types/script';
 import {
   MAX_CHANGES_PER_EDIT,
@@ -19,6 +20,9 @@ import {
   defineSharedScripts,
 } from './scriptCollections';
 
+/** The server writes a text up to three times, at up to 3 bytes a character, and a commit holds 10 MiB. */
+const MAX_EDIT_LENGTH = 1000000;
+
 function createChangePatch(
   userId: string,
   script: Script,
@@ -38,6 +42,15 @@ function createChangePatch(
   };
 }
 
+function splitChanges(changes: readonly ScriptChange[]): ScriptChange[][] {
+  const longestLength =
+    max(changes.map(change => JSON.stringify(change).length)) ?? 1;
+  return chunk(
+    changes,
+    Math.min(MAX_CHANGES_PER_EDIT, Math.floor(MAX_EDIT_LENGTH / longestLength)),
+  );
+}
+
 /** Applies `changes` on the phone and queues them for the edit callable. */
 export async function editScript(
   { userId, devices, outbox }: Session,
@@ -45,7 +58,7 @@ export async function editScript(
   summary: string,
   changes: readonly ScriptChange[],
 ): Promise<void> {
-  const operations = chunk(changes, MAX_CHANGES_PER_EDIT).map(batch => {
+  const operations = splitChanges(changes).map(batch => {
     const request = editScriptCallable.request.parse({
       scriptId: script.id,
       editId: devices.createId(),
