@@ -1,4 +1,5 @@
 import { collection, getDocs, query, where } from 'firebase/firestore';
+import { testFieldRules } from '../support/fieldRules';
 import { isAllowed, setUpRules } from '../support/rules';
 
 const USER_IDS = ['owner', 'member', 'absent', 'removed', 'stranger'];
@@ -122,13 +123,11 @@ describe('signals', () => {
     ).toBe(false);
   });
 
-  test.each([
-    ['an oversized sdp', { sdp: 'x'.repeat(65537) }],
-    ['too many candidates', { candidates: Array(101).fill({}) }],
-    ['a non-integer attempt', { attempt: '1' }],
-    ['an unknown field', { note: 'x' }],
-  ])('refuses %s', async (_, fields) => {
-    expect(await canWrite('owner', SIGNAL_PATH, fields)).toBe(false);
+  testFieldRules(canWrite, {
+    userId: 'owner',
+    path: SIGNAL_PATH,
+    fields: createSignal('owner', 'member'),
+    invalid: [{ sdp: 'x'.repeat(65537) }, { candidates: Array(101).fill({}) }],
   });
 });
 
@@ -145,15 +144,15 @@ describe('presences', () => {
       ['owner', 'member'],
     ));
 
-  test.each([
-    ['a client timestamp', { updatedAt: new Date(2100, 0) }],
-    ['a camera slot', { hasCamera: true }],
-    [
-      'a sequence that cannot be incremented',
+  testFieldRules(canWrite, {
+    userId: 'member',
+    path: PRESENCE_PATH,
+    fields: presence,
+    valid: [{ position: null }, { position: { ...position, lineId: null } }],
+    invalid: [
+      { hasCamera: true },
       { position: { ...position, sequence: Number.MAX_SAFE_INTEGER } },
+      { position: { ...position, lineId: 'a/b' } },
     ],
-    ['a malformed lineId', { position: { ...position, lineId: 'a/b' } }],
-  ])('refuses %s', async (_, fields) => {
-    expect(await canWrite('member', PRESENCE_PATH, fields)).toBe(false);
   });
 });

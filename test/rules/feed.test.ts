@@ -1,11 +1,11 @@
 import { collection, getDocs, query, where } from 'firebase/firestore';
-import { getReportId, type ReportTarget } from '../../src/types/report';
 import {
   createBlockDocument,
   createFollowDocument,
   createLivePost,
   createPostFields,
 } from '../support/feed';
+import { testFieldRules } from '../support/fieldRules';
 import { isAllowed, setUpRules } from '../support/rules';
 
 const { canRead, canWrite, canDelete, getDatabase, seedDocuments } = setUpRules(
@@ -32,23 +32,34 @@ describe('posts', () => {
     }
   });
 
-  test.each([
-    { status: 'live' },
-    { publishedAt: 1 },
-    { mediaKey: 'ben/posts/new.jpg' },
-    { mediaKey: 'ana/takes/new.mp4' },
-    { mediaKey: 'ana/posts/old.jpg' },
-    { visibility: 'friends' },
-    { kind: 'text' },
-    { aspectRatio: 0 },
-    { caption: 'x'.repeat(501) },
-  ])('a new post with an invalid field is denied (%#)', async fields => {
+  testFieldRules(canWrite, {
+    userId: 'ana',
+    path: 'posts/new',
+    fields: createPostFields('ana', 'new'),
+    invalid: [
+      { status: 'live' },
+      { publishedAt: 1 },
+      { mediaKey: 'ben/posts/new.jpg' },
+      { mediaKey: 'ana/takes/new.mp4' },
+      { mediaKey: 'ana/posts/old.jpg' },
+      { visibility: 'friends' },
+      { kind: 'text' },
+      { aspectRatio: 0 },
+      { aspectRatio: 1000 },
+      { caption: 'x'.repeat(501) },
+    ],
+  });
+
+  test('a malformed id is denied', async () => {
     expect(
-      await canWrite('ana', 'posts/new', {
-        ...createPostFields('ana', 'new'),
-        ...fields,
-      }),
+      await canWrite('ana', 'posts/a.b', createPostFields('ana', 'a.b')),
     ).toBe(false);
+  });
+
+  test('an update with a client timestamp is denied', async () => {
+    expect(await canWrite('ana', 'posts/old', { updatedAt: new Date(0) })).toBe(
+      false,
+    );
   });
 
   test('the author cannot undo a hidden status, by an edit or by creating the post again', async () => {
@@ -74,12 +85,32 @@ describe('posts', () => {
   });
 });
 
-test('a timeline is read only by its owner, and written by no client', async () => {
-  const path = 'users/ana/timeline/post';
-  await seedDocuments({ [path]: { postId: 'post' } });
-  expect(await canRead('ana', path)).toBe(true);
-  expect(await canRead('ben', path)).toBe(false);
-  expect(await canWrite('ana', path, { postId: 'other' })).toBe(false);
+describe('an account that is being deleted', () => {
+  beforeEach(() =>
+    seedDocuments({
+      'users/ana': { status: 'deleting' },
+      'posts/old': createLivePost('ana', 'old'),
+    }),
+  );
+
+  test('cannot change a post', async () => {
+    expect(await canWrite('ana', 'posts/old', { caption: '' })).toBe(false);
+  });
+
+  test('cannot read its timeline', async () => {
+    expect(await canRead('ana', 'users/ana/timeline/post')).toBe(false);
+  });
+
+  test.each([
+    ['blocks/ben_ana', { blockerId: 'ben', blockedId: 'ana' }],
+    ['users/ben/hides/ana', { profileId: 'ana' }],
+    [
+      'reports/ben.profiles.ana',
+      { kind: 'profile', profileId: 'ana', reporterId: 'ben', reason: 'spam' },
+    ],
+  ])('cannot be named in %s', async (path, fields) => {
+    expect(await canWrite('ben', path, fields)).toBe(false);
+  });
 });
 
 describe('follows', () => {
@@ -96,6 +127,8 @@ describe('follows', () => {
     expect(await canWrite('ana', 'follows/cal_ben', follow)).toBe(false);
     expect(await canWrite('ana', PATH, follow)).toBe(true);
   });
+
+  testFieldRules(canWrite, { userId: 'ana', path: PATH, fields: follow });
 
   test.each(['ana', 'missing'])('ana cannot follow %s', async followeeId => {
     expect(
@@ -120,6 +153,7 @@ describe('follows', () => {
   test('a repeated follow keeps its acceptance, and an unfollow must drop it', async () => {
     await seedDocuments(createFollowDocument('ana', 'ben'));
     expect(await canWrite('ana', PATH, follow)).toBe(true);
+    expect(await canWrite('ana', PATH, { status: 'other' })).toBe(false);
     expect(await canWrite('ana', PATH, { isDeleted: true })).toBe(false);
     expect(
       await canWrite('ana', PATH, { isDeleted: true, status: 'pending' }),
@@ -176,6 +210,12 @@ describe('a block', () => {
     expect(await canWrite('ana', path, block)).toBe(true);
   });
 
+  test('cannot name the blocker', async () => {
+    expect(
+      await canWrite('ana', 'blocks/ana_ana', { ...block, blockedId: 'ana' }),
+    ).toBe(false);
+  });
+
   test('is read only by the blocker', async () => {
     await seedDocuments({ [path]: block });
     expect(await canRead('ana', path)).toBe(true);
@@ -190,103 +230,5 @@ describe('a block', () => {
     ).toBe(false);
     expect(await canDelete('ben', path)).toBe(false);
     expect(await canWrite('ana', path, { isDeleted: true })).toBe(true);
-  });
-});
-
-test('hides are private to their owner', async () => {
-  const path = 'users/ana/hides/ben';
-  expect(await canWrite('ben', path, { profileId: null })).toBe(false);
-  expect(await canWrite('ana', path, { profileId: 'cal' })).toBe(false);
-  expect(await canWrite('ana', path, { profileId: 'ben' })).toBe(true);
-  expect(await canRead('ana', path)).toBe(true);
-  expect(await canRead('ben', path)).toBe(false);
-});
-
-describe('reports', () => {
-  const POST: ReportTarget = { kind: 'post', postId: 'post' };
-  const COMMENT: ReportTarget = {
-    kind: 'comment',
-    scriptId: 'play',
-    commentId: 'note',
-  };
-  const POST_REPORT_PATH = `reports/${getReportId('ben', POST)}`;
-  const canReport = (reporterId: string, target: ReportTarget, fields = {}) =>
-    canWrite(reporterId, `reports/${getReportId(reporterId, target)}`, {
-      ...target,
-      reporterId,
-      reason: 'spam',
-      ...fields,
-    });
-
-  beforeEach(() =>
-    seedDocuments({
-      'posts/post': createLivePost('ana', 'post', { visibility: 'contacts' }),
-      'scripts/play': { ownerId: 'ana', memberIds: ['ben', 'cal'] },
-      'scripts/play/comments/note': {
-        authorId: 'ana',
-        audienceIds: ['ana', 'ben'],
-      },
-      ...createFollowDocument('ben', 'ana'),
-    }),
-  );
-
-  test.each([POST, COMMENT])(
-    'only someone else who can see a $kind reports it',
-    async target => {
-      expect(await canReport('ana', target)).toBe(false);
-      expect(await canReport('cal', target)).toBe(false);
-      expect(await canReport('ben', target)).toBe(true);
-    },
-  );
-
-  test("a user reports another's profile, but not their own or a missing one", async () => {
-    expect(await canReport('ana', { kind: 'profile', profileId: 'ben' })).toBe(
-      true,
-    );
-    expect(await canReport('ana', { kind: 'profile', profileId: 'ana' })).toBe(
-      false,
-    );
-    expect(
-      await canReport('ana', { kind: 'profile', profileId: 'missing' }),
-    ).toBe(false);
-  });
-
-  test('one user cannot file a second report of a post under another id', async () => {
-    expect(
-      await canWrite('ben', `${POST_REPORT_PATH}2`, {
-        ...POST,
-        reporterId: 'ben',
-        reason: 'spam',
-      }),
-    ).toBe(false);
-  });
-
-  test.each([
-    { status: 'actioned' },
-    { reason: 'boring' },
-    { reporterId: 'cal' },
-    { targetPath: 'posts/other' },
-  ])('a report with %j is denied', async fields => {
-    expect(await canReport('ben', POST, fields)).toBe(false);
-  });
-
-  test('a reporter can repeat a report, but not reopen it', async () => {
-    await seedDocuments({
-      [POST_REPORT_PATH]: {
-        ...POST,
-        reporterId: 'ben',
-        reason: 'other',
-        status: 'dismissed',
-      },
-    });
-    expect(await canReport('ben', POST)).toBe(true);
-    expect(await canReport('ben', POST, { status: 'open' })).toBe(false);
-    expect(await canDelete('ben', POST_REPORT_PATH)).toBe(false);
-  });
-
-  test('only the reporter reads a report', async () => {
-    await canReport('ben', POST);
-    expect(await canRead('ben', POST_REPORT_PATH)).toBe(true);
-    expect(await canRead('ana', POST_REPORT_PATH)).toBe(false);
   });
 });

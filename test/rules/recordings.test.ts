@@ -1,4 +1,5 @@
 import { collection, getDocs, query, where } from 'firebase/firestore';
+import { testFieldRules } from '../support/fieldRules';
 import { isAllowed, setUpRules } from '../support/rules';
 
 const { canRead, canWrite, canDelete, seedDocuments, getDatabase } = setUpRules(
@@ -65,6 +66,15 @@ describe('reading a recording', () => {
     },
   );
 
+  test("that the script's owner shares is allowed", async () => {
+    const path = 'scripts/play/recordings/owner_l1';
+    await seedDocuments({
+      [path]: { authorId: 'owner' },
+      'scripts/play/recordingShares/owner': { isShared: true },
+    });
+    expect(await canRead('member', path)).toBe(true);
+  });
+
   test.each([
     [
       'sharing is switched off',
@@ -98,18 +108,24 @@ describe('writing a recording', () => {
     expect(await canWrite(userId, PATH, RECORDING)).toBe(expected);
   });
 
-  test.each([
-    ['an unknown field', { isPublic: true }],
-    ["another user's key", { mediaKey: 'member/recordings/play.a.m4a' }],
-    ["another script's key", { mediaKey: 'author/recordings/other.a.m4a' }],
-    ["a take's key", { uploadedKey: 'author/takes/play.a.mp4' }],
-    ['a lineId that differs from the id', { lineId: 'l2' }],
-    ['a negative duration', { durationMs: -1 }],
-    ['a name over the limit', { readerName: 'a'.repeat(61) }],
-  ])('with %s is denied', async (_, fields) => {
-    expect(await canWrite('author', PATH, { ...RECORDING, ...fields })).toBe(
-      false,
-    );
+  testFieldRules(canWrite, {
+    userId: 'author',
+    path: PATH,
+    fields: RECORDING,
+    valid: [{ readerName: 'Bo', uploadedKey: RECORDING.mediaKey }],
+    invalid: [
+      { mediaKey: 'member/recordings/play.a.m4a' },
+      { mediaKey: 'author/recordings/other.a.m4a' },
+      { uploadedKey: 'author/takes/play.a.mp4' },
+      { lineId: 'l2' },
+      { durationMs: -1 },
+      { readerName: 'a'.repeat(61) },
+    ],
+  });
+
+  test("over another author's with the same id is denied", async () => {
+    await seedDocuments({ [PATH]: { ...RECORDING, authorId: 'member' } });
+    expect(await canWrite('author', PATH, RECORDING)).toBe(false);
   });
 
   test.each([
@@ -141,12 +157,10 @@ describe('a share document', () => {
     },
   );
 
-  test.each([{ isShared: 'yes' }, { authorId: 'member' }])(
-    'with %j is denied',
-    async fields => {
-      expect(
-        await canWrite('author', SHARE_PATH, { ...SHARE, ...fields }),
-      ).toBe(false);
-    },
-  );
+  testFieldRules(canWrite, {
+    userId: 'author',
+    path: SHARE_PATH,
+    fields: SHARE,
+    invalid: [{ authorId: 'member' }],
+  });
 });

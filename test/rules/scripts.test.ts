@@ -1,4 +1,5 @@
 import { collection, getDocs, query, where } from 'firebase/firestore';
+import { testFieldRules } from '../support/fieldRules';
 import { isAllowed, setUpRules } from '../support/rules';
 
 const { canRead, canWrite, canDelete, getDatabase, seedDocuments } = setUpRules(
@@ -64,23 +65,28 @@ describe('scripts', () => {
     ).toBe(expected);
   });
 
-  test('the owner can create one', async () => {
-    expect(await canWrite('owner', 'scripts/new', SCRIPT)).toBe(true);
+  testFieldRules(canWrite, {
+    userId: 'owner',
+    path: 'scripts/new',
+    fields: SCRIPT,
+    invalid: [
+      { ownerId: 'stranger' },
+      { isFirstScript: true },
+      { isUploaded: true },
+      { isDeleted: true },
+      { troupeId: 'troupe' },
+      { memberIds: ['stranger'] },
+      { sourceType: 'exe' },
+      { title: '' },
+    ],
   });
 
-  test.each([
-    { ownerId: 'stranger' },
-    { isFirstScript: true },
-    { isUploaded: true },
-    { troupeId: 'troupe' },
-    { memberIds: ['stranger'] },
-    { sourceType: 'exe' },
-    { title: '' },
-    { unknownField: 1 },
-  ])('creation with %j is denied', async fields => {
-    expect(
-      await canWrite('owner', 'scripts/new', { ...SCRIPT, ...fields }),
-    ).toBe(false);
+  test('a malformed id is denied', async () => {
+    expect(await canWrite('owner', 'scripts/a b', SCRIPT)).toBe(false);
+  });
+
+  test('a signed-in user learns that an id is unused', async () => {
+    expect(await canRead('owner', 'scripts/new')).toBe(true);
   });
 
   test('a user without an account document cannot create one', async () => {
@@ -104,10 +110,14 @@ describe('scripts', () => {
 });
 
 describe.each([
-  ['characters', { ...RECORD, name: 'Ana' }],
-  ['scenes', { ...RECORD, order: 'a0', heading: 'Act 1' }],
-  ['lines', LINE],
-])('%s', (name, fields) => {
+  [
+    'characters',
+    { ...RECORD, name: 'Ana' },
+    [{ name: '' }, { isDeleted: true }],
+  ],
+  ['scenes', { ...RECORD, order: 'a0', heading: 'Act 1' }, [{ order: '0' }]],
+  ['lines', LINE, [{ text: 'a'.repeat(20001) }]],
+])('%s', (name, fields, invalid) => {
   test.each(READERS)('read by %s is allowed: %s', async (userId, expected) => {
     expect(await canRead(userId, `scripts/shared/${name}/x`)).toBe(expected);
   });
@@ -125,15 +135,18 @@ describe.each([
       ).toBe(expected);
     },
   );
+
+  testFieldRules(canWrite, {
+    userId: 'owner',
+    path: `scripts/uploading/${name}/x`,
+    fields,
+    invalid,
+  });
 });
 
-test('a line over the length limit is denied', async () => {
-  expect(
-    await canWrite('owner', 'scripts/uploading/lines/x', {
-      ...LINE,
-      text: 'a'.repeat(20001),
-    }),
-  ).toBe(false);
+test('a member whose account is being deleted reads no line', async () => {
+  await seedDocuments({ 'users/member': { status: 'deleting' } });
+  expect(await canRead('member', 'scripts/shared/lines/x')).toBe(false);
 });
 
 describe.each(['editedLines', 'revisions'])('%s', name => {
@@ -144,35 +157,6 @@ describe.each(['editedLines', 'revisions'])('%s', name => {
   test('the owner cannot write one', async () => {
     expect(
       await canWrite('owner', `scripts/shared/${name}/x`, { text: 'Forged' }),
-    ).toBe(false);
-  });
-});
-
-describe('roles', () => {
-  const ACCESS = [
-    ['owner', true],
-    ['member', false],
-    [null, false],
-  ];
-
-  test.each(ACCESS)('read by %s is allowed: %s', async (userId, expected) => {
-    expect(await canRead(userId, 'users/owner/roles/shared')).toBe(expected);
-  });
-
-  test.each(ACCESS)('write by %s is allowed: %s', async (userId, expected) => {
-    expect(
-      await canWrite(userId, 'users/owner/roles/shared', {
-        characterIds: ['c1'],
-        label: 'Ana',
-      }),
-    ).toBe(expected);
-  });
-
-  test('a field of the wrong type is denied', async () => {
-    expect(
-      await canWrite('owner', 'users/owner/roles/shared', {
-        lineCount: 'many',
-      }),
     ).toBe(false);
   });
 });

@@ -1,4 +1,5 @@
 import { collection, getDocs, query, where } from 'firebase/firestore';
+import { testFieldRules } from '../support/fieldRules';
 import { isAllowed, setUpRules } from '../support/rules';
 
 const USER_IDS = ['owner', 'member', 'removed', 'stranger'];
@@ -119,26 +120,19 @@ describe('castings', () => {
     ).toEqual(['owner', 'member']);
   });
 
-  test.each([
-    [
-      "another member's document",
-      'member',
-      { userId: 'member', characterIds: [] },
-    ],
-    [
-      "another member's userId",
-      'owner',
-      { userId: 'member', characterIds: [] },
-    ],
-    [
-      'characterIds that are no list',
-      'owner',
-      { userId: 'owner', characterIds: 'c1' },
-    ],
-  ])('denies %s', async (_name, documentId, fields) => {
+  test("nobody writes another member's casting", async () => {
     expect(
-      await canWrite('owner', `scripts/play/castings/${documentId}`, fields),
+      await canWrite('owner', 'scripts/play/castings/member', {
+        characterIds: [],
+      }),
     ).toBe(false);
+  });
+
+  testFieldRules(canWrite, {
+    userId: 'owner',
+    path: 'scripts/play/castings/owner',
+    fields: { userId: 'owner', characterIds: [] },
+    invalid: [{ userId: 'member' }],
   });
 });
 
@@ -155,19 +149,26 @@ describe('comments', () => {
     ).toEqual(['owner', 'member']);
   });
 
-  test.each([
-    ['another author', { authorId: 'owner' }],
-    ['an audience', { audienceIds: ['owner'] }],
-    ['a status', { status: 'live' }],
-    ['a publication time', { publishedAt: 1 }],
-    ['another troupe', { troupeId: 'others' }],
-    ['another script', { scriptId: 'other' }],
-    ['an empty body', { body: '' }],
-    ['1,001 characters', { body: 'a'.repeat(1001) }],
-  ])('denies a new comment with %s', async (_name, fields) => {
-    expect(
-      await canWrite('member', NEW_COMMENT_PATH, { ...comment, ...fields }),
-    ).toBe(false);
+  testFieldRules(canWrite, {
+    userId: 'member',
+    path: NEW_COMMENT_PATH,
+    fields: comment,
+    invalid: [
+      { authorId: 'owner' },
+      { audienceIds: ['owner'] },
+      { status: 'live' },
+      { publishedAt: 1 },
+      { troupeId: 'others' },
+      { scriptId: 'other' },
+      { body: '' },
+      { body: 'a'.repeat(1001) },
+    ],
+  });
+
+  test('a malformed id is denied', async () => {
+    expect(await canWrite('member', `${NEW_COMMENT_PATH}.1`, comment)).toBe(
+      false,
+    );
   });
 
   test('only the author repeats its creation', async () => {
@@ -189,6 +190,7 @@ describe('comments', () => {
     { status: 'removed' },
     { audienceIds: USER_IDS },
     { isDeleted: true },
+    { isDeleted: false, body: '' },
   ])('the author cannot change %j', async fields => {
     expect(await canWrite('member', COMMENT_PATH, fields)).toBe(false);
   });
@@ -225,28 +227,5 @@ describe('comments', () => {
         canQuery(userId, 'scripts/play/comments'),
       ),
     ).toEqual([]);
-  });
-});
-
-describe.each([
-  ['users/member/readMarkers/play_l1', { readUntil: 5 }],
-  ['users/member/dismissedNotices/edit-0', {}],
-])('%s', (path, fields) => {
-  test('is written only by its user', async () => {
-    expect(
-      await listAllowedUsers(userId => canWrite(userId, path, fields)),
-    ).toEqual(['member']);
-  });
-
-  test('is read only by its user', async () => {
-    expect(await listAllowedUsers(userId => canRead(userId, path))).toEqual([
-      'member',
-    ]);
-  });
-
-  test('takes no other field', async () => {
-    expect(await canWrite('member', path, { ...fields, note: 'x' })).toBe(
-      false,
-    );
   });
 });

@@ -1,0 +1,192 @@
+import { applyResult } from '../../src/memory/lineResults';
+import { computeTotals } from '../../src/memory/lineStatus';
+import { TAKE_DETAILS } from '../support/takes';
+
+const PROGRESS_PATH = 'users/owner/progress/play';
+const LINE_PROGRESS = applyResult(
+  null,
+  { kind: 'tested', score: 50 },
+  { textHash: 'a', cueHash: 'b' },
+  2000,
+);
+const TOTALS = computeTotals([]);
+
+/** One document of each collection that only `owner` reads and writes. */
+export const PRIVATE_DOCUMENTS = [
+  {
+    path: 'users/owner/roles/play',
+    fields: {
+      characterIds: ['c1'],
+      label: 'Ana',
+      lineCount: 3,
+      lastSceneId: 's1',
+      lastOpenedAt: 1,
+    },
+    valid: [{ lastSceneId: null }],
+  },
+  {
+    path: 'users/owner/notes/n1',
+    fields: {
+      scriptId: 'play',
+      sceneId: 's1',
+      lineId: 'l1',
+      scriptTitle: '',
+      sceneHeading: '',
+      lineExcerpt: '',
+      note: 'Breathe first.',
+      action: '',
+      want: '',
+      stakes: '',
+      subtext: '',
+      emotion: '',
+      obstacle: '',
+      momentBefore: '',
+    },
+    invalid: [{ want: 'a'.repeat(4001) }],
+  },
+  {
+    path: PROGRESS_PATH,
+    fields: {
+      method: 'firstLetters',
+      hideLevel: 40,
+      scope: { kind: 'scene', sceneId: 's1' },
+      isWeakOnly: false,
+      lastLineId: 'l1',
+      passageIndex: 0,
+      sceneHeading: 'Act 1',
+      positionSavedAt: 2000,
+      plan: { offBookDay: 30, startDay: 9, startPercent: 0 },
+      planSavedAt: 2000,
+      totals: TOTALS,
+      totalsVersion: 2000,
+    },
+    valid: [{ plan: null, totals: null, lastLineId: null }],
+    invalid: [
+      { hideLevel: 101 },
+      { method: 'osmosis' },
+      { plan: 'soon' },
+      { totals: { ...TOTALS, memorizedPercent: 101 } },
+      { totals: { ...TOTALS, reviews: Array(2001).fill(0) } },
+      { scope: { kind: 'scene', sceneId: 's'.repeat(400) } },
+      { scope: { kind: 'lines', lineIds: Array(501).fill('l1') } },
+    ],
+    monotonicFields: ['positionSavedAt', 'planSavedAt', 'totalsVersion'],
+  },
+  {
+    path: `${PROGRESS_PATH}/lineProgress/l1`,
+    fields: LINE_PROGRESS,
+    valid: [{ lastScore: null, memory: null }],
+    invalid: [
+      { lastScore: 101 },
+      { memory: { stability: 0, difficulty: 5, day: 1 } },
+      { memory: { stability: 1, difficulty: 0, day: 1 } },
+    ],
+    monotonicFields: ['practicedAt'],
+  },
+  {
+    path: `${PROGRESS_PATH}/attempts/a1`,
+    fields: {
+      scope: { kind: 'lines', lineIds: ['l1', 'l2'] },
+      label: 'Act 1',
+      lineCount: 2,
+      answerCount: 1,
+      heldCount: 0,
+      score: 50,
+      isFinished: false,
+      createdAt: 1000,
+      savedAt: 2000,
+    },
+    valid: [{ isFinished: true }],
+    invalid: [{ heldCount: 2 }],
+    monotonicFields: ['savedAt'],
+  },
+  {
+    path: `${PROGRESS_PATH}/attempts/a1/answers/l1`,
+    fields: {
+      lineText: 'Good night.',
+      cueText: '',
+      answerText: 'good morning',
+      input: 'spoken',
+      score: 50,
+      isOverruled: false,
+      previousProgress: LINE_PROGRESS,
+      answeredAt: 2000,
+    },
+    valid: [{ previousProgress: null }],
+    monotonicFields: ['answeredAt'],
+  },
+  {
+    path: `${PROGRESS_PATH}/discardedReadings/l1`,
+    fields: { actions: ['I warn you'] },
+    invalid: [
+      { actions: ['a', 'b', 'c', 'd'] },
+      { actions: ['a'.repeat(301)] },
+    ],
+  },
+  {
+    path: 'users/owner/voices/play_c1',
+    fields: {
+      scriptId: 'play',
+      characterId: 'c1',
+      voiceType: 'synthetic',
+      voiceMemberId: null,
+      syntheticVoiceId: 'lowFemale',
+    },
+    valid: [{ voiceType: 'member', voiceMemberId: 'stranger' }],
+    invalid: [
+      { voiceType: 'cloned' },
+      { syntheticVoiceId: 'robot' },
+      { voiceType: 'member' },
+      { voiceMemberId: 'stranger' },
+      { characterId: 'c2' },
+    ],
+  },
+  {
+    path: 'users/owner/takes/t1',
+    fields: {
+      ...TAKE_DETAILS,
+      number: 1,
+      mediaKey: 'owner/takes/t1.mov',
+      isUploaded: false,
+      sizeBytes: 1000,
+      durationMs: 5000,
+      trimStartMs: 0,
+      trimEndMs: 5000,
+      isKept: false,
+      note: '',
+      createdAt: 1,
+      discardedAt: null,
+    },
+    valid: [{ sceneId: null, discardedAt: 2 }],
+    invalid: [
+      { mediaKey: 'stranger/takes/t1.mov' },
+      { mediaKey: 'owner/posts/t1.mov' },
+      { trimStartMs: -1 },
+      { trimStartMs: 5000 },
+      { trimEndMs: 5001 },
+      { note: 'a'.repeat(501) },
+    ],
+  },
+  {
+    path: 'users/owner/routineLogs/2027-01-08_first-sounds',
+    fields: {
+      routineId: 'first-sounds',
+      date: '2027-01-08',
+      utcOffsetMinutes: -480,
+    },
+    valid: [{ isDeleted: true }],
+    invalid: [
+      { date: '2027-01-09' },
+      { date: 'today' },
+      { utcOffsetMinutes: 900 },
+    ],
+  },
+  { path: 'users/owner/readMarkers/play_l1', fields: { readUntil: 5 } },
+  { path: 'users/owner/dismissedNotices/edit-0', fields: {} },
+  {
+    path: 'users/owner/hides/stranger',
+    fields: { profileId: 'stranger' },
+    valid: [{ profileId: null }],
+    invalid: [{ profileId: 'owner' }],
+  },
+];
