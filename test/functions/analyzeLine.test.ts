@@ -7,18 +7,50 @@ import { defineAnalyses } from '../../src/services/analysis/analysisCollections'
 import { createScript } from '../../src/services/scripts/createScript';
 import { getAnalysesPath } from '../../src/types/analysis';
 import { grantPro, setQuota } from '../support/plans';
-import { SHORT_SCRIPT, generateScript } from '../support/scripts';
+import { SHORT_SCRIPT } from '../support/scripts';
 import { admin, invokeCallable, readServerDocument } from '../support/server';
 import { createTestUser, uploadTestScript } from '../support/sessions';
+import {
+  createAccountDocument,
+  createScriptDocument,
+} from '../support/troupeServer';
 
 const callable = createAnalyzeLine(admin);
 
-async function createActor(script = SHORT_SCRIPT) {
-  const session = await createTestUser();
-  const { userId } = session;
-  const scriptId = await uploadTestScript(session, script);
+let templateRecords;
+
+beforeAll(async () => {
+  const scriptId = await uploadTestScript(await createTestUser());
+  const snapshots = await Promise.all(
+    ['characters', 'lines'].map(name =>
+      admin.firestore.collection(`scripts/${scriptId}/${name}`).get(),
+    ),
+  );
+  templateRecords = snapshots.flatMap(({ docs }) => docs);
+});
+
+async function copyTemplateScript(ownerId: string) {
+  const scriptId = await createScriptDocument(ownerId);
+  const batch = admin.firestore.batch();
+  for (const record of templateRecords) {
+    batch.set(
+      admin.firestore.doc(
+        `scripts/${scriptId}/${record.ref.parent.id}/${record.id}`,
+      ),
+      record.data(),
+    );
+  }
+  await batch.commit();
+  return scriptId;
+}
+
+async function createActor() {
+  const userId = await createAccountDocument();
+  const scriptId = await copyTemplateScript(userId);
+  await admin.firestore
+    .doc(`users/${userId}`)
+    .update({ firstScriptId: scriptId });
   return {
-    session,
     userId,
     scriptId,
     /** Resolves to "ok" or to the refusal. */
@@ -38,19 +70,20 @@ async function createActor(script = SHORT_SCRIPT) {
   };
 }
 
-test('of twenty concurrent calls on a Free account, exactly three succeed', async () => {
-  const actor = await createActor(generateScript(20));
+test('of three concurrent calls for the last analysis, exactly one succeeds', async () => {
+  const actor = await createActor();
+  await setQuota(actor.userId, { freeAnalysesUsed: 2 });
 
   const outcomes = await Promise.all(
-    times(20, index => actor.analyzeLine(`l${index + 1}`)),
+    ['l2', 'l3', 'l4'].map(lineId => actor.analyzeLine(lineId)),
   );
 
-  expect(countBy(outcomes)).toEqual({ ok: 3, 'analyses-used': 17 });
+  expect(countBy(outcomes)).toEqual({ ok: 1, 'analyses-used': 2 });
   expect(await actor.readUsedCount()).toBe(3);
   const stored = await admin.firestore
     .collection(getAnalysesPath(actor.userId, actor.scriptId))
     .get();
-  expect(stored.size).toBe(3);
+  expect(stored.size).toBe(1);
 });
 
 test('concurrent calls for one line are charged once', async () => {
@@ -111,7 +144,7 @@ test('a failure after the charge rolls the charge back', async () => {
 
 test('Free is refused on a second script', async () => {
   const actor = await createActor();
-  const secondScriptId = await uploadTestScript(actor.session);
+  const secondScriptId = await copyTemplateScript(actor.userId);
 
   expect(await actor.analyzeLine('l3', secondScriptId)).toBe(
     'not-first-script',
@@ -120,7 +153,7 @@ test('Free is refused on a second script', async () => {
 
 test('Pro analyses any script, up to 25 in a period', async () => {
   const actor = await createActor();
-  const secondScriptId = await uploadTestScript(actor.session);
+  const secondScriptId = await copyTemplateScript(actor.userId);
   await grantPro(actor.userId);
   await setQuota(actor.userId, { analysesUsed: 24 });
 

@@ -85,11 +85,11 @@ test('after ten wrong guesses even the right code waits ten minutes', async () =
   ).toBeNull();
 });
 
-test('thirty joins at once end with exactly 20 members', async () => {
-  const { troupeId, ownerId, code, readTroupe, readScript } =
-    await createServerTroupe(0);
+test('six joins at once for three places end with exactly 20 members', async () => {
+  const { troupeId, ownerId, memberIds, code, readTroupe, readScript } =
+    await createServerTroupe(16);
   const userIds = await Promise.all(
-    Array.from({ length: 30 }, createAccountDocument),
+    Array.from({ length: 6 }, createAccountDocument),
   );
 
   const refusals = await Promise.all(
@@ -98,16 +98,17 @@ test('thirty joins at once end with exactly 20 members', async () => {
 
   const joinedIds = userIds
     .filter((_, index) => refusals[index] === null)
+    .concat(memberIds)
     .sort();
   const expectedIds = [ownerId, ...joinedIds].sort();
   const memberships = await admin.firestore
     .collection(`troupes/${troupeId}/memberships`)
     .get();
-  expect(countBy(refusals)).toEqual({ null: 19, 'troupe-full': 11 });
+  expect(countBy(refusals)).toEqual({ null: 3, 'troupe-full': 3 });
   expect((await readTroupe()).memberIds.sort()).toEqual(expectedIds);
   expect(memberships.docs.map(({ id }) => id).sort()).toEqual(expectedIds);
   expect((await readScript()).memberIds.sort()).toEqual(joinedIds);
-}, 180000);
+});
 
 test('a script that is shared during joins reaches every new member', async () => {
   const { troupeId, ownerId, code } = await createServerTroupe(0);

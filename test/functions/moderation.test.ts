@@ -1,3 +1,4 @@
+import { RATE_LIMITS } from '../../functions/src/shared/rateLimit';
 import {
   getReportId,
   getTargetPath,
@@ -23,7 +24,8 @@ let server: FeedServer;
 beforeEach(async () => {
   server = new FeedServer();
   await server.addUsers(['ana', ...REPORTER_IDS]);
-  await server.writeDocuments({
+  await server.seedDocuments({
+    'users/ben/timeline/post': { postId: 'post', authorId: 'ana' },
     'posts/post': createLivePost('ana', 'post'),
     'scripts/play': {
       ownerId: 'ana',
@@ -50,7 +52,6 @@ beforeEach(async () => {
     },
     ...createFollowDocument('ben', 'ana'),
   });
-  await server.deliverEvents();
 });
 afterEach(() => server.close());
 
@@ -170,6 +171,21 @@ test('reports of a profile wait for a moderator, and change nothing', async () =
   expect(await server.readDocument('profiles/ana')).not.toHaveProperty(
     'status',
   );
+});
+
+test("a report past its reporter's limit is opened, but does not count towards hiding", async () => {
+  await server.writeDocuments({
+    'users/dee/rateLimits/reports': {
+      count: RATE_LIMITS.reports.maxCount,
+      windowEndsAt: Number.MAX_SAFE_INTEGER,
+    },
+  });
+  await sendReports(POST, REPORTER_IDS);
+  expect(await server.readDocument(getReportPath('dee', POST))).toMatchObject({
+    status: 'open',
+    isRateLimited: true,
+  });
+  expect(await readState(POST)).toEqual(LIVE);
 });
 
 test('a late report of an account that is being deleted is dropped', async () => {

@@ -14,7 +14,11 @@ import {
   invokeCallable,
   readServerDocument,
 } from '../support/server';
-import { createTestUser, uploadTestScript } from '../support/sessions';
+import { createTestUser } from '../support/sessions';
+import {
+  createAccountDocument,
+  createScriptDocument,
+} from '../support/troupeServer';
 
 const CUE = {
   scriptId: 'script',
@@ -31,8 +35,7 @@ async function readUsedSeconds(userId: string) {
 
 /** Runs the function in this process, on an engine whose every cue lasts CUE_SECONDS. */
 async function createCaller(quota = {}) {
-  const session = await createTestUser();
-  const { userId } = session;
+  const userId = await createAccountDocument();
   await setQuota(userId, quota);
   const synthesizeSpeech = jest.fn(async ({ text }) => ({
     mp3: Buffer.from(text),
@@ -41,7 +44,7 @@ async function createCaller(quota = {}) {
   const callable = createSynthesizeCue({ ...admin, synthesizeSpeech });
   const requestCue = (fields = {}) =>
     invokeCallable(callable, userId, { ...CUE, ...fields });
-  return { session, userId, synthesizeSpeech, requestCue };
+  return { userId, synthesizeSpeech, requestCue };
 }
 
 describe('the deployed function', () => {
@@ -143,30 +146,43 @@ test('an engine failure is not charged', async () => {
   expect(await readUsedSeconds(userId)).toBe(0);
 });
 
-test('parallel requests never take the meter past 180 s', async () => {
-  const { userId, requestCue } = await createCaller({
-    freeVoiceGrantUsedSeconds: 170,
+/** Holds the engine until two requests have passed their first quota check. */
+function holdUntilSecondCall(synthesizeSpeech) {
+  const synthesize = synthesizeSpeech.getMockImplementation();
+  let releaseCalls;
+  const barrier = new Promise(resolve => (releaseCalls = resolve));
+  synthesizeSpeech.mockImplementation(async cue => {
+    if (synthesizeSpeech.mock.calls.length === 2) {
+      releaseCalls();
+    }
+    await barrier;
+    return synthesize(cue);
   });
+}
+
+test('parallel requests never take the meter past 180 s', async () => {
+  const { userId, synthesizeSpeech, requestCue } = await createCaller({
+    freeVoiceGrantUsedSeconds: 175,
+  });
+  holdUntilSecondCall(synthesizeSpeech);
 
   const results = await Promise.allSettled(
-    times(6, index => requestCue({ text: `Cue ${index}.` })),
+    times(2, index => requestCue({ text: `Cue ${index}.` })),
   );
 
   expect(
     results
       .map(({ reason }) => reason?.details?.refusal ?? reason ?? 'generated')
       .sort(),
-  ).toEqual([
-    ...times(2, () => 'generated'),
-    ...times(4, () => 'voice-time-used'),
-  ]);
+  ).toEqual(['generated', 'voice-time-used']);
   expect(await readUsedSeconds(userId)).toBe(180);
 });
 
 test('parallel requests for one cue are charged once', async () => {
-  const { userId, requestCue } = await createCaller();
+  const { userId, synthesizeSpeech, requestCue } = await createCaller();
+  holdUntilSecondCall(synthesizeSpeech);
 
-  await Promise.all(times(3, () => requestCue()));
+  await Promise.all(times(2, () => requestCue()));
 
   expect(await readUsedSeconds(userId)).toBe(CUE_SECONDS);
 });
@@ -192,7 +208,7 @@ test('a caller past the rate limit is refused', async () => {
 describe('after its script is deleted', () => {
   async function createDeletedCue() {
     const caller = await createCaller();
-    const scriptId = await uploadTestScript(caller.session);
+    const scriptId = await createScriptDocument(caller.userId);
     await caller.requestCue({ scriptId });
     await invokeCallable(
       createDeleteScript({ ...admin, mediaHost: null }),

@@ -3,6 +3,7 @@ import {
   createAccount,
   createBlockDocument,
   createFollowDocument,
+  createLivePost,
   createPostFields,
 } from '../support/feed';
 import { FeedServer } from '../support/feedServer';
@@ -25,14 +26,15 @@ let server: FeedServer;
 beforeEach(async () => {
   server = new FeedServer();
   await server.addUsers(['author', 'reader']);
-  for (const visibility of ['private', 'contacts', 'public']) {
-    await server.writeDocuments({
-      [`posts/${visibility}`]: {
-        ...createPostFields('author', visibility),
-        visibility,
-      },
-    });
-  }
+  await server.seedDocuments({
+    'posts/private': createLivePost('author', 'private', {
+      visibility: 'private',
+    }),
+    'posts/contacts': createLivePost('author', 'contacts', {
+      visibility: 'contacts',
+    }),
+    'posts/public': createLivePost('author', 'public'),
+  });
   await server.writeDocuments(FOLLOW_REQUEST);
   await server.deliverEvents();
 });

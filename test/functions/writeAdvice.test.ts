@@ -3,12 +3,14 @@ import { getAdvicePath } from '../../src/types/advice';
 import { getAttemptsPath } from '../../src/types/attempt';
 import { grantPro } from '../support/plans';
 import { admin, invokeCallable, readServerDocument } from '../support/server';
-import { createTestUser, uploadTestScript } from '../support/sessions';
+import {
+  createAccountDocument,
+  createScriptDocument,
+} from '../support/troupeServer';
 
 async function createAttempt({ isFinished = true } = {}) {
-  const session = await createTestUser();
-  const { userId } = session;
-  const scriptId = await uploadTestScript(session);
+  const userId = await createAccountDocument();
+  const scriptId = await createScriptDocument(userId);
   const reference = admin.firestore.doc(
     `${getAttemptsPath(userId, scriptId)}/first`,
   );

@@ -28,25 +28,32 @@ export class FeedServer {
   private readonly snapshotsByPath = new Map();
   private readonly events = [];
 
-  async addUsers(userIds: string[]) {
-    await Promise.all(
-      userIds.map(userId =>
-        this.firestore.doc(`users/${userId}`).set(createAccount('active')),
+  addUsers(userIds: string[]) {
+    return this.seedDocuments(
+      Object.fromEntries(
+        userIds.map(userId => [`users/${userId}`, createAccount('active')]),
       ),
     );
   }
 
   /** Merges with a new `updatedAt`, as the app does. */
   async writeDocuments(documents: Record<string, object>) {
-    for (const [path, fields] of Object.entries(documents)) {
-      const reference = this.firestore.doc(path);
-      this.snapshotsByPath.set(
-        path,
-        this.snapshotsByPath.get(path) ?? (await reference.get()),
-      );
-      await reference.set(addTimestamp(fields), { merge: true });
+    const batch = this.firestore.batch();
+    for (const snapshot of await this.readSnapshots(Object.keys(documents))) {
+      const { path } = snapshot.ref;
+      if (!this.snapshotsByPath.has(path)) {
+        this.snapshotsByPath.set(path, snapshot);
+      }
+      batch.set(snapshot.ref, addTimestamp(documents[path]), { merge: true });
     }
+    await batch.commit();
     await this.collectEvents();
+  }
+
+  /** Writes a starting state, for which no trigger runs. */
+  async seedDocuments(documents: Record<string, object>) {
+    await this.writeDocuments(documents);
+    this.events.length = 0;
   }
 
   async editInConsole(path: string, fields: object) {
@@ -89,10 +96,16 @@ export class FeedServer {
     return this.project.close();
   }
 
-  private async collectEvents() {
-    const snapshots = await Promise.all(
-      [...this.snapshotsByPath.values()].map(({ ref }) => ref.get()),
+  private readSnapshots(paths: string[]) {
+    return this.firestore.getAll(
+      ...paths.map(path => this.firestore.doc(path)),
     );
+  }
+
+  private async collectEvents() {
+    const snapshots = await this.readSnapshots([
+      ...this.snapshotsByPath.keys(),
+    ]);
     for (const after of snapshots) {
       const { path, id, parent } = after.ref;
       const before = this.snapshotsByPath.get(path);

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createTroupeFunctions } from '../../functions/src/troupes/createTroupeFunctions';
+import { createInitialQuota } from '../../src/types/quota';
+import { createAccount } from './feed';
 import { admin, invokeCallable, readServerDocument } from './server';
 
 /** Runs a troupe callable in this process, at `now`. */
@@ -25,14 +27,13 @@ export function getRefusal(call: Promise<unknown>) {
 }
 
 export async function createAccountDocument() {
+  const { firestore } = admin;
   const userId = randomUUID();
-  await admin.firestore.doc(`users/${userId}`).set({
-    status: 'active',
-    plan: 'free',
-    proRenewsAt: null,
-    firstScriptId: null,
-    createdAt: 0,
-  });
+  await firestore
+    .batch()
+    .set(firestore.doc(`users/${userId}`), createAccount('active'))
+    .set(firestore.doc(`quotas/${userId}`), createInitialQuota(Date.now()))
+    .commit();
   return userId;
 }
 
