@@ -1,4 +1,6 @@
 import countBy from 'lodash/countBy';
+import times from 'lodash/times';
+import { randomUUID } from 'node:crypto';
 import { admin, readServerDocument } from '../support/server';
 import {
   callAs,
@@ -15,6 +17,19 @@ async function joinAsNewUser(code, now?) {
   return getRefusal(
     callAs(await createAccountDocument(), 'joinTroupe', { code }, now),
   );
+}
+
+async function seedMembers(troupeId, ownerId, memberCount) {
+  const memberIds = times(memberCount, () => randomUUID());
+  const troupe = admin.firestore.doc(`troupes/${troupeId}`);
+  const batch = admin.firestore
+    .batch()
+    .update(troupe, { memberIds: [ownerId, ...memberIds] });
+  for (const userId of memberIds) {
+    batch.set(troupe.collection('memberships').doc(userId), { role: 'member' });
+  }
+  await batch.commit();
+  return memberIds;
 }
 
 test('a code in any case and spacing gives access to the shared scripts', async () => {
@@ -86,8 +101,9 @@ test('after ten wrong guesses even the right code waits ten minutes', async () =
 });
 
 test('six joins at once for three places end with exactly 20 members', async () => {
-  const { troupeId, ownerId, memberIds, code, readTroupe, readScript } =
-    await createServerTroupe(16);
+  const { troupeId, ownerId, code, readTroupe, readScript } =
+    await createServerTroupe(0);
+  const memberIds = await seedMembers(troupeId, ownerId, 16);
   const userIds = await Promise.all(
     Array.from({ length: 6 }, createAccountDocument),
   );

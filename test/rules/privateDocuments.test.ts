@@ -1,29 +1,18 @@
 import { testFieldRules } from '../support/fieldRules';
+import { listAllowedUsers } from '../support/listAllowedUsers';
 import { setUpRules } from '../support/rules';
 import { PRIVATE_DOCUMENTS } from './privateDocuments';
 
-const { canRead, canWrite, canDelete, seedDocuments } = setUpRules([
-  'owner',
-  'stranger',
-]);
-
-/** Null is signed out. */
-async function listAllowedUsers(attempt) {
-  const userIds = ['owner', 'stranger', null];
-  const allowedIds = [];
-  for (const userId of userIds) {
-    if (await attempt(userId)) {
-      allowedIds.push(userId);
-    }
-  }
-  return allowedIds;
-}
+const USER_IDS = ['owner', 'stranger'];
+const { canRead, canWrite, canDelete, seedDocuments } = setUpRules(USER_IDS);
 
 async function getAccess(path: string, fields: object) {
   return {
-    write: await listAllowedUsers(userId => canWrite(userId, path, fields)),
-    read: await listAllowedUsers(userId => canRead(userId, path)),
-    delete: await listAllowedUsers(userId => canDelete(userId, path)),
+    write: await listAllowedUsers(USER_IDS, userId =>
+      canWrite(userId, path, fields),
+    ),
+    read: await listAllowedUsers(USER_IDS, userId => canRead(userId, path)),
+    delete: await listAllowedUsers(USER_IDS, userId => canDelete(userId, path)),
   };
 }
 

@@ -1,5 +1,6 @@
 import { collection, getDocs, query, where } from 'firebase/firestore';
 import { testFieldRules } from '../support/fieldRules';
+import { listAllowedUsers } from '../support/listAllowedUsers';
 import { isAllowed, setUpRules } from '../support/rules';
 
 const USER_IDS = ['owner', 'member', 'removed', 'stranger'];
@@ -16,13 +17,6 @@ const comment = {
   body: 'Slower here.',
   createdAt: 1,
 };
-
-/** Returns the users that `attempt` succeeds for. Null is signed out. */
-async function listAllowedUsers(attempt) {
-  const userIds = [...USER_IDS, null];
-  const results = await Promise.all(userIds.map(userId => attempt(userId)));
-  return userIds.filter((_, index) => results[index]);
-}
 
 function canQuery(userId, path, ...filters) {
   return isAllowed(
@@ -61,10 +55,9 @@ describe('troupes', () => {
     'scripts/play/castings/member',
     COMMENT_PATH,
   ])('only members read %s', async path => {
-    expect(await listAllowedUsers(userId => canRead(userId, path))).toEqual([
-      'owner',
-      'member',
-    ]);
+    expect(
+      await listAllowedUsers(USER_IDS, userId => canRead(userId, path)),
+    ).toEqual(['owner', 'member']);
   });
 
   test.each([
@@ -73,7 +66,9 @@ describe('troupes', () => {
     ['troupes/players/memberships/member', { role: 'owner' }],
   ])('nobody writes %s', async (path, fields) => {
     expect(
-      await listAllowedUsers(userId => canWrite(userId, path, fields)),
+      await listAllowedUsers(USER_IDS, userId =>
+        canWrite(userId, path, fields),
+      ),
     ).toEqual([]);
   });
 
@@ -82,14 +77,14 @@ describe('troupes', () => {
     'troupes/players/memberships/member',
     COMMENT_PATH,
   ])('nobody deletes %s', async path => {
-    expect(await listAllowedUsers(userId => canDelete(userId, path))).toEqual(
-      [],
-    );
+    expect(
+      await listAllowedUsers(USER_IDS, userId => canDelete(userId, path)),
+    ).toEqual([]);
   });
 
   test("only a user lists that user's troupes", async () => {
     expect(
-      await listAllowedUsers(userId =>
+      await listAllowedUsers(USER_IDS, userId =>
         canQuery(
           userId,
           'troupes',
@@ -101,7 +96,7 @@ describe('troupes', () => {
 
   test('nobody looks a troupe up by its code', async () => {
     expect(
-      await listAllowedUsers(userId =>
+      await listAllowedUsers(USER_IDS, userId =>
         canQuery(userId, 'troupes', where('inviteCode', '==', 'K7MQ4XHD')),
       ),
     ).toEqual([]);
@@ -111,7 +106,7 @@ describe('troupes', () => {
 describe('castings', () => {
   test('only members publish a casting', async () => {
     expect(
-      await listAllowedUsers(userId =>
+      await listAllowedUsers(USER_IDS, userId =>
         canWrite(userId, `scripts/play/castings/${userId}`, {
           userId,
           characterIds: ['c2'],
@@ -139,7 +134,7 @@ describe('castings', () => {
 describe('comments', () => {
   test('only members create one', async () => {
     expect(
-      await listAllowedUsers(userId =>
+      await listAllowedUsers(USER_IDS, userId =>
         canWrite(userId, `${NEW_COMMENT_PATH}-${userId}`, {
           ...comment,
           authorId: userId,
@@ -173,13 +168,15 @@ describe('comments', () => {
 
   test('only the author repeats its creation', async () => {
     expect(
-      await listAllowedUsers(userId => canWrite(userId, COMMENT_PATH, comment)),
+      await listAllowedUsers(USER_IDS, userId =>
+        canWrite(userId, COMMENT_PATH, comment),
+      ),
     ).toEqual(['member']);
   });
 
   test('only the author marks it deleted', async () => {
     expect(
-      await listAllowedUsers(userId =>
+      await listAllowedUsers(USER_IDS, userId =>
         canWrite(userId, COMMENT_PATH, { isDeleted: true, body: '' }),
       ),
     ).toEqual(['member']);
@@ -205,13 +202,13 @@ describe('comments', () => {
   test('only the author reads it before it is published', async () => {
     await seedDocuments({ [COMMENT_PATH]: comment });
     expect(
-      await listAllowedUsers(userId => canRead(userId, COMMENT_PATH)),
+      await listAllowedUsers(USER_IDS, userId => canRead(userId, COMMENT_PATH)),
     ).toEqual(['member']);
   });
 
   test('only members query by their own audience', async () => {
     expect(
-      await listAllowedUsers(userId =>
+      await listAllowedUsers(USER_IDS, userId =>
         canQuery(
           userId,
           'scripts/play/comments',
@@ -223,7 +220,7 @@ describe('comments', () => {
 
   test('nobody queries without an audience', async () => {
     expect(
-      await listAllowedUsers(userId =>
+      await listAllowedUsers(USER_IDS, userId =>
         canQuery(userId, 'scripts/play/comments'),
       ),
     ).toEqual([]);
