@@ -1,6 +1,7 @@
 import type { Devices } from '../device/Devices';
 import { AccountEraser } from './account/AccountEraser';
 import { AuthService } from './account/AuthService';
+import { checkAccountDeletion } from './account/checkAccountDeletion';
 import { FirebaseBackend } from './backend/FirebaseBackend';
 import type { FirebaseClient } from './backend/firebaseClient';
 import { SessionManager } from './session/SessionManager';
@@ -28,20 +29,27 @@ export function createServices(
 ): Services {
   const deviceStorage = new JsonStorage(devices.storage, 'cuelight/device/');
   const auth = new AuthService(firebase.auth, devices.appleSignIn);
-  const accountEraser = new AccountEraser(auth, devices, deviceStorage);
+  const accountEraser = new AccountEraser(
+    auth,
+    devices,
+    deviceStorage,
+    userId => checkAccountDeletion(firebase.functions, userId),
+  );
+  const sessions = new SessionManager({
+    auth,
+    devices,
+    deviceStorage,
+    modules: [...sessionModules, accountEraser.sessionModule],
+    createBackend: userId =>
+      new FirebaseBackend(firebase, userId, devices.connectivity),
+  });
+  accountEraser.watchSignedOutAccounts(sessions);
   return {
     devices,
     firebase,
     auth,
     accountEraser,
+    sessions,
     displaySettings: new StoredValue(deviceStorage, displaySettingsDefinition),
-    sessions: new SessionManager({
-      auth,
-      devices,
-      deviceStorage,
-      modules: [...sessionModules, accountEraser.sessionModule],
-      createBackend: userId =>
-        new FirebaseBackend(firebase, userId, devices.connectivity),
-    }),
   };
 }

@@ -9,6 +9,13 @@ export const deleteAccountCallable = defineCallable({
   refusals: { 'sign-in-required': 'Sign in again, then delete your account.' },
 });
 
+export const checkAccountDeletionCallable = defineCallable({
+  name: 'checkAccountDeletion',
+  request: z.object({ userId: idSchema }),
+  response: z.object({ isDeleted: z.boolean() }),
+  refusals: {},
+});
+
 /** An export is fetched in parts, because one response holds at most 32 MB. */
 const exportPartSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('account') }),

@@ -5,6 +5,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 import type { MediaContext } from '../media/MediaContext';
 import type { CoreContext } from '../shared/CoreContext';
 import { BULK_OPTIONS } from '../shared/globalOptions';
+import { createCheckAccountDeletion } from './checkAccountDeletion';
 import { createDeleteAccount } from './deleteAccount';
 import { createDeletionJob, runDeletionJob } from './deletionJob';
 import { createExportAccountData } from './exportAccountData';
@@ -29,6 +30,7 @@ export function createDeletionFunctions(
 ): Record<string, unknown> {
   return {
     deleteAccount: createDeleteAccount(context),
+    checkAccountDeletion: createCheckAccountDeletion(context),
     exportAccountData: createExportAccountData(context),
     onDeletionJobCreated: onDocumentCreated(
       { ...BULK_OPTIONS, document: 'deletionJobs/{userId}' },

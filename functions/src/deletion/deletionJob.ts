@@ -1,5 +1,6 @@
 import { FirebaseAuthError, type Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import { createHash } from 'node:crypto';
 import { z } from 'zod';
 import { toPlainDocument } from '../../../src/types/firestoreData';
 import { scriptSchema } from '../../../src/types/script';
@@ -25,6 +26,11 @@ const deletionJobSchema = z.object({
   requestedAt: z.number(),
 });
 
+/** The permanent record that an account was deleted, which holds no user id. Server only. */
+export function getTombstonePath(userId: string): string {
+  return `deletedAccounts/${createHash('sha256').update(userId).digest('hex')}`;
+}
+
 /** Ends the user's access and hides their public content, in one commit. Idempotent. */
 export function createDeletionJob(
   { firestore, now }: CoreContext,
@@ -36,6 +42,7 @@ export function createDeletionJob(
     if (account.get('status') === 'active') {
       transaction.update(account.ref, addTimestamp({ status: 'deleting' }));
       transaction.delete(firestore.doc(`profiles/${userId}`));
+      transaction.set(firestore.doc(getTombstonePath(userId)), {});
       transaction.set(firestore.doc(`deletionJobs/${userId}`), {
         keepsSharedScripts,
         requestedAt: now(),

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { Devices } from '../../device/Devices';
-import { getAccountStorage } from '../session/openSession';
+import { getAccountStorage, listStoredUserIds } from '../session/openSession';
 import type { SessionModule } from '../session/Session';
+import type { SessionManager } from '../session/SessionManager';
 import type { JsonStorage } from '../storage/JsonStorage';
 import { defineAccountCollection } from './accountRecords';
 import type { AuthService } from './AuthService';
@@ -26,6 +27,7 @@ export class AccountEraser {
     private readonly auth: AuthService,
     private readonly devices: Devices,
     private readonly deviceStorage: JsonStorage,
+    private readonly checkDeletion: (userId: string) => Promise<boolean>,
   ) {
     this.repeatPendingErasure().catch(() => undefined);
   }
@@ -41,6 +43,31 @@ export class AccountEraser {
       .catch(() => undefined);
     await this.auth.deleteLogin(session.userId);
     await this.eraseData(session.userId);
+  }
+
+  /** Covers a deletion that this phone missed. A failed check is repeated at the next start or reconnection. */
+  watchSignedOutAccounts({ state }: Pick<SessionManager, 'state'>): void {
+    const { connectivity } = this.devices;
+    const checkAccounts = (): void => {
+      const current = state.getState();
+      if (current.status !== 'loading' && connectivity.isOnline()) {
+        this.eraseDeletedAccounts(
+          current.status === 'signedIn' ? current.session.userId : null,
+        ).catch(() => undefined);
+      }
+    };
+    state.subscribe(checkAccounts);
+    connectivity.subscribe(checkAccounts);
+  }
+
+  private async eraseDeletedAccounts(
+    signedInUserId: string | null,
+  ): Promise<void> {
+    for (const userId of await listStoredUserIds(this.devices)) {
+      if (userId !== signedInUserId && (await this.checkDeletion(userId))) {
+        await this.eraseData(userId);
+      }
+    }
   }
 
   private async repeatPendingErasure(): Promise<void> {

@@ -1,3 +1,4 @@
+import uniq from 'lodash/uniq';
 import { z } from 'zod';
 import type { Devices } from '../../device/Devices';
 import type { Backend } from '../backend/Backend';
@@ -9,6 +10,8 @@ import { Outbox } from '../sync/Outbox';
 import { RecordStore } from '../sync/RecordStore';
 import { sendWriteOperation } from './sendWriteOperation';
 import type { OperationHandler, Session, SessionModule } from './Session';
+
+const ACCOUNTS_PREFIX = 'cuelight/accounts/';
 
 const GENERIC_HANDLERS: Record<string, OperationHandler> = {
   write: sendWriteOperation,
@@ -31,12 +34,20 @@ interface SessionOptions {
   modules: readonly SessionModule[];
 }
 
+/** The user ids of the accounts that have a copy on this phone. */
+export async function listStoredUserIds({
+  storage,
+}: Pick<Devices, 'storage'>): Promise<string[]> {
+  const keys = await new JsonStorage(storage, ACCOUNTS_PREFIX).listKeys();
+  return uniq(keys.map(key => key.slice(0, key.indexOf('/'))));
+}
+
 /** The root of everything that key-value storage holds for one account. */
 export function getAccountStorage(
   { storage }: Pick<Devices, 'storage'>,
   userId: string,
 ): JsonStorage {
-  return new JsonStorage(storage, `cuelight/accounts/${userId}/`);
+  return new JsonStorage(storage, `${ACCOUNTS_PREFIX}${userId}/`);
 }
 
 export async function openSession({
