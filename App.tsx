@@ -14,7 +14,9 @@ export function App({ services }: { services: Services }): ReactElement {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <AppearanceProvider>
-            <CrashBoundary>
+            <CrashBoundary
+              onReset={() => services.sessions.retryFailedTransition()}
+            >
               <SessionSwitch />
             </CrashBoundary>
           </AppearanceProvider>

@@ -8,7 +8,7 @@ interface CrashBoundaryState {
 }
 
 export class CrashBoundary extends Component<
-  { children: ReactNode },
+  { children: ReactNode; onReset(): void },
   CrashBoundaryState
 > {
   override state: CrashBoundaryState = { errorText: null };
@@ -27,7 +27,10 @@ export class CrashBoundary extends Component<
           footer={
             <Button
               label="Back to Library"
-              onPress={() => this.setState({ errorText: null })}
+              onPress={() => {
+                this.props.onReset();
+                this.setState({ errorText: null });
+              }}
             />
           }
         >

@@ -13,7 +13,7 @@ const LAST_USER_KEY = 'lastUserId';
 type SessionState =
   | { status: 'loading' }
   | { status: 'signedOut' }
-  | { status: 'failed'; error: unknown }
+  | { status: 'failed'; error: unknown; transition: () => Promise<void> }
   | { status: 'signedIn'; session: Session };
 
 interface SessionManagerOptions {
@@ -46,13 +46,22 @@ export class SessionManager {
     );
   }
 
+  /** Repeats the transition that failed to open a session, if one did. */
+  retryFailedTransition(): void {
+    const current = this.state.getState();
+    if (current.status === 'failed') {
+      this.state.setState({ status: 'loading' }, true);
+      this.runTransition(current.transition);
+    }
+  }
+
   private runTransition(transition: () => Promise<void>): void {
     this.lastTransition = this.lastTransition
       .then(transition)
       .catch((error: unknown) => {
         // An open session stays usable; the steps after it opens are repeated at the next start.
         if (this.state.getState().status !== 'signedIn') {
-          this.state.setState({ status: 'failed', error }, true);
+          this.state.setState({ status: 'failed', error, transition }, true);
         }
       });
   }
