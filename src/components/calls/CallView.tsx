@@ -6,12 +6,13 @@ import { useStore } from 'zustand';
 import { useCameraToggle } from '../../hooks/calls/useCameraToggle';
 import { useTroupeMembers } from '../../hooks/troupes/useTroupeMembers';
 import { useTroupeScripts } from '../../hooks/troupes/useTroupeScripts';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useSession } from '../../hooks/useServices';
 import type { CallEngine } from '../../services/calls/CallEngine';
 import { listTiles } from '../../services/calls/listTiles';
 import { space } from '../../theme/tokens';
 import type { Troupe } from '../../types/troupe';
-import { Button, IconButton, Screen, StatusView } from '../ui';
+import { Button, ConfirmSheet, IconButton, Screen, StatusView } from '../ui';
 import { CallNotice } from './CallNotice';
 import { CallPanel } from './CallPanel';
 import { CallScript } from './CallScript';
@@ -41,6 +42,8 @@ export function CallView({
   const [scriptChoice, setScriptChoice] = useState<boolean>();
   const isScriptShown = scriptChoice ?? scripts.length > 0;
   const toggleCamera = useCameraToggle(engine, cameraAccess);
+  const [isConfirmingLeave, setIsConfirmingLeave] = useState(false);
+  useAndroidBack(state.closeMessage === null, () => setIsConfirmingLeave(true));
 
   if (state.closeMessage !== null) {
     return (
@@ -95,6 +98,16 @@ export function CallView({
             onMove={(scriptId, lineId) => engine.moveToLine(scriptId, lineId)}
           />
         </View>
+      )}
+      {isConfirmingLeave && (
+        <ConfirmSheet
+          title="Leave the call?"
+          message="You can join again for as long as someone is in it."
+          confirmLabel="Leave"
+          cancelLabel="Stay"
+          onConfirm={onLeave}
+          onClose={() => setIsConfirmingLeave(false)}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, StyleSheet } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { usePalette } from '../../theme/appearance';
 import { SidePanelMenu, type AppSection } from './SidePanelMenu';
 
@@ -21,19 +22,7 @@ export function SidePanel({
   // A closed panel renders nothing, so that screen readers cannot reach it off screen.
   const [isMoving, setIsMoving] = useState(false);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onOpenChange(false);
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isOpen, onOpenChange]);
+  useAndroidBack(isOpen, () => onOpenChange(false));
 
   return (
     <Drawer
