@@ -33,7 +33,11 @@ export const PRIVACY_SECTIONS = [
   },
   {
     title: 'Reports',
-    text: 'A moderator sees what you report and that you reported it. Its author is never told who did.',
+    text: 'A moderator sees the post, comment or profile that you report, your reason, and that you reported it. Its author is never told who did.',
+  },
+  {
+    title: "Cuelight's staff and moderators",
+    text: 'Private means hidden from other actors: your backup is not end-to-end encrypted. Staff and moderators with access to the database can read all of it, including scripts, notes, test answers, comments, private posts and purchases. Staff who run the servers can also see your email and open your backed-up takes, recordings and photos. None of them can see your password or card, or watch a call.',
   },
   {
     title: 'Video calls',
@@ -45,6 +49,6 @@ export const PRIVACY_SECTIONS = [
   },
   {
     title: 'Leaving',
-    text: 'You can export your data from Settings, and delete your account from Account. Access ends at once, and your data is removed within 30 days, apart from the text of scripts that stay with a troupe.',
+    text: 'You can export your data from Settings, and delete your account from Account. Access ends at once, and your data is removed within 30 days, apart from the text of scripts that stay with a troupe, and scrambled records that the account was deleted and its receipts were used. Your other phones erase their copy once they are online with Cuelight open.',
   },
 ] as const;
