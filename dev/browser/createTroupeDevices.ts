@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type {
   CameraPermission,
+  PendingInvite,
   TroupeDevices,
 } from '../../src/device/troupeDevices';
 import { findLinkedCode } from '../../src/types/inviteCode';
@@ -14,16 +15,16 @@ const cameraPermission: CameraPermission = {
 
 /** The preview opens an invite link from its URL fragment: /#cuelight://join/CODE */
 export function createTroupeDevices(): TroupeDevices {
-  const pendingInviteCode = createStore<string | null>(() => null);
+  const pendingInvite = createStore<PendingInvite | null>(() => null);
   const consumeFragment = (): void => {
     const { hash, pathname, search } = window.location;
     const code = findLinkedCode(hash);
     if (code !== undefined) {
       window.history.replaceState(null, '', pathname + search);
-      pendingInviteCode.setState(code);
+      pendingInvite.setState({ code, receivedAt: Date.now() });
     }
   };
   consumeFragment();
   window.addEventListener('hashchange', consumeFragment);
-  return { cameraPermission, QrScanner: BrowserQrScanner, pendingInviteCode };
+  return { cameraPermission, QrScanner: BrowserQrScanner, pendingInvite };
 }

@@ -14,10 +14,16 @@ export interface QrScannerProps {
   onError(): void;
 }
 
+export interface PendingInvite {
+  code: string;
+  /** Epoch milliseconds. */
+  receivedAt: number;
+}
+
 export interface TroupeDevices {
   cameraPermission: CameraPermission;
   /** Fills its parent with the back camera. Needs the camera permission. */
   QrScanner: ComponentType<QrScannerProps>;
-  /** The code of the last invite link that opened the app, until its reader resets it to null. */
-  pendingInviteCode: StoreApi<string | null>;
+  /** The last invite link that opened the app, until its reader resets it to null. */
+  pendingInvite: StoreApi<PendingInvite | null>;
 }

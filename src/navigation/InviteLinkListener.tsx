@@ -3,21 +3,21 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { useStore } from 'zustand';
+import { usePendingInviteCode } from '../hooks/troupes/usePendingInviteCode';
 import { useDevices } from '../hooks/useServices';
 
-/** Opens the join screen for an invite link. One that arrives while signed out waits for this to mount. */
+/** Opens the join screen, which asks for confirmation. A link that arrives while signed out waits for this to mount. */
 export function InviteLinkListener(): null {
-  const { pendingInviteCode } = useDevices();
-  const code = useStore(pendingInviteCode);
+  const { pendingInvite } = useDevices();
+  const code = usePendingInviteCode();
   const container = useContext(NavigationContainerRefContext);
 
   useEffect(() => {
     if (container && code !== null) {
-      pendingInviteCode.setState(null);
+      pendingInvite.setState(null);
       container.dispatch(StackActions.push('JoinTroupe', { code }));
     }
-  }, [container, code, pendingInviteCode]);
+  }, [container, code, pendingInvite]);
 
   return null;
 }

@@ -9,6 +9,8 @@ import {
   TextField,
 } from '../components/ui';
 import { useJoinTroupe } from '../hooks/troupes/useJoinTroupe';
+import { useProfile } from '../hooks/useAccount';
+import { useSession } from '../hooks/useServices';
 import { fontFamily, typeScale } from '../theme/tokens';
 import { INVITE_CODE_LENGTH, formatInviteCode } from '../types/inviteCode';
 
@@ -27,6 +29,7 @@ export function JoinTroupeScreen({
   onOpenTroupe,
 }: JoinTroupeScreenProps): ReactElement {
   const [text, setText] = useState(formatInviteCode(linkedCode ?? ''));
+  const profile = useProfile(useSession().userId);
   const joining = useJoinTroupe(onOpenTroupe);
   return (
     <Screen
@@ -45,6 +48,7 @@ export function JoinTroupeScreen({
         {linkedCode ? "You're invited" : 'Type your invite code'}
       </AppText>
       <AppText tone="quiet">
+        {profile && `You'll join as ${profile.displayName}. `}
         The troupe's scripts appear in your Library. Its members see your name
         and who you play, never your notes or progress.
       </AppText>
@@ -62,7 +66,9 @@ export function JoinTroupeScreen({
         onSubmitEditing={() => joining.run(text)}
         style={styles.code}
       />
-      {!linkedCode && (
+      {linkedCode ? (
+        <Button variant="link" label="Not now" onPress={onBack} />
+      ) : (
         <Button
           variant="link"
           icon={ScanQrCode}

@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppleSignInSection } from '../components/account/AppleSignInSection';
 import { CredentialsForm } from '../components/account/CredentialsForm';
+import { PendingInviteBanner } from '../components/account/PendingInviteBanner';
+import { PrivacyLink } from '../components/account/PrivacyLink';
 import { AppText, CueLamp, Screen, Segments } from '../components/ui';
 import { space } from '../theme/tokens';
 
@@ -21,6 +23,7 @@ export function SignInScreen(): ReactElement {
           and send the tape.
         </AppText>
       </View>
+      <PendingInviteBanner />
       <Segments
         label="Account"
         options={MODES}
@@ -32,6 +35,7 @@ export function SignInScreen(): ReactElement {
       <AppText variant="caption" tone="quiet" isCentered style={styles.promise}>
         Your scripts stay private unless you share them. No ads, no tracking.
       </AppText>
+      <PrivacyLink />
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
 import './support/mockNativeLibraries';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { setLogLevel } from 'firebase/firestore';
 import { readdirSync, readFileSync } from 'node:fs';
+import { DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { Drawer } from 'react-native-drawer-layout';
 import { setGenericPassword } from 'react-native-keychain';
 import { SHORT_SCRIPT } from '../support/scripts';
 import { flushFileOperations } from '../support/takes';
@@ -13,6 +15,11 @@ import {
   renderReleaseEntry,
 } from './support/releaseEntry';
 import { signIn, storeSampleRecords } from './support/signInOffline';
+
+// The preset resolves to the iOS BackHandler, which never calls a listener.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
+);
 
 const ROUTES_DIRECTORY = 'src/navigation/routes';
 const routeNames = readdirSync(ROUTES_DIRECTORY).flatMap(
@@ -44,13 +51,57 @@ function listLoggedErrors() {
   );
 }
 
+/** Android gives the press to the front modal's dialog, and to BackHandler only if there is none. */
+function pressAndroidBack() {
+  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  return act(async () =>
+    modal
+      ? modal.props.onRequestClose()
+      : DeviceEventEmitter.emit('hardwareBackPress'),
+  );
+}
+
+function pressButton(label) {
+  return act(async () => fireEvent.press(screen.getByLabelText(label)));
+}
+
+function getNavigation() {
+  const [{ props }] = screen.UNSAFE_root.findAll(
+    node => node.props.navigation?.navigate,
+  );
+  return props.navigation;
+}
+
+function getRouteName() {
+  return getNavigation().getState().routes.at(-1).name;
+}
+
+async function launchApp() {
+  renderReleaseEntry();
+  await act(flushFileOperations);
+}
+
+function receiveInviteLink(ageMinutes) {
+  getServices().devices.pendingInvite.setState({
+    code: 'K7MQ4XHD',
+    receivedAt: Date.now() - ageMinutes * 60000,
+  });
+}
+
+beforeEach(() => getServices().devices.pendingInvite.setState(null));
 afterEach(() => logError.mockClear());
 afterAll(() => deleteApp(getServices().firebase.auth.app));
 
 test('a first launch of the release shows the sign-in form', async () => {
-  renderReleaseEntry();
-  await act(flushFileOperations);
+  await launchApp();
   expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('the sign-in screen can discard a pending invite', async () => {
+  receiveInviteLink(0);
+  await launchApp();
+  await pressButton('Ignore the invite');
+  expect(getServices().devices.pendingInvite.getState()).toBeNull();
 });
 
 describe('signed in', () => {
@@ -72,6 +123,12 @@ describe('signed in', () => {
 
   afterAll(() => session.close());
 
+  async function openRoute(routeName, params = routeParams) {
+    await launchApp();
+    await act(async () => getNavigation().navigate(routeName, params));
+    await act(flushFileOperations);
+  }
+
   test('the tokens are stored in the keychain', () => {
     expect(setGenericPassword).toHaveBeenCalledWith(
       expect.any(String),
@@ -81,17 +138,99 @@ describe('signed in', () => {
   });
 
   test.each(routeNames)('%s renders without an error', async routeName => {
-    renderReleaseEntry();
-    await act(flushFileOperations);
-    const [{ props }] = screen.UNSAFE_root.findAll(
-      node => node.props.navigation?.navigate,
-    );
-
-    await act(async () => props.navigation.navigate(routeName, routeParams));
-    await act(flushFileOperations);
+    await openRoute(routeName);
 
     expect(listLoggedErrors()).toEqual([]);
-    expect(props.navigation.getState().routes.at(-1).name).toBe(routeName);
+    expect(getRouteName()).toBe(routeName);
     expect(listStringsOutsideText(screen.UNSAFE_root)).toEqual([]);
+  });
+
+  test.each([
+    ['Script', 'Script options'],
+    ['Troupes', 'New troupe'],
+    ['Troupe', 'Enlarge the QR code'],
+    ['Settings', 'Export my data'],
+  ])('on %s, "%s" opens a sheet without an error', async (routeName, label) => {
+    await openRoute(routeName);
+    await pressButton(label);
+
+    expect(screen.getByLabelText('Close')).toBeOnTheScreen();
+    expect(listLoggedErrors()).toEqual([]);
+    expect(listStringsOutsideText(screen.UNSAFE_root)).toEqual([]);
+  });
+
+  test.each([
+    [5, 'JoinTroupe'],
+    [16, 'Library'],
+  ])(
+    'an invite link from %i minutes ago leads to %s',
+    async (ageMinutes, routeName) => {
+      receiveInviteLink(ageMinutes);
+      await launchApp();
+      expect(getRouteName()).toBe(routeName);
+    },
+  );
+
+  describe("Android's back button", () => {
+    let platformMock;
+    beforeAll(() => {
+      platformMock = jest.replaceProperty(Platform, 'OS', 'android');
+    });
+    afterAll(() => platformMock.restore());
+
+    test('closes a sheet, and then its screen', async () => {
+      await openRoute('Settings');
+      await pressButton('Sign out');
+
+      await pressAndroidBack();
+      expect(screen.queryByText('Sign out?')).toBeNull();
+      expect(getRouteName()).toBe('Settings');
+
+      await pressAndroidBack();
+      expect(getRouteName()).toBe('Library');
+    });
+
+    test('closes the side panel', async () => {
+      await launchApp();
+      await pressButton('Open menu');
+      const drawer = screen.UNSAFE_getByType(Drawer);
+      expect(drawer.props.open).toBe(true);
+
+      await pressAndroidBack();
+      expect(drawer.props.open).toBe(false);
+    });
+
+    test('asks before discarding text typed in a sheet', async () => {
+      await openRoute('Troupes');
+      await pressButton('New troupe');
+      fireEvent.changeText(screen.getByLabelText('Troupe name'), 'Quay');
+
+      await pressAndroidBack();
+      await pressButton('Keep editing');
+      expect(screen.getByDisplayValue('Quay')).toBeOnTheScreen();
+    });
+
+    test('asks before discarding text typed on a screen', async () => {
+      await openRoute('NewPost', { takeId: 'take' });
+      await act(async () =>
+        fireEvent.changeText(screen.getByLabelText('Caption'), 'Callback'),
+      );
+
+      await pressAndroidBack();
+      expect(getRouteName()).toBe('NewPost');
+
+      await pressButton('Discard');
+      expect(getRouteName()).toBe('Library');
+    });
+
+    test('asks before leaving a call', async () => {
+      await openRoute('Call');
+
+      await pressAndroidBack();
+      expect(getRouteName()).toBe('Call');
+
+      await pressButton('Leave');
+      expect(getRouteName()).toBe('Library');
+    });
   });
 });

@@ -20,19 +20,19 @@ async function launchApp(initialUrl = null) {
 }
 
 test('keeps the code of the link that launched the app', async () => {
-  const { pendingInviteCode } = await launchApp('cuelight://join/K7MQ4XHD');
-  expect(pendingInviteCode.getState()).toBe('K7MQ4XHD');
+  const { pendingInvite } = await launchApp('cuelight://join/K7MQ4XHD');
+  expect(pendingInvite.getState().code).toBe('K7MQ4XHD');
 });
 
 test('keeps the code of a link that arrives while the app runs', async () => {
-  const { pendingInviteCode, openUrl } = await launchApp();
+  const { pendingInvite, openUrl } = await launchApp();
   openUrl('cuelight://join/K7MQ4XHD');
-  expect(pendingInviteCode.getState()).toBe('K7MQ4XHD');
+  expect(pendingInvite.getState().code).toBe('K7MQ4XHD');
 });
 
 test('ignores a link that is no invite', async () => {
-  const { pendingInviteCode } = await launchApp('file:///sides.pdf');
-  expect(pendingInviteCode.getState()).toBeNull();
+  const { pendingInvite } = await launchApp('file:///sides.pdf');
+  expect(pendingInvite.getState()).toBeNull();
 });
 
 test('checks the camera permission without a prompt', async () => {

@@ -2,15 +2,15 @@ import { Camera } from 'expo-camera';
 import { Linking } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { findLinkedCode } from '../../types/inviteCode';
-import type { TroupeDevices } from '../troupeDevices';
+import type { PendingInvite, TroupeDevices } from '../troupeDevices';
 import { QrScanner } from './QrScanner';
 
 export function createTroupeDevices(): TroupeDevices {
-  const pendingInviteCode = createStore<string | null>(() => null);
+  const pendingInvite = createStore<PendingInvite | null>(() => null);
   const handleUrl = (url: string | null | undefined): void => {
     const code = findLinkedCode(url ?? '');
     if (code !== undefined) {
-      pendingInviteCode.setState(code);
+      pendingInvite.setState({ code, receivedAt: Date.now() });
     }
   };
   void Linking.getInitialURL().then(handleUrl);
@@ -23,6 +23,6 @@ export function createTroupeDevices(): TroupeDevices {
         (await Camera.requestCameraPermissionsAsync()).granted,
     },
     QrScanner,
-    pendingInviteCode,
+    pendingInvite,
   };
 }

@@ -89,7 +89,10 @@ jest.mock('react-native-safe-area-context', () => ({
 jest.mock('react-native-share', () => ({}));
 jest.mock('react-native-video', () => 'Video');
 jest.mock('react-native-video-trim', () => mockNativeObject());
-jest.mock('react-native-webrtc', () => ({}));
+// The microphone never opens, so a call stays on its joining state.
+jest.mock('react-native-webrtc', () => ({
+  mediaDevices: { getUserMedia: () => new Promise(() => {}) },
+}));
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );
