@@ -74,7 +74,7 @@ test('three members rehearse on a video call', async ({
 
   await test.step('one answers, and one dismisses and joins later', async () => {
     await startCall(olga);
-    await expect(getText(masha, 'Olga started a video call')).toBeVisible();
+    await expect(getText(masha, 'Video call from Olga')).toBeVisible();
     await expectAccessible(masha);
     await getButton(irina, 'Dismiss').click();
     await openTroupe(irina);

@@ -86,7 +86,6 @@ export function CallView({
       <View style={styles.tiles}>
         <TileGrid
           tiles={tiles}
-          isCompact={isScriptShown}
           TrackView={engine.media.TrackView}
         />
       </View>

@@ -52,7 +52,7 @@ function IncomingCall({
             {troupe.name}
           </AppText>
           <AppText variant="caption" tone="quiet" numberOfLines={2}>
-            {starterName ?? 'A member'} started a video call
+            Video call from {starterName ?? 'a member'}
           </AppText>
         </View>
       </View>

@@ -50,7 +50,7 @@ export function TileView({
       {!tile.videoTrack && !isNameOnly && (
         <View style={styles.placeholder}>
           {statusLabel ? (
-            <AppText variant="micro" tone="quiet" numberOfLines={1}>
+            <AppText variant="micro" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.3}>
               {statusLabel}…
             </AppText>
           ) : (
