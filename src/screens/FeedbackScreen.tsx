@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ThreadCard } from '../components/comments/ThreadCard';
 import { ThreadLine } from '../components/comments/ThreadLine';
 import { ThreadSheet } from '../components/comments/ThreadSheet';
@@ -16,7 +16,6 @@ import {
 } from '../components/ui';
 import { useCommentThreads } from '../hooks/troupes/useCommentThreads';
 import { useTroupes } from '../hooks/troupes/useTroupes';
-import { useIsOnline } from '../hooks/useIsOnline';
 import { useSession } from '../hooks/useServices';
 import { useToast } from '../hooks/useToast';
 import {
@@ -39,7 +38,6 @@ export function FeedbackScreen({
   onOpenLine,
 }: FeedbackScreenProps): ReactElement {
   const session = useSession();
-  const isOnline = useIsOnline();
   const { showError } = useToast();
   const { troupes } = useTroupes();
   const { isLoaded, threads } = useCommentThreads({ troupeId });
@@ -49,11 +47,13 @@ export function FeedbackScreen({
   const hasUnread = threads.some(
     ({ unreadComments }) => unreadComments.length > 0,
   );
+  const hasThreads = isLoaded && threads.length > 0;
+  const offlineBanner = <OfflineBanner message="New comments arrive when you're back online." />;
 
   return (
     <Screen
       title="Feedback"
-      isScrollable={false}
+      isScrollable={!hasThreads}
       onBack={onBack}
       headerRight={
         hasUnread && (
@@ -65,11 +65,7 @@ export function FeedbackScreen({
         )
       }
     >
-      {!isOnline && (
-        <View style={styles.banner}>
-          <OfflineBanner message="New comments arrive when you're back online." />
-        </View>
-      )}
+      {!hasThreads && offlineBanner}
       {!isLoaded && <LoadingView label="Getting your feedback" />}
       {isLoaded && threads.length === 0 && (
         <StatusView
@@ -82,12 +78,13 @@ export function FeedbackScreen({
           )}
         </StatusView>
       )}
-      {isLoaded && threads.length > 0 && (
+      {hasThreads && (
         <FlashList
           data={threads}
           keyExtractor={({ id }) => id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
+          ListHeaderComponent={offlineBanner}
           renderItem={({ item: thread }) => (
             <ThreadCard
               thread={thread}
@@ -110,6 +107,5 @@ export function FeedbackScreen({
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: space.lg, paddingTop: space.lg },
-  content: { padding: space.lg },
+  content: { padding: space.lg, paddingTop: space.sm },
 });

@@ -47,11 +47,6 @@ export function JoinTroupeScreen({
       <AppText role="heading" variant="title">
         {linkedCode ? "You're invited" : 'Type your invite code'}
       </AppText>
-      <AppText tone="quiet">
-        {profile && `You'll join as ${profile.displayName}. `}
-        The troupe's scripts appear in your Library. Its members see your name
-        and who you play, never your notes or progress.
-      </AppText>
       <TextField
         label="Invite code"
         hint={`${INVITE_CODE_LENGTH} letters and numbers, in any case`}
@@ -61,11 +56,17 @@ export function JoinTroupeScreen({
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.3}
         returnKeyType="go"
         onChangeText={setText}
         onSubmitEditing={() => joining.run(text)}
         style={styles.code}
       />
+      <AppText tone="quiet">
+        {profile && `You'll join as ${profile.displayName}. `}
+        The troupe's scripts appear in your Library. Its members see your name
+        and who you play, never your notes or progress.
+      </AppText>
       {linkedCode ? (
         <Button variant="link" label="Not now" onPress={onBack} />
       ) : (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useAction } from '../../hooks/useAction';
@@ -31,7 +31,7 @@ export function CredentialsForm({
   const { auth } = useServices();
   const { showToast } = useToast();
   const [isResettingPassword, setIsResettingPassword] = useState(false);
-  const { control, handleSubmit, setFocus, getValues } = useForm({
+  const { control, handleSubmit, setFocus, getValues, clearErrors } = useForm({
     resolver: zodResolver(isNewAccount ? signUpSchema : signInSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
@@ -41,6 +41,12 @@ export function CredentialsForm({
         ? auth.signUp(displayName, email, password)
         : auth.signIn(email, password),
   );
+  const { reset: resetAuthentication } = authentication;
+  // Errors belong to the mode that produced them; the typed values carry over.
+  useEffect(() => {
+ clearErrors();
+ resetAuthentication();
+ }, [isNewAccount, clearErrors, resetAuthentication]);
   const submitForm = (): void => void handleSubmit(authentication.run)();
 
   return (

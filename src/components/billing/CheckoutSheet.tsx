@@ -50,15 +50,6 @@ export function CheckoutSheet({
           onPress={() => checkout.buy(offer.productId)}
         />
       )}
-      {offersPro && (
-        <Button
-          variant="link"
-          label="Restore purchases"
-          isBusy={checkout.isRestoring}
-          isDisabled={!isOnline}
-          onPress={checkout.restore}
-        />
-      )}
     </>
   );
 
@@ -80,6 +71,15 @@ export function CheckoutSheet({
         />
       )}
       {offersPro && <ProBenefits />}
+      {offersPro && (
+        <Button
+          variant="link"
+          label="Restore purchases"
+          isBusy={checkout.isRestoring}
+          isDisabled={!isOnline}
+          onPress={checkout.restore}
+        />
+      )}
       {offersPro && <SubscriptionTerms billing={billing} />}
     </Sheet>
   );

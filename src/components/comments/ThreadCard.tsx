@@ -62,7 +62,7 @@ export function ThreadCard({
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: space.md, paddingBottom: space.sm, gap: space.md },
+  card: { marginTop: space.md, paddingBottom: space.sm, gap: space.md },
   header: { flexDirection: 'row', gap: space.sm },
   location: { flex: 1 },
 });

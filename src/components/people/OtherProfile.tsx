@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useFollowStatus } from '../../hooks/feed/usePeople';
 import { useProfilePosts } from '../../hooks/feed/usePosts';
 import { useBlockedIds, useIsBlockQueued } from '../../hooks/feed/useSafety';
@@ -63,14 +64,14 @@ export function OtherProfile({ userId }: { userId: string }): ReactElement {
   const isBlockQueued = useIsBlockQueued(userId);
   if (isBlocked) {
     return (
-      <StatusView
+<ScrollView contentContainerStyle={styles.status}>      <StatusView
         icon={Ban}
         tone="danger"
         title="You blocked this person"
         message="You can't see each other's posts or comments, or follow each other."
       >
         <UnblockButton userId={userId} />
-      </StatusView>
+      </StatusView></ScrollView>
     );
   }
   // The rules deny the posts until the server has the unblock.
@@ -80,3 +81,5 @@ export function OtherProfile({ userId }: { userId: string }): ReactElement {
     <ProfilePosts userId={userId} />
   );
 }
+
+const styles = StyleSheet.create({ status: { flexGrow: 1 } });

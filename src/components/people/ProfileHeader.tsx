@@ -19,7 +19,7 @@ export function ProfileHeader({
     <View style={styles.header}>
       <PersonAvatar userId={userId} size={80} />
       <View style={styles.texts}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
           {useDisplayName(userId)}
         </AppText>
         {children}
