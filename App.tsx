@@ -14,9 +14,7 @@ export function App({ services }: { services: Services }): ReactElement {
       <SafeAreaProvider>
         <ServicesContext value={services}>
           <AppearanceProvider>
-            <CrashBoundary
-              onReset={() => services.sessions.retryFailedTransition()}
-            >
+            <CrashBoundary>
               <SessionSwitch />
             </CrashBoundary>
           </AppearanceProvider>

@@ -17,11 +17,11 @@ export const PRIVACY_SECTIONS = [
   },
   {
     title: 'The synthetic voice',
-    text: "It is made on Cuelight's own server, which keeps the audio so that replays are free. Only you can hear it, and deleting the script deletes it.",
+    text: "It is made on Cuelight's own server, which keeps the audio so that replays are free. No other actor can hear it, and deleting the script deletes it.",
   },
   {
     title: 'Takes and recordings',
-    text: "They are kept in the app's private storage. Where they are backed up, they are reached only through links that expire within five minutes. Only you can see a take until you post or export it, and a troupe hears your cue recordings only once you share them.",
+    text: "They are kept in the app's private storage. Where they are backed up, they are reached only through links that expire within five minutes. No other actor can see a take until you post or export it, and a troupe hears your cue recordings only once you share them.",
   },
   {
     title: 'Photos of pages and QR codes',

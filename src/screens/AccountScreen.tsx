@@ -1,5 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { ChangePasswordRow } from '../components/account/ChangePasswordRow';
 import { IdentityRow } from '../components/account/IdentityRow';
 import { PaywallSheet } from '../components/billing/PaywallSheet';
 import { BILLING_UNAVAILABLE_MESSAGE } from '../components/billing/paywallText';
@@ -17,7 +18,8 @@ import {
 } from '../components/ui';
 import { ServerLoadingView } from '../components/app/ServerLoadingView';
 import { usePlan } from '../hooks/billing/usePlan';
-import { useDevices } from '../hooks/useServices';
+import { useEmail } from '../hooks/useEmail';
+import { useDevices, useServices } from '../hooks/useServices';
 import type { PaywallReason } from '../types/plans';
 
 interface AccountScreenProps {
@@ -30,6 +32,8 @@ export function AccountScreen({
   onDeleteAccount,
 }: AccountScreenProps): ReactElement {
   const { billing } = useDevices();
+  const { auth } = useServices();
+  const email = useEmail();
   const plan = usePlan();
   const [paywallReason, setPaywallReason] = useState<PaywallReason | null>(
     null,
@@ -48,6 +52,9 @@ export function AccountScreen({
       <OfflineBanner message="Your plan and meters update when you reconnect." />
       <RowGroup>
         <IdentityRow />
+        {email !== null && auth.hasPassword() && (
+          <ChangePasswordRow email={email} />
+        )}
       </RowGroup>
       {plan.isLoaded ? (
         <>

@@ -48,7 +48,9 @@ export function FeedbackScreen({
     ({ unreadComments }) => unreadComments.length > 0,
   );
   const hasThreads = isLoaded && threads.length > 0;
-  const offlineBanner = <OfflineBanner message="New comments arrive when you're back online." />;
+  const offlineBanner = (
+    <OfflineBanner message="New comments arrive when you're back online." />
+  );
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Images from 'lucide-react-native/icons/images';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { SourcePicker } from '../components/feed/SourcePicker';
@@ -54,6 +54,8 @@ export function NewPostScreen({
     defaultValues: { caption: '', visibility: 'private' },
   });
   const visibility = useController({ control, name: 'visibility' }).field;
+  // iOS does not scroll a multiline field out from under the keyboard.
+  const [wasCaptionFocused, setWasCaptionFocused] = useState(false);
   const hasCaption = formState.dirtyFields.caption === true;
 
   return (
@@ -61,6 +63,7 @@ export function NewPostScreen({
       title="New post"
       onBack={onBack}
       isScrollable={source !== null}
+      keepsEndVisible={wasCaptionFocused}
       headerRight={
         source && (
           <IconButton
@@ -96,6 +99,7 @@ export function NewPostScreen({
     >
       {source ? (
         <>
+          <OfflineBanner message="Your post is saved now, and sent when you're back online." />
           {source.kind === 'clip' && <ConfidentialityReminder />}
           <SourcePreview
             source={source}
@@ -114,10 +118,10 @@ export function NewPostScreen({
                 label="Caption"
                 placeholder="Optional"
                 multiline
+                onFocus={() => setWasCaptionFocused(true)}
               />
             </>
           )}
-          <OfflineBanner message="Your post is saved now, and sent when you're back online." />
         </>
       ) : (
         <SourcePicker selection={composer.selection} />

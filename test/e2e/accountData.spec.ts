@@ -65,7 +65,15 @@ test('the data export contains the email and the lines of a script', async ({
   const { email } = await startAsNewUser(page);
   const scriptId = await addScript(page, SHORT_SCRIPT, ['Ana']);
   await waitForSync(page);
-  await openDestination(page, 'Settings');
+  await getButton(page, 'Open menu').click();
+  await expectAccessible(page);
+  await getButton(page, 'Settings').click();
+  for (const title of ['Privacy', 'About and licences']) {
+    await getButton(page, title).click();
+    await expectAccessible(page);
+    await getButton(page, 'Go back').click();
+  }
+  await expectAccessible(page);
   await getButton(page, 'Export my data').click();
 
   const [download] = await Promise.all([

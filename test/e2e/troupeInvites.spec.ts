@@ -108,11 +108,13 @@ test('an invite link waits through sign-up, and later opens the troupe', async (
   const linkUrl = `/?optimized#cuelight://join/${inviteCode}`;
 
   await guest.goto(linkUrl);
+  await expect(getText(guest, "You're invited to a troupe")).toBeVisible();
   await guest.evaluate(
     ({ displayName, email, password }) =>
       window.cuelight.services.auth.signUp(displayName, email, password),
-    createLogin(),
+    createLogin('Masha'),
   );
+  await expect(getText(guest, "You'll join as Masha.")).toBeVisible();
   await getButton(guest, 'Join').click();
   await expect(getButton(guest, 'Members, 2 of 20')).toBeVisible();
 

@@ -44,9 +44,9 @@ export function CredentialsForm({
   const { reset: resetAuthentication } = authentication;
   // Errors belong to the mode that produced them; the typed values carry over.
   useEffect(() => {
- clearErrors();
- resetAuthentication();
- }, [isNewAccount, clearErrors, resetAuthentication]);
+    clearErrors();
+    resetAuthentication();
+  }, [isNewAccount, clearErrors, resetAuthentication]);
   const submitForm = (): void => void handleSubmit(authentication.run)();
 
   return (

@@ -1,6 +1,5 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
-import { AppText, Button, Card, Screen, StatusView } from '../ui';
+import { CrashReport } from './CrashReport';
 import { StateScope } from './StateScope';
 
 interface CrashBoundaryState {
@@ -8,7 +7,7 @@ interface CrashBoundaryState {
 }
 
 export class CrashBoundary extends Component<
-  { children: ReactNode; onReset(): void },
+  { children: ReactNode },
   CrashBoundaryState
 > {
   override state: CrashBoundaryState = { errorText: null };
@@ -23,32 +22,10 @@ export class CrashBoundary extends Component<
     }
     return (
       <StateScope>
-        <Screen
-          footer={
-            <Button
-              label="Back to Library"
-              onPress={() => {
-                this.props.onReset();
-                this.setState({ errorText: null });
-              }}
-            />
-          }
-        >
-          <StatusView
-            icon={TriangleAlert}
-            tone="warning"
-            title="Cuelight hit a problem"
-            message="Everything you saved is still on this phone."
-          />
-          <Card>
-            <AppText variant="overline" tone="quiet">
-              Details for a bug report
-            </AppText>
-            <AppText variant="caption" selectable>
-              {this.state.errorText}
-            </AppText>
-          </Card>
-        </Screen>
+        <CrashReport
+          errorText={this.state.errorText}
+          onClose={() => this.setState({ errorText: null })}
+        />
       </StateScope>
     );
   }

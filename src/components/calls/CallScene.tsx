@@ -51,10 +51,19 @@ export function CallScene({
           style={styles.scene}
         >
           <View style={styles.titles}>
-            <AppText variant="micro" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="micro"
+              tone="quiet"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {content.script.title}
             </AppText>
-            <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="label"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {heading}
             </AppText>
           </View>
@@ -88,7 +97,11 @@ export function CallScene({
           pressHint="Moves everyone to this line"
           renderBadges={({ id }) =>
             id === line.id && (
-              <AppText variant="micro" tone="accent" maxFontSizeMultiplier={1.3}>
+              <AppText
+                variant="micro"
+                tone="accent"
+                maxFontSizeMultiplier={1.3}
+              >
                 Current line
               </AppText>
             )

@@ -84,10 +84,7 @@ export function CallView({
       }
     >
       <View style={styles.tiles}>
-        <TileGrid
-          tiles={tiles}
-          TrackView={engine.media.TrackView}
-        />
+        <TileGrid tiles={tiles} TrackView={engine.media.TrackView} />
       </View>
       {isScriptShown && (
         <View style={styles.script}>

@@ -31,7 +31,7 @@ export function StartCallRow({
     <>
       <Row
         icon={Video}
-        title={call ? 'Join the video call' : 'Start a video call'}
+        title={call && isOnline ? 'Join the video call' : 'Start a video call'}
         subtitle={isOnline ? subtitle : 'Calls need a connection'}
         isDisabled={!isOnline}
         hasChevron

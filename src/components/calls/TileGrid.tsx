@@ -25,7 +25,10 @@ function getColumnCount(
   const maxColumnCount = Math.min(tileCount, CALL_LIMITS.cameraCount);
   return (
     maxBy(range(1, maxColumnCount + 1), columnCount =>
-      Math.min(width / columnCount, height / Math.ceil(tileCount / columnCount)),
+      Math.min(
+        width / columnCount,
+        height / Math.ceil(tileCount / columnCount),
+      ),
     ) ?? 1
   );
 }

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +51,12 @@ export function TileView({
       {!tile.videoTrack && !isNameOnly && (
         <View style={styles.placeholder}>
           {statusLabel ? (
-            <AppText variant="micro" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            <AppText
+              variant="micro"
+              tone="quiet"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
               {statusLabel}…
             </AppText>
           ) : (
@@ -59,6 +65,11 @@ export function TileView({
         </View>
       )}
       <View style={[styles.name, { backgroundColor: palette.card }]}>
+        {isNameOnly && statusLabel !== null && (
+          <View>
+            <Hourglass size={12} color={palette.warning} />
+          </View>
+        )}
         {tile.isMuted && (
           <View>
             <MicOff size={12} color={palette.danger} />

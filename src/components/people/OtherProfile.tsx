@@ -64,14 +64,17 @@ export function OtherProfile({ userId }: { userId: string }): ReactElement {
   const isBlockQueued = useIsBlockQueued(userId);
   if (isBlocked) {
     return (
-<ScrollView contentContainerStyle={styles.status}>      <StatusView
-        icon={Ban}
-        tone="danger"
-        title="You blocked this person"
-        message="You can't see each other's posts or comments, or follow each other."
-      >
-        <UnblockButton userId={userId} />
-      </StatusView></ScrollView>
+      <ScrollView contentContainerStyle={styles.status}>
+        {' '}
+        <StatusView
+          icon={Ban}
+          tone="danger"
+          title="You blocked this person"
+          message="You can't see each other's posts or comments, or follow each other."
+        >
+          <UnblockButton userId={userId} />
+        </StatusView>
+      </ScrollView>
     );
   }
   // The rules deny the posts until the server has the unblock.

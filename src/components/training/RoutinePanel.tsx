@@ -38,7 +38,11 @@ export function RoutinePanel({
       status={
         <>
           <CueLamp {...LAMPS[phase]} />
-          <AppText variant="captionBold" tone="quiet" maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="captionBold"
+            tone="quiet"
+            maxFontSizeMultiplier={1.2}
+          >
             {phase === 'ready'
               ? `${stepCount} steps · ${getRoutineMinutes(routine)} min`
               : `Step ${stepIndex + 1} of ${stepCount}`}

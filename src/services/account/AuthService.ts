@@ -80,7 +80,10 @@ export class AuthService {
     try {
       await sendPasswordResetEmail(this.auth, email);
     } catch (error) {
-      const authError = toAuthError(error);
+      const authError = toAuthError(
+        error,
+        "Can't send the link. Check your connection and try again.",
+      );
       // The reply must not reveal whether the email has an account.
       if (authError.code !== 'auth/user-not-found') {
         throw authError;

@@ -20,11 +20,14 @@ const USER_MESSAGES: Record<string, string> = {
     'Too many tries. Wait a few minutes, then try again.',
 };
 
-export function toAuthError(error: unknown): AppError {
+export function toAuthError(
+  error: unknown,
+  fallbackMessage = "Can't sign in, try again",
+): AppError {
   const code = error instanceof FirebaseError ? error.code : 'auth/unknown';
   return new AppError(
     code,
     String(error),
-    USER_MESSAGES[code] ?? "Can't sign in, try again",
+    USER_MESSAGES[code] ?? fallbackMessage,
   );
 }
