@@ -19,7 +19,7 @@ async function submitDeletion(page, password) {
   await getButton(page, /^Delete account/).click();
   await expectAccessible(page);
   await getButton(page, 'Delete my account').click();
-  await page.getByLabel('Password').fill(password);
+  await page.getByLabel('Password', { exact: true }).fill(password);
   await getButton(page, 'Delete for good').click();
 }
 

@@ -21,7 +21,7 @@ async function submitSignUp(
 ) {
   await page.getByLabel('Your name').fill(displayName);
   await page.getByLabel('Email').fill(email);
-  await page.getByLabel('Password').fill(password);
+  await page.getByLabel('Password', { exact: true }).fill(password);
   await getButton(page, 'Create account').click();
 }
 

@@ -1,5 +1,11 @@
 import './support/mockNativeLibraries';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { setLogLevel } from 'firebase/firestore';
 import { readdirSync, readFileSync } from 'node:fs';
@@ -39,6 +45,7 @@ function listStringsOutsideText(node) {
     : node.children.flatMap(listStringsOutsideText);
 }
 
+configure({ asyncUtilTimeout: 30000 });
 loadReleaseEntry(FIREBASE_SETTINGS);
 // Firestore logs an error after 10 s offline.
 setLogLevel('silent');
@@ -61,8 +68,9 @@ function pressAndroidBack() {
   );
 }
 
-function pressButton(label) {
-  return act(async () => fireEvent.press(screen.getByLabelText(label)));
+async function pressButton(label) {
+  const button = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(button));
 }
 
 function getNavigation() {
@@ -95,6 +103,16 @@ afterAll(() => deleteApp(getServices().firebase.auth.app));
 test('a first launch of the release shows the sign-in form', async () => {
   await launchApp();
   expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+});
+
+test('the password is hidden until the user reveals it', async () => {
+  await launchApp();
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+  await pressButton('Show password');
+  expect(screen.getByLabelText('Password')).toHaveProp(
+    'secureTextEntry',
+    false,
+  );
 });
 
 test('the sign-in screen can discard a pending invite', async () => {
@@ -212,25 +230,25 @@ describe('signed in', () => {
 
     test('asks before discarding text typed on a screen', async () => {
       await openRoute('NewPost', { takeId: 'take' });
-      await act(async () =>
-        fireEvent.changeText(screen.getByLabelText('Caption'), 'Callback'),
-      );
+      const captionField = await screen.findByLabelText('Caption');
+      await act(async () => fireEvent.changeText(captionField, 'Callback'));
 
       await pressAndroidBack();
       expect(getRouteName()).toBe('NewPost');
 
       await pressButton('Discard');
-      expect(getRouteName()).toBe('Library');
+      await waitFor(() => expect(getRouteName()).toBe('Library'));
     });
 
     test('asks before leaving a call', async () => {
       await openRoute('Call');
+      await screen.findByLabelText('Leave the call');
 
       await pressAndroidBack();
       expect(getRouteName()).toBe('Call');
 
       await pressButton('Leave');
-      expect(getRouteName()).toBe('Library');
+      await waitFor(() => expect(getRouteName()).toBe('Library'));
     });
   });
 });

@@ -7,6 +7,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { ReactElement } from 'react';
+import { formatCount } from '../../constants/format';
 import { getRoutineMinutes } from '../../constants/routines';
 import type { RoutinePlayback } from '../../hooks/training/useRoutinePlayer';
 import {
@@ -44,7 +45,7 @@ export function RoutinePanel({
             maxFontSizeMultiplier={1.2}
           >
             {phase === 'ready'
-              ? `${stepCount} steps · ${getRoutineMinutes(routine)} min`
+              ? `${formatCount(stepCount, 'step')} · ${getRoutineMinutes(routine)} min`
               : `Step ${stepIndex + 1} of ${stepCount}`}
           </AppText>
         </>

@@ -1,8 +1,17 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useAppearance } from '../../theme/appearance';
-import { corner, fontFamily, space, typeScale } from '../../theme/tokens';
+import {
+  MIN_TOUCH_SIZE,
+  corner,
+  fontFamily,
+  space,
+  typeScale,
+} from '../../theme/tokens';
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -15,6 +24,7 @@ export function TextField({
   label,
   hint,
   errorMessage,
+  secureTextEntry = false,
   style,
   onFocus,
   onBlur,
@@ -22,6 +32,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { palette, isDark } = useAppearance();
   const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
   const validBorderColor = isFocused ? palette.accent : palette.hairline;
   const note = errorMessage ?? hint;
   return (
@@ -29,31 +40,46 @@ export function TextField({
       <AppText variant="captionBold" tone="quiet">
         {label}
       </AppText>
-      <TextInput
-        aria-label={label}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={palette.quiet}
-        maxFontSizeMultiplier={2}
-        {...inputProps}
-        onFocus={event => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          {
-            color: palette.text,
-            backgroundColor: palette.field,
-            borderColor: errorMessage ? palette.danger : validBorderColor,
-          },
-          style,
-        ]}
-      />
+      <View style={styles.inputFrame}>
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={palette.quiet}
+          maxFontSizeMultiplier={2}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          autoCorrect={secureTextEntry ? false : undefined}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            secureTextEntry && styles.secureInput,
+            {
+              color: palette.text,
+              backgroundColor: palette.field,
+              borderColor: errorMessage ? palette.danger : validBorderColor,
+            },
+            style,
+          ]}
+        />
+        {secureTextEntry && (
+          <View style={styles.revealButton}>
+            <IconButton
+              icon={isRevealed ? EyeOff : Eye}
+              label={isRevealed ? 'Hide password' : 'Show password'}
+              tone="quiet"
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          </View>
+        )}
+      </View>
       {note ? (
         <AppText
           role={errorMessage ? 'alert' : undefined}
@@ -69,6 +95,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
+  inputFrame: { justifyContent: 'center' },
   input: {
     minHeight: 48,
     padding: space.md,
@@ -79,5 +106,7 @@ const styles = StyleSheet.create({
     fontFamily: fontFamily.regular,
     fontSize: typeScale.dialogue.fontSize,
   },
+  secureInput: { paddingRight: MIN_TOUCH_SIZE },
+  revealButton: { position: 'absolute', right: 0 },
   multiline: { minHeight: 128, maxHeight: 280, textAlignVertical: 'top' },
 });
