@@ -20,7 +20,11 @@ const callableNames = functionNames.filter(
 /** Resolves with the error. A malformed request is refused before any Firestore access. */
 function sendMalformedRequest(name, userId) {
   return functions[name]
-    .run({ auth: { uid: userId, token: {} }, data: 'malformed' })
+    .run({
+      auth: { uid: userId, token: {} },
+      rawRequest: { ip: '127.0.0.1' },
+      data: 'malformed',
+    })
     .catch(error => error);
 }
 
