@@ -14,7 +14,9 @@ const FOOTNOTE_MARK_PATTERN =
   / ?(?:\[\d{1,4}\]|\{\d{1,4}\}|\(\d{1,2}\)|<\d{1,4}>)/g;
 const PARENTHESES_PATTERN = /[(（](?:[^()（）]|\([^()]*\)){1,2000}[)）]/g;
 const SQUARE_BRACKETS_PATTERN = /\[(?:[^[\]]|\[[^[\]]*\]){1,4000}(?:\]|$)/g;
-const UNCLOSED_DIRECTION_PATTERN = /^\[[^\]]*\.$/;
+/** Older editions leave "[Kneels." open at the end of a line, and "[Sings." before a song. */
+const UNCLOSED_DIRECTION_PATTERN =
+  /\[(?:(?:Aside|Reads|Sings)\.|[^[\]\n]{1,100}\.(?=\n))(?![^[]{0,4000}\])/g;
 const TRAILING_EXIT_PATTERN =
   /(?<=[.!?]\s{1,2})(?:Exit|Exeunt)\b[^\n!?]{0,60}$/;
 const DIALOGUE_DASH_PATTERN = /^(?:--|[—–-]) ?/;
@@ -55,11 +57,17 @@ export class SpeechFormatter {
         text.replace(FOOTNOTE_MARK_PATTERN, '').match(PARENTHESES_PATTERN) ??
         [],
     );
-    const usesParentheses =
-      roundCount > Math.max(squareCount * 0.15, speeches.length * 0.005) ||
-      (parentheses.length >= 10 &&
-        getMatchRatio(parentheses, text => model.isPersonal(text)) < 0.15);
-    this.parenthesesPrior = usesParentheses ? 4 : hasEvidence ? -1 : 0.5;
+    const hasOwnLineDirections =
+      roundCount > Math.max(squareCount * 0.15, speeches.length * 0.005);
+    const hasInlineDirections =
+      parentheses.length >= 10 &&
+      getMatchRatio(parentheses, text => model.isPersonal(text)) < 0.15;
+    // Verse gives directions their own lines, and keeps parentheses inside a line for speech.
+    if (hasInlineDirections || (hasOwnLineDirections && !profile.isVerse)) {
+      this.parenthesesPrior = 4;
+    } else {
+      this.parenthesesPrior = hasEvidence && !hasOwnLineDirections ? -1 : 0.5;
+    }
     this.usesDialogueDash =
       getMatchRatio(speeches, ({ text }) => DIALOGUE_DASH_PATTERN.test(text)) >
       0.7;
@@ -110,9 +118,9 @@ export class SpeechFormatter {
   private markDirections(text: string): string {
     return text
       .replace(FOOTNOTE_MARK_PATTERN, '')
+      .replace(UNCLOSED_DIRECTION_PATTERN, '$&]')
       .replace(/\t([^\t\n]+)$/gm, (match, cell: string) =>
         DIRECTION_START_PATTERN.test(cell) ||
-        UNCLOSED_DIRECTION_PATTERN.test(cell) ||
         (endsSentence(cell) && this.model.scoreText(cell) > 0)
           ? ` ${formatDirection(cell)}`
           : match,

@@ -4,6 +4,7 @@ import type { DirectionModel } from './DirectionModel';
 import type { LayoutProfile } from './layoutProfile';
 import type { Block } from './segmentBlocks';
 import { endsSentence, isBracketed, isUpperCase } from './textPatterns';
+import { NOTES_HEADING_PATTERN } from './vocabulary';
 
 /** A `parenthetical` is a direction that belongs inside the speech around it. */
 type BlockKind = 'heading' | 'speech' | 'parenthetical' | 'action';
@@ -147,8 +148,8 @@ function getNextContext(block: ClassifiedBlock, context: Context): Context {
         ? 'name'
         : 'speech';
     case 'action':
-      if (context === 'no-speaker') {
-        return context;
+      if (context === 'no-speaker' || NOTES_HEADING_PATTERN.test(block.text)) {
+        return 'no-speaker';
       }
       return isMarkedDirection(block) || block.isItalic
         ? 'marked-action'

@@ -9,16 +9,21 @@ import { CONJUNCTION_PATTERN } from './vocabulary';
 /** Whether a labelled block is a setting or a list of who is on stage, as "Conti. The Prince." is. */
 function isSceneDescription(
   { firstLine: { label }, text }: Block,
+  next: Block | undefined,
   cast: Cast,
   model: DirectionModel,
 ): boolean {
   if (
     !label ||
     label.placement === 'own-line' ||
-    label.separator !== 'period' ||
+    !['period', 'dash'].includes(label.separator) ||
     model.isPersonal(text)
   ) {
     return false;
+  }
+  const nextLabel = next?.firstLine.label;
+  if (label.separator === 'dash') {
+    return nextLabel?.separator === 'period';
   }
   const [firstPhrase = ''] = text
     .replace(/^\([^()]*\)[\s.]*/, '')
@@ -29,6 +34,7 @@ function isSceneDescription(
     [words.join(' '), ...words].some(word => cast.hasName(word));
   return (
     isFollowedByName ||
+    nextLabel?.key === label.key ||
     (label.letterCase !== 'upper' &&
       model.scoreText(text) > (label.isEstablished ? 2 : -1))
   );
@@ -41,7 +47,9 @@ function inferSoliloquyLabel(
   cast: Cast,
   model: DirectionModel,
 ): AcceptedLabel | undefined {
-  const [listedName = ''] = castLine.text.split(/[([]|, \p{Ll}/u, 1);
+  const [listedName = ''] = castLine.text
+    .replace(/^spoken by /i, '')
+    .split(/[([]|, \p{Ll}/u, 1);
   const isSoliloquy =
     !castLine.firstLine.label &&
     !block.firstLine.role &&
@@ -83,7 +91,10 @@ export function correctSceneOpenings(
       (isUnderHeading(index - 1) &&
         !blocks[index - 1]!.firstLine.label &&
         isUpperCase(block.text.split('.', 1)[0]!));
-    if (canBeDescription && isSceneDescription(block, cast, model)) {
+    if (
+      canBeDescription &&
+      isSceneDescription(block, blocks[index + 1], cast, model)
+    ) {
       return {
         ...block,
         firstLine: { ...firstLine, label: undefined },

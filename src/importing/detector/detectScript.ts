@@ -1,6 +1,7 @@
 import type { ParsedScene } from '../../types/parsedScript';
 import type { ImportTask } from '../ImportTask';
 import type { LayoutDocument } from '../layout/layoutDocument';
+import { alignCopiedPages } from './alignCopiedPages';
 import { assembleScenes } from './assembleScenes';
 import { bracketItalicDirections } from './bracketItalicDirections';
 import { Cast } from './Cast';
@@ -16,6 +17,7 @@ import { markTitleBlock } from './markTitleBlock';
 import { findLicenceBounds, splitPlay } from './playBounds';
 import { removeArtifacts } from './removeArtifacts';
 import { segmentBlocks } from './segmentBlocks';
+import { separateBareNames } from './separateBareNames';
 import { SpeechFormatter } from './SpeechFormatter';
 import { splitDualDialogue } from './splitDualDialogue';
 import { splitEmbeddedLabels } from './splitEmbeddedLabels';
@@ -25,6 +27,19 @@ interface DetectedScript {
   title: string | undefined;
   language: string;
   scenes: ParsedScene[];
+}
+
+/** Names with no separator are the weakest evidence, so they count only if no others are found. */
+async function markSpeakers(
+  document: LayoutDocument,
+  task: ImportTask,
+): Promise<MarkedLine[]> {
+  const markedLines = await markLines(document, task);
+  const lines = separateBareNames(
+    document.lines,
+    markedLines.filter(line => line.label).length,
+  );
+  return lines ? markLines({ ...document, lines }, task) : markedLines;
 }
 
 async function detectScenes(
@@ -68,11 +83,11 @@ export async function detectScript(
     markTitleBlock(document.lines.slice(licence.start, licence.end)),
   );
   const cleanLines = await splitDualDialogue(
-    await removeArtifacts(bodyLines, task),
+    alignCopiedPages(await removeArtifacts(bodyLines, task)),
     task,
   );
   const lines = await markPlaceHeadings(
-    await markLines({ ...document, lines: cleanLines }, task),
+    await markSpeakers({ ...document, lines: cleanLines }, task),
     task,
   );
   const sections = splitPlay(lines);

@@ -1,7 +1,7 @@
 import type { LayoutLine } from '../layout/layoutDocument';
+import { parseTail, type LabelTail } from './labelTail';
 import { getNameKey, isUpperCaseName } from './names';
 import {
-  findBracketEnd,
   formatDirection,
   splitWords,
   startsInLowerCase,
@@ -11,41 +11,26 @@ import {
   CONJUNCTION_PATTERN,
   DIRECTION_WORDS,
   HONORIFIC_PATTERN,
+  INITIALLED_NAME_PATTERN,
   SENTENCE_WORD_PATTERN,
 } from './vocabulary';
 
-/** `gap` is a tab or a change of style; `space` is only a change of case. */
-export type Separator = 'none' | 'period' | 'colon' | 'dash' | 'gap' | 'space';
-
 /** One way to read the start of a line as a speaker's name. */
-export interface Label {
+export interface Label extends LabelTail {
   lineIndex: number;
   name: string;
   key: string;
   letterCase: 'upper' | 'title' | 'lower';
-  separator: Separator;
-  /** `unknown` where a direction runs on into the next line. */
-  placement: 'own-line' | 'run-in' | 'unknown';
-  directionStyle?: 'bracket' | 'comma';
-  /** The rest of the line, starting with the label's direction. */
-  speech: string;
   /** Whether the label is marked as resuming a speech, as with (CONT'D). */
   isContinued: boolean;
   /** Whether bold or italic type sets the name apart. */
   isStyled?: boolean;
 }
 
-type LabelTail = Pick<
-  Label,
-  'separator' | 'placement' | 'directionStyle' | 'speech'
->;
-
 const MAX_LABEL_LENGTH = 70;
 const MAX_NAME_WORD_COUNT = 5;
 const MAX_CANDIDATE_COUNT = 4;
 const BOUNDARY_PATTERN = /[.:：](?<!\d.(?=\d))|[,([（\t—–]|--| ?- | {2}|$/g;
-const SEPARATOR_PATTERN =
-  /^\s*(?:(\.?\s?[:：])|(\.?\s*(?:[—–]|--+)|\.-|\.? ?-(?= |$))|(\.(?!\.)))?\s*/;
 const NON_NAME_PATTERN =
   /[!?;:…«»“”„<>=*|()[\]{}¿¡—，。！？、]|--|\.\.|^[\s\d.,'"#&/+-]*$|^[-–"'.,]/;
 const DECORATION_PATTERN =
@@ -59,75 +44,6 @@ const CONTINUED_PATTERN =
 /** Two words in lower case start a label only before a colon or a dash. */
 const MID_SENTENCE_PATTERN = /^\p{Ll}+ \p{Ll}[^:：—–\t-]*$/u;
 const PARTICLE_PATTERN = /^(?:v\.|v[ao]n|d[eiu]) (?=\S+$)/;
-const COMMA_DIRECTION_PATTERN = /^, ?([^.:—–!?]{2,200}?)(?=[.:—–]|--|$)/;
-
-function parseSeparator(text: string): {
-  separator: Separator;
-  remainder: string;
-} {
-  const {
-    0: match,
-    1: colon,
-    2: dash,
-    3: period,
-  } = SEPARATOR_PATTERN.exec(text)!;
-  const remainder = text.slice(match.length);
-  if (colon ?? dash ?? period) {
-    return { separator: colon ? 'colon' : dash ? 'dash' : 'period', remainder };
-  }
-  return {
-    separator: remainder && /\t| {2}/.test(match) ? 'gap' : 'none',
-    remainder,
-  };
-}
-
-function parseTail(text: string): LabelTail | undefined {
-  if (text.startsWith(',')) {
-    const bracketedText = text.replace(
-      COMMA_DIRECTION_PATTERN,
-      (_, direction: string) =>
-        startsInLowerCase(direction) || startsWithBracket(direction)
-          ? formatDirection(direction.trim())
-          : ',',
-    );
-    const tail = bracketedText.startsWith(',')
-      ? undefined
-      : parseTail(bracketedText);
-    return tail && { ...tail, directionStyle: 'comma' };
-  }
-  const { separator, remainder } = parseSeparator(text);
-  if (!startsWithBracket(remainder)) {
-    return remainder && separator === 'none'
-      ? undefined
-      : {
-          separator,
-          placement: remainder ? 'run-in' : 'own-line',
-          speech: remainder,
-        };
-  }
-  const end = findBracketEnd(remainder);
-  if (end < 0) {
-    return {
-      separator,
-      placement: 'unknown',
-      directionStyle: 'bracket',
-      speech: remainder,
-    };
-  }
-  const after = parseSeparator(remainder.slice(end));
-  const hasSpeech =
-    after.remainder !== '' &&
-    findBracketEnd(after.remainder) < after.remainder.length;
-  return {
-    separator:
-      separator === 'none' || after.separator === 'colon'
-        ? after.separator
-        : separator,
-    placement: hasSpeech ? 'run-in' : 'own-line',
-    directionStyle: 'bracket',
-    speech: `${remainder.slice(0, end)} ${after.remainder}`.trim(),
-  };
-}
 
 function hasNameLength(name: string): boolean {
   return name.split(' ').length <= MAX_NAME_WORD_COUNT;
@@ -145,6 +61,16 @@ function isNameLike(name: string): boolean {
   );
 }
 
+/** Whether the full stop after `name` is inside a longer name, as both are in "MRS. R. VOSS". */
+function continuesAfterPeriod(name: string, textAfter: string): boolean {
+  return (
+    (textAfter !== '' &&
+      HONORIFIC_PATTERN.test(name) &&
+      !/\D \d+$/.test(name)) ||
+    (/ \p{Lu}$/u.test(name) && /^ \p{Lu}{3,}(?:[.:]| [([]|$)/u.test(textAfter))
+  );
+}
+
 function createLabel(
   lineIndex: number,
   name: string,
@@ -158,7 +84,10 @@ function createLabel(
     lineIndex,
     name: name.replace(/\s+/g, ' '),
     key: getNameKey(name),
-    letterCase: isUpperCaseName(name) ? 'upper' : otherCase,
+    letterCase:
+      isUpperCaseName(name) && !INITIALLED_NAME_PATTERN.test(name)
+        ? 'upper'
+        : otherCase,
     isContinued,
     ...tail,
   };
@@ -233,10 +162,7 @@ export function findLabelCandidates(
     }
     if (
       /[.,]$/.test(name) ||
-      (text[index] === '.' &&
-        index < text.length - 1 &&
-        HONORIFIC_PATTERN.test(name) &&
-        !/\D \d+$/.test(name))
+      (text[index] === '.' && continuesAfterPeriod(name, text.slice(index + 1)))
     ) {
       continue;
     }

@@ -4,16 +4,19 @@ import sumBy from 'lodash/sumBy';
 import type { ImportTask } from '../ImportTask';
 import type { LayoutDocument } from '../layout/layoutDocument';
 import { countValues, getMatchRatio, sampleEvenly } from '../statistics';
-import type { Label, Separator } from './labelCandidates';
+import type { Label } from './labelCandidates';
 import {
   RULE_RATIO,
   VARIANT_RATIO,
   createPositionTest,
   createSpeechTest,
 } from './labelPosition';
+import type { Separator } from './labelTail';
 import { isUpperCase } from './textPatterns';
-import { INTERJECTION_PATTERN } from './vocabulary';
+import { INITIALLED_NAME_PATTERN, INTERJECTION_PATTERN } from './vocabulary';
 
+/** A refrain repeats as a name does, but goes on after a comma. */
+const CLAUSE_PATTERN = /, \p{Ll}/u;
 /** The full stop of "WALTER, JR." or "J.D." belongs to the name. */
 const ABBREVIATED_END_PATTERN = /[ .](?:[JS][Rr]|\p{Lu})$/u;
 
@@ -30,14 +33,21 @@ export interface LabelConvention {
   hasSpeech: (label: Label) => boolean;
 }
 
+interface FormVariants {
+  separators: Separator[];
+  placements: Label['placement'][];
+}
+
 export function isInterjection({
   name,
   letterCase,
   placement,
+  separator,
 }: Label): boolean {
-  // "WAIT. Your pardon, sir." abbreviates a name.
+  // "WAIT. Your pardon, sir." abbreviates a name, and a shouted "RIGHT" would have punctuation.
   return (
-    (letterCase !== 'upper' || placement === 'own-line') &&
+    (letterCase !== 'upper' ||
+      (placement === 'own-line' && separator !== 'none')) &&
     INTERJECTION_PATTERN.test(name)
   );
 }
@@ -71,6 +81,7 @@ function isUsableExample(label: Label): boolean {
     (letterCase !== 'lower' || separator === 'colon' || separator === 'dash') &&
     (directionStyle !== 'comma' ||
       (letterCase === 'upper' && separator !== 'none')) &&
+    !CLAUSE_PATTERN.test(label.name) &&
     !isInterjection(label)
   );
 }
@@ -120,36 +131,41 @@ function isConvincing(
   );
 }
 
-/** Returns the separators that the examples' names often have; some editions mix two. */
-function findSeparators(
+/** Returns the separators and placements that the examples' names often have; some editions mix two. */
+function findVariants(
   examples: readonly Label[],
   model: Label,
   candidates: readonly Label[],
-): Set<Separator> {
+): FormVariants {
   const names = new Set(examples.map(label => label.name));
-  const counts = countValues(
-    candidates
-      .filter(
-        label => names.has(label.name) && label.placement === model.placement,
-      )
-      .map(label => label.separator),
-  );
-  return new Set(
-    [...counts.keys()].filter(
-      separator => counts.get(separator)! >= examples.length * 0.2,
+  const labels = candidates.filter(label => names.has(label.name));
+  const selectCommonValues = <Value>(values: Value[]): Value[] =>
+    [...countValues(values)]
+      .filter(([, count]) => count >= examples.length * 0.2)
+      .map(([value]) => value);
+  return {
+    separators: selectCommonValues(
+      labels
+        .filter(label => label.placement === model.placement)
+        .map(label => label.separator),
     ),
-  );
+    placements: selectCommonValues(
+      labels
+        .filter(label => label.separator === model.separator)
+        .map(label => label.placement),
+    ),
+  };
 }
 
 function countFormMismatches(
   label: Label,
   model: Label,
-  separators: ReadonlySet<Separator>,
+  { separators, placements }: FormVariants,
 ): number {
   const isSamePlacement =
-    label.placement === model.placement || label.placement === 'unknown';
+    placements.includes(label.placement) || label.placement === 'unknown';
   const isSameSeparator =
-    separators.has(label.separator) ||
+    separators.includes(label.separator) ||
     (label.directionStyle !== undefined &&
       (label.separator === 'none' || label.separator === 'gap')) ||
     (label.separator === 'gap' && model.separator === 'space') ||
@@ -187,7 +203,7 @@ function createConvention(
   );
   const caseCounts = countValues(sample.map(label => label.letterCase));
   const model = maxBy(sample, label => caseCounts.get(label.letterCase))!;
-  const separators = findSeparators(examples, model, candidates);
+  const variants = findVariants(examples, model, candidates);
   const isStyled = getMatchRatio(sample, label => label.isStyled) >= RULE_RATIO;
   const isAmbiguous = isAmbiguousForm(model) && !isStyled;
   const countPositionMismatches = createPositionTest(
@@ -195,8 +211,15 @@ function createConvention(
     isAmbiguous,
     document,
   );
-  const countCaseMismatches = ({ letterCase, separator }: Label): number => {
-    if ((caseCounts.get(letterCase) ?? 0) >= sample.length * VARIANT_RATIO) {
+  const countCaseMismatches = ({
+    letterCase,
+    separator,
+    name,
+  }: Label): number => {
+    if (
+      INITIALLED_NAME_PATTERN.test(name) ||
+      (caseCounts.get(letterCase) ?? 0) >= sample.length * VARIANT_RATIO
+    ) {
       return 0;
     }
     return separator === 'colon' || letterCase === 'upper' ? 1 : Infinity;
@@ -208,7 +231,7 @@ function createConvention(
     hasSpeech: createSpeechTest(sample, document),
     countMismatches(label) {
       const count =
-        countFormMismatches(label, model, separators) +
+        countFormMismatches(label, model, variants) +
         countCaseMismatches(label);
       return count > 1 ? count : count + countPositionMismatches(label);
     },

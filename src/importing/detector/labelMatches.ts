@@ -72,6 +72,22 @@ export async function matchCandidates(
   );
 }
 
+/** Whether `label` is styled like the others, as a singer's is where a song is set further in. */
+function isIndentedLabel(
+  { isStyled, separator, placement, lineIndex }: Label,
+  { model }: LabelConvention,
+  lines: readonly LayoutLine[],
+): boolean {
+  const { gapBefore, isItalic } = lines[lineIndex]!;
+  return (
+    Boolean(isStyled && model.isStyled) &&
+    separator === model.separator &&
+    placement === 'run-in' &&
+    gapBefore > 0 &&
+    !isItalic
+  );
+}
+
 /** Counts each name's regular labels, other than a short speech under another label. */
 export async function countNames(
   matchesByLine: readonly LabelMatch[][],
@@ -86,7 +102,10 @@ export async function countNames(
   );
   let speechIndex = -1;
   await task.forEach(matchesByLine, matches => {
-    const label = matches.find(match => match.isRegular)?.label;
+    const label = matches.find(
+      match =>
+        match.isRegular || isIndentedLabel(match.label, convention, lines),
+    )?.label;
 
     if (
       !label ||

@@ -9,7 +9,11 @@ import {
 } from '../statistics';
 import type { Label } from './labelCandidates';
 import { endsSentence, isUpperCase, startsWithBracket } from './textPatterns';
-import { CONJUNCTION_PATTERN, JOINT_SPEAKER_PATTERN } from './vocabulary';
+import {
+  CONJUNCTION_PATTERN,
+  INTERJECTION_PATTERN,
+  JOINT_SPEAKER_PATTERN,
+} from './vocabulary';
 
 /** The ratio of examples from which a trait counts as a rule. */
 export const RULE_RATIO = 0.85;
@@ -18,7 +22,7 @@ export const VARIANT_RATIO = 0.04;
 
 const MIN_CUE_INDENT = 18;
 /** How far right of its dialogue a screenplay's cue starts. */
-const MIN_CUE_OFFSET = 5;
+export const MIN_CUE_OFFSET = 5;
 
 function getCenter(line: LayoutLine): number {
   return line.indent + line.width / 2;
@@ -82,7 +86,7 @@ export function createPositionTest(
     examples.map(label => getOffset(lines, label.lineIndex)),
   );
   // In copied text, a page can have its own margin, and its first line can lose its indent.
-  const isShiftedCue = (lineIndex: number): boolean =>
+  const isAboveDialogue = (lineIndex: number): boolean =>
     cueOffset >= MIN_CUE_OFFSET &&
     lines[lineIndex + 1]?.gapBefore === 0 &&
     ((lines[lineIndex]!.isPageStart === true && !lines[lineIndex]!.page) ||
@@ -100,6 +104,8 @@ export function createPositionTest(
       !hasGap(line) &&
       previousLine.width > wrapWidth * 0.75 &&
       !endsSentence(previousLine.text);
+    const isInCueColumn =
+      letterCase === 'upper' && isAligned(line) && isAboveDialogue(lineIndex);
     const isItalicSentence =
       placement === 'run-in' &&
       directionStyle !== 'bracket' &&
@@ -108,13 +114,13 @@ export function createPositionTest(
     // Screenplays set whole flashbacks in italics, cues included.
     const italicWeight = separator === 'none' && letterCase === 'upper' ? 1 : 2;
     const count =
-      Number(needsGap && !hasGap(line)) +
+      Number(needsGap && !hasGap(line) && !isInCueColumn) +
       Number(needsStyle && !line.styledPrefix) +
       Number(!allowsItalic && line.styledPrefix?.isItalic === true) *
         italicWeight +
       Number(isItalicSentence) +
       Number(!isAligned(line)) *
-        (isShiftedCue(lineIndex) ? 1 : alignmentWeight) +
+        (isAboveDialogue(lineIndex) ? 1 : alignmentWeight) +
       Number(isMidSentence) * (isAmbiguous && placement === 'run-in' ? 2 : 1);
     // A punctuated name alone after a finished sentence is a label that was set wrongly.
     const isMisplaced =
@@ -144,7 +150,10 @@ export function isStanzaOpening(
         isUpperCase(line.text) &&
         !startsWithBracket(line.text),
     ) &&
-    name.split(CONJUNCTION_PATTERN).some(part => part.split(' ').length > 2) &&
+    (INTERJECTION_PATTERN.test(name) ||
+      name
+        .split(CONJUNCTION_PATTERN)
+        .some(part => part.split(' ').length > 2)) &&
     !name.split(' ').some(word => JOINT_SPEAKER_PATTERN.test(word))
   );
 }
@@ -168,7 +177,10 @@ export function createSpeechTest(
     ) > 0.5;
   const isMeasurable = examples.length >= 8;
   const maxWidth =
-    isWrapped && isUnmarked && isMeasurable
+    isWrapped &&
+    isUnmarked &&
+    isMeasurable &&
+    examples[0]!.letterCase === 'upper'
       ? getPercentile(
           nextLines.map(line => line.width),
           0.98,

@@ -119,6 +119,8 @@ export function measureLayout(
     maxSpeechWidth:
       isWrapped &&
       runInLines.length < speechLines.length &&
+      getMatchRatio(labelLines, line => line.label?.letterCase === 'upper') >
+        0.5 &&
       speechWidth < MAX_DIALOGUE_COLUMN_WIDTH &&
       !isVerse
         ? Math.max(speechWidth, MIN_DIALOGUE_COLUMN_WIDTH) * 1.1

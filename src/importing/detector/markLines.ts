@@ -84,7 +84,7 @@ export async function markLines(
           !startsWithBracket(line.text) &&
           (candidate.letterCase === 'upper' ||
             (['colon', 'gap'].includes(candidate.separator) &&
-              !document.isWrapped));
+              (!document.isWrapped || line.gapBefore > 0)));
         return [];
       }
       if (

@@ -86,6 +86,19 @@ function findTitlePageEnd(lines: readonly MarkedLine[]): number {
   return isTitlePage ? secondPageIndex : statedEnd;
 }
 
+/** Whether `lines` hold a cue above a sentence, as sides that start inside a scene do. */
+function hasCuedSpeech(lines: readonly MarkedLine[]): boolean {
+  return lines.some(({ label }, index) => {
+    const speechLines = label
+      ? takeWhile(
+          lines.slice(index + 1, index + 20),
+          line => line.gapBefore === 0,
+        )
+      : [];
+    return speechLines.some(({ text }) => /\p{Ll} ?[.!?…-]+$/u.test(text));
+  });
+}
+
 /** Skips sections with no run of dialogue, such as a table of contents or a preface. */
 function findFirstSceneIndex(
   lines: readonly MarkedLine[],
@@ -98,6 +111,7 @@ function findFirstSceneIndex(
   const headingIndexes = lines.flatMap((line, index) =>
     line.heading && index >= start ? index : [],
   );
+  const isScreenplay = lines.some(line => line.heading?.isSlugline);
   const sectionStarts = [start, ...headingIndexes];
   let position = sectionStarts.findIndex((index, order) => {
     const section = lines.slice(index, sectionStarts[order + 1]);
@@ -110,6 +124,7 @@ function findFirstSceneIndex(
     return (
       isSlugline ||
       hasOwnSpeakers ||
+      (order === 0 && isScreenplay && hasCuedSpeech(section)) ||
       getMatchRatio(section, isSpeech) > minDensity
     );
   });

@@ -14,6 +14,8 @@ import { isUpperCase } from './textPatterns';
 
 const CONTINUATION_PATTERN =
   /^(?:\( ?(?:MORE|[Mm]ore) ?\)|(?:\w{1,5}\s+)?\(?CONTINUED\)?:?(?:\s+\(\d+\))?(?:\s+\d\w{0,4})?)$/;
+/** A scene's number from both margins, copied apart from its slugline. */
+const SCENE_NUMBER_PAIR_PATTERN = /^([A-Z]?\d{1,3}[A-Z]?)\s+\1$/;
 const RULE_PATTERN = /^[*_=~#•-][\s*_=~#•-]{2,}$|^\*$|^\[Illustration\]$/;
 /** Where an audition starts and ends in sides. Without an arrow or "HERE", it can be a speech. */
 const SIDES_MARK_PATTERN =
@@ -52,6 +54,11 @@ function isRevisionHeader({ text }: LayoutLine): boolean {
   );
 }
 
+/** Returns the difference between each value and the one before it. */
+function listSteps(values: readonly number[]): number[] {
+  return values.slice(1).map((value, index) => value - values[index]!);
+}
+
 /** Finds, in text copied from a PDF, the lines that repeat with each page number. */
 async function findRunningHeaders(
   lines: readonly LayoutLine[],
@@ -60,7 +67,7 @@ async function findRunningHeaders(
   const indexesByKey = new Map<string, number[]>();
   await task.forEach(lines, ({ text, page, role }, index) => {
     if (!page && !role && text.length <= MAX_HEADER_LENGTH) {
-      const key = text.replace(/\d+/g, '0');
+      const key = text.replace(/\d+/g, '0').replace(/\t| {2}/g, ' ');
       const indexes = indexesByKey.get(key) ?? [];
       indexes.push(index);
       indexesByKey.set(key, indexes);
@@ -70,11 +77,8 @@ async function findRunningHeaders(
     parseInt(/\d+\W?$|^\d+/.exec(lines[index]!.text)?.[0] ?? '', 10);
   const isHeader = (indexes: number[]): boolean => {
     if (
-      indexes.length < 2 ||
-      indexes.some(
-        (index, order) =>
-          index - (indexes[order - 1] ?? -Infinity) < MIN_PAGE_LINE_COUNT,
-      )
+      getMatchRatio(listSteps(indexes), step => step >= MIN_PAGE_LINE_COUNT) <
+      0.7
     ) {
       return false;
     }
@@ -83,9 +87,8 @@ async function findRunningHeaders(
       indexes.length > 2 &&
       // Three or four short lines that count up can be numbered characters.
       (indexes.length > 4 || text.includes('\t') || text.length > 12) &&
-      indexes
-        .map(getEdgeNumber)
-        .every((number, order, [first]) => number === first! + order);
+      getMatchRatio(listSteps(indexes.map(getEdgeNumber)), step => step === 1) >
+        0.7;
     const isBesidePageNumbers =
       !/\(cont/i.test(text) &&
       (indexes.length > 2 || text.length > 12) &&
@@ -160,6 +163,7 @@ export async function removeArtifacts(
       headerIndexes.has(index) ||
       watermarkIndexes.has(index) ||
       CONTINUATION_PATTERN.test(line.text) ||
+      SCENE_NUMBER_PAIR_PATTERN.test(line.text) ||
       isRevisionHeader(line) ||
       isPageNumber(lines, index)
     ) {

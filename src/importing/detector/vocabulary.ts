@@ -56,6 +56,9 @@ export const BACK_MATTER_PATTERN = createWholePattern(
   appendix anmerkungen notas примечания комментарии transcriber.s_notes?`,
 );
 
+/** Annotated editions print their notes after each scene. */
+export const NOTES_HEADING_PATTERN = /^(?:foot)?notes(?::[\divx,. ]*|\.)?$/i;
+
 export const CREDIT_PATTERN =
   /^(?:(?:written|screenplay|teleplay|a play) by\b|by$)/i;
 
@@ -63,7 +66,7 @@ export const CREDIT_PATTERN =
 export const NON_SPEAKER_PATTERN = createWholePattern(
   `(?:[sv]?f\\/?x|lx|sound|music|lights?|lighting)(?:_effects?|_(?:cue|q)_?#?\\d{0,3})?
   (?:[sv]?fx|lx)_?\\d{1,3} grams atmos (?:stage_)?directions? setting set time
-  place location at_rise character scene notes? n\\.?b title subtitle super caption chyron insert
+  place location at_rise character scene szene (?:foot)?notes? n\\.?b title subtitle super caption chyron insert
   (?:the_)?end curtain blackout intermission interval omitted later continuous beat pause
   silence song duet air finale exit exeunt enter author by written_by contact copyright
   rideau vorhang tel[oó]n sipario занавес пауза молчание fin finis ende конец`,
@@ -105,6 +108,9 @@ export const HONORIFIC_PATTERN = new RegExp(
   'i',
 );
 
+/** "Mrs. H" is the same in capitals and in title case. */
+export const INITIALLED_NAME_PATTERN = /^(?:Mrs?|Ms|Dr|Mme|Mlle)\.? \p{Lu}$/u;
+
 export const CONJUNCTION_PATTERN =
   /\s*[,&/+]\s*(?:and )?| (?:and|et|und|y|e|и|і|й|та|en|och|og) /i;
 
@@ -140,7 +146,8 @@ export const DIRECTION_WORDS = createWordSet(
   laughs laughing sighs shrugs walks crosses picks stares whispers quietly softly offstage
   reads sings dies kneels sleeps vorige vorigen précédents mêmes dichos
   sort sortent entrent tritt treten beiseite vase vanse aparte entran
-  входит входят уходит уходят слышно слышен слышится сценой садится пауза`,
+  входит входят уходит уходят слышно слышен слышится сценой садится пауза
+ стучат кивает падает подает бросается встает целует поет читает плачет смеется умирает`,
 );
 
 /** Places and times of day, with which a scene's title often ends. */

@@ -68,6 +68,21 @@ function getIndent(
   );
 }
 
+/** In a paragraph with a hanging indent, the last tab moves to that indent. */
+function getHangingIndents(
+  text: string,
+  indent: number,
+  { leftIndent = 0 }: ParagraphFormat,
+): number[] | undefined {
+  const hangingIndent = leftIndent / POINTS_PER_COLUMN;
+  return hangingIndent > indent
+    ? text
+        .match(/\t/g)
+        ?.map(() => indent)
+        .concat(hangingIndent)
+    : undefined;
+}
+
 /** Builds a layout from the paragraphs and tables of a word-processor file. */
 export class ParagraphCollector {
   private readonly lines: LayoutLine[] = [];
@@ -103,8 +118,10 @@ export class ParagraphCollector {
         this.blankLineCount++;
         return;
       }
+      const indent = getIndent(joinRuns(runs), format, index === 0);
       this.lines.push({
-        indent: getIndent(joinRuns(runs), format, index === 0),
+        indent,
+        cellIndents: getHangingIndents(styledText.text, indent, format),
         width: styledText.text.length,
         gapBefore: this.blankLineCount + Number(index === 0 && hasSpace),
         role,

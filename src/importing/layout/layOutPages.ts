@@ -18,7 +18,7 @@ const PAGE_BATCH_SIZE = 5;
 const WATERMARK_FONT_RATIO = 2.2;
 /** Revision stars, scene and line numbers, and the START and END marks of sides. */
 const MARGIN_MARK_PATTERN =
-  /^(?:[* ]+|[A-Z]?\d{1,4}[A-Z]{0,2}\.?[* ]*|\W{0,5}(?:START|END|STOP)(?: HERE| SC\w*\.?)?[ #\d]{0,4}\W{0,5})$/;
+  /^(?:[* ]+|[A-Z]?\d{1,4}[A-Z]{0,2}\.?[* ]*|\W{0,5}(?:START|BEGIN|END|STOP)(?: HERE| SC\w*\.?)?[ #\d]{0,4}\W{0,5})$/i;
 const ARROW_PATTERN = /[<>←→]/;
 
 interface PageColumn {

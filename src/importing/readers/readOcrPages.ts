@@ -26,6 +26,20 @@ function getSlope({ words = [] }: OcrLine): number[] {
   return last.x === first.x ? [] : [(last.y - first.y) / (last.x - first.x)];
 }
 
+/** Specks and page edges are recognized as punctuation, or as stray letters beside the text. */
+function isSpeck(
+  words: readonly OcrWord[],
+  index: number,
+  phraseCount: number,
+): boolean {
+  const text = words.map(word => word.text).join('');
+  const strayPattern =
+    index === 0 ? /^[\p{Ll}\p{P}\p{S}]{1,2}$/u : /^[A-Za-z]$/;
+  return (
+    !/[\p{L}\p{N}]/u.test(text) || (phraseCount > 1 && strayPattern.test(text))
+  );
+}
+
 /** Splits a line at its wide gaps, such as the one inside dual dialogue. */
 function splitIntoPhrases(line: OcrLine, characterWidth: number): OcrWord[][] {
   const phrases: OcrWord[][] = [];
@@ -37,9 +51,8 @@ function splitIntoPhrases(line: OcrLine, characterWidth: number): OcrWord[][] {
     phrases.at(-1)?.push(word);
     previousRight = word.box.left + word.box.width;
   }
-  // Specks and page edges are recognized as punctuation.
-  return phrases.filter(words =>
-    words.some(({ text }) => /[\p{L}\p{N}]/u.test(text)),
+  return phrases.filter(
+    (words, index) => !isSpeck(words, index, phrases.length),
   );
 }
 

@@ -24,6 +24,12 @@ describe('prose with run-in names', () => {
       ['Second porter: Mind the step!'],
     ],
     ['a name with a particle', 'v. Moor. Good day!', ['v. Moor: Good day!']],
+    ['a name with only an initial', 'Mrs. H. Good day!', ['Mrs. H: Good day!']],
+    [
+      'the notes after a scene',
+      'Notes: I, 1.\n\nI follow the first edition here.',
+      ['!Notes: I, 1.', '!I follow the first edition here.'],
+    ],
     ['a name between tildes', '~Ana.~ Call them.', ['Ana: Call them.']],
     ['a name between equals signs', '=Ana.= Call them.', ['Ana: Call them.']],
     [
@@ -43,6 +49,14 @@ describe('prose with run-in names', () => {
     ],
   ])('reads %s', async (_, text, expectedLines) => {
     expect(await readAfter(EXCHANGE, text)).toEqual(expectedLines);
+  });
+
+  test('reads a rare name on its own line where others often are', async () => {
+    const mixedExchange = `${EXCHANGE}Ana.\nThen call them.\n\n`;
+
+    expect(await readAfter(mixedExchange, 'Stranz.\nHere they are!')).toEqual([
+      'Stranz: Here they are!',
+    ]);
   });
 
   test.each(['Beat', 'Light', 'Well'])(
@@ -72,7 +86,7 @@ describe('verse with italic names', () => {
       'a direction that its line leaves open',
       '_Ana._ I give it now, with all it holds     [Kneels to him.\n   Of salt and sand, to you.',
       [
-        'Ana: I give it now, with all it holds [Kneels to him.]\nOf salt and sand, to you.',
+        'Ana: I give it now, with all it holds [Kneels to him.] Of salt and sand, to you.',
       ],
     ],
     [
@@ -86,6 +100,31 @@ describe('verse with italic names', () => {
   ])('reads %s', async (_, text, expectedLines) => {
     expect(await readAfter(EXCHANGE, text)).toEqual(expectedLines);
   });
+});
+
+test('an initial inside a name in capitals does not end it', async () => {
+  expect(
+    await readAfter('ANA. Is it late?\nBO. Very.\n', 'MRS. R. VOSS. Go home.'),
+  ).toEqual(['Mrs. R. Voss: Go home.']);
+});
+
+test('names that lost their bold type in a paste are found', async () => {
+  const text =
+    'Ana Is it late?\nLady Voss Very late, and dark.\nAna Then I must go.\nLady Voss Stay.\nAna Why?\nLady Voss It rains.';
+
+  expect(listLines(await importText(text)).slice(0, 2)).toEqual([
+    'Ana: Is it late?',
+    'Lady Voss: Very late, and dark.',
+  ]);
+});
+
+test('a monologue whose sentences start alike has no names', async () => {
+  const text =
+    'And I waited, but nobody came.\nBut I stayed, and it rained.\n'.repeat(4);
+
+  expect(listLines(await importText(text))[0]).toBe(
+    'Speaker: And I waited, but nobody came.',
+  );
 });
 
 test('a shared verse is read under a bare name', async () => {
@@ -126,6 +165,30 @@ describe('a screenplay', () => {
     ],
   ])('reads %s', async (_, text, expectedLine) => {
     expect((await readAfter(EXCHANGE, text))[0]).toBe(expectedLine);
+  });
+
+  test('reads a rare cue with no gap above it', async () => {
+    expect(
+      await readAfter(EXCHANGE, printSpeech('COOK', 'We are closed.').slice(1)),
+    ).toEqual(['Cook: We are closed.']);
+  });
+
+  test('reads sides that start inside a scene with a rare cue', async () => {
+    const script = await importText(
+      printSpeech('COOK', 'We are closed.') + EXCHANGE.repeat(3),
+    );
+
+    expect(listLines(script)[0]).toBe('Cook: We are closed.');
+  });
+
+  test('restores the indent of a copied page that has only dialogue', async () => {
+    const page = `\n12.\n${printSpeech('COOK', 'We are closed.', 0)}`;
+
+    expect(await readAfter(EXCHANGE, page)).toEqual(['Cook: We are closed.']);
+  });
+
+  test('drops a scene number from both margins', async () => {
+    expect(await readAfter(EXCHANGE, 'A13 A13')).toEqual([]);
   });
 
   test('ends dual dialogue at action with no gap above it', async () => {
