@@ -80,6 +80,7 @@ export async function startGrpcProxy(): Promise<void> {
         downstream.pipe(upstream, { end: false });
         forwardIntactFrames(upstream, downstream);
         upstream.on('end', () => downstream.end());
+        downstream.on('end', () => downstream.end());
       } else {
         downstream.pipe(upstream).pipe(downstream);
       }
