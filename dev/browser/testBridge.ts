@@ -8,6 +8,8 @@ interface TestBridge {
   services: Services;
   getSession(): Session;
   addScript(script: ParsedScript, roleNames: string[]): Promise<string>;
+  /** The emulator keeps a closed page's listeners, and reruns them on every commit. */
+  removeFirestoreListeners(): Promise<void>;
 }
 
 declare global {
@@ -29,5 +31,14 @@ export function installTestBridge(services: Services): void {
     getSession,
     addScript: (script, roleNames) =>
       createScript(getSession(), script, roleNames),
+    async removeFirestoreListeners() {
+      const session = getSession();
+      session.close();
+      // A query follows the removals on the same stream, so its result confirms them.
+      await session.backend.read({
+        path: `users/${session.userId}/notes`,
+        limit: 1,
+      });
+    },
   };
 }

@@ -13,6 +13,8 @@ import firebaseConfig from '../../test/firebase.json';
 import { registerCleanup, startService } from './processes';
 
 const PRELOAD_PATH = resolve('scripts/stack/disableKeepAlive.js');
+/** The optimizing compiler and the parallel collector cost the emulator more CPU than they save. */
+const JVM_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
 
 async function watchFunctions(outputDirectory: string): Promise<void> {
   const build = await createBuildContext({
@@ -100,6 +102,7 @@ export async function startEmulators(
     env: {
       TMPDIR: temporaryDirectory,
       NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --require ${JSON.stringify(PRELOAD_PATH)}`,
+      JAVA_TOOL_OPTIONS: `${JVM_OPTIONS} ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',

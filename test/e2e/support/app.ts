@@ -5,11 +5,27 @@ import {
   type BrowserContext,
   type Page,
 } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { ParsedScript } from '../../../src/types/parsedScript';
 import { createLogin } from '../../support/logins';
 import { SHORT_SCRIPT } from '../../support/scripts';
 
 export { expect };
+
+const LISTENER_REMOVAL_TIMEOUT_MS = 3000;
+
+/** Keeps later tests fast. A page that is offline or signed out rejects, which is harmless. */
+function removeFirestoreListeners(context: BrowserContext) {
+  const removals = context
+    .pages()
+    .map(page =>
+      page.evaluate(() => window.cuelight.removeFirestoreListeners()),
+    );
+  return Promise.race([
+    Promise.allSettled(removals),
+    sleep(LISTENER_REMOVAL_TIMEOUT_MS),
+  ]);
+}
 
 /** Fails a test on any uncaught page error. `openDevice` opens a page with its own storage. */
 export const test = base.extend<{
@@ -22,6 +38,7 @@ export const test = base.extend<{
       context.on('weberror', webError => errors.push(webError.error()));
       await provide(errors);
       expect(errors).toEqual([]);
+      await removeFirestoreListeners(context);
     },
     { auto: true },
   ],
@@ -33,7 +50,11 @@ export const test = base.extend<{
       contexts.push(context);
       return context.newPage();
     });
-    await Promise.all(contexts.map(context => context.close()));
+    for (const context of contexts) {
+      context.removeAllListeners('weberror');
+      await removeFirestoreListeners(context);
+      await context.close();
+    }
   },
 });
 
