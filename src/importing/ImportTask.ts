@@ -3,6 +3,17 @@ import type { ImportOptions, ImportProgress } from './importOptions';
 
 const BATCH_SIZE = 250;
 
+function visitRange<Item>(
+  items: readonly Item[],
+  start: number,
+  end: number,
+  callback: (item: Item, index: number) => void,
+): void {
+  for (let index = start; index < end; index++) {
+    callback(items[index]!, index);
+  }
+}
+
 /** Reports the progress of one import, and lets it yield and be cancelled. */
 export class ImportTask {
   constructor(readonly options: ImportOptions) {}
@@ -29,9 +40,12 @@ export class ImportTask {
     batchSize = BATCH_SIZE,
   ): Promise<void> {
     for (let start = 0; start < items.length; start += batchSize) {
-      items
-        .slice(start, start + batchSize)
-        .forEach((item, offset) => callback(item, start + offset));
+      visitRange(
+        items,
+        start,
+        Math.min(items.length, start + batchSize),
+        callback,
+      );
       await this.yieldControl();
     }
   }

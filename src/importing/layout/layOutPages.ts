@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+import max from 'lodash/max';
 import type { ImportTask } from '../ImportTask';
 import { countValues, getMedian, getPercentile } from '../statistics';
 import {
@@ -53,10 +55,11 @@ function isMarginMark(cell: RowCell): boolean {
 }
 
 function getLeftMargin(rows: readonly PageRow[]): number {
+  const firstCells = compact(
+    rows.map(row => row.cells.find(cell => !isMarginMark(cell))),
+  );
   return getPercentile(
-    rows
-      .flatMap(row => row.cells.find(cell => !isMarginMark(cell))?.left ?? [])
-      .map(Math.round),
+    firstCells.map(cell => Math.round(cell.left)),
     0.02,
   );
 }
@@ -65,22 +68,22 @@ function removeMarginMarks(
   rows: readonly PageRow[],
   leftMargin: number,
 ): PageRow[] {
-  const rightMargin = getPercentile(
-    rows.flatMap(
-      row => row.cells.findLast(cell => !isMarginMark(cell))?.right ?? [],
-    ),
-    1,
-  );
+  const rightMargin =
+    max(
+      rows.map(row => row.cells.findLast(cell => !isMarginMark(cell))?.right),
+    ) ?? 0;
   // A running header can widen the measured body, so an arrow overrides the position.
   const isInBody = (cell: RowCell) =>
     cell.right > leftMargin &&
     cell.left < rightMargin &&
     !ARROW_PATTERN.test(cell.text);
+  const isKept = (cell: RowCell) => !isMarginMark(cell) || isInBody(cell);
   return rows
-    .map(row => ({
-      ...row,
-      cells: row.cells.filter(cell => !isMarginMark(cell) || isInBody(cell)),
-    }))
+    .map(row =>
+      row.cells.every(isKept)
+        ? row
+        : { ...row, cells: row.cells.filter(isKept) },
+    )
     .filter(row => row.cells.length > 0);
 }
 

@@ -46,7 +46,10 @@ export async function walkXml(
   });
   parser.on('text', text => {
     if (skippedDepth === 0) {
-      visitor.onText?.(decodeXML(text), openNames.at(-1));
+      visitor.onText?.(
+        text.includes('&') ? decodeXML(text) : text,
+        openNames.at(-1),
+      );
     }
   });
   parser.on('closeTag', name => {
