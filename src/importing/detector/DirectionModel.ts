@@ -92,23 +92,26 @@ export class DirectionModel {
     return clamp(
       wordScore +
         (DIRECTION_START_PATTERN.test(sample) && !isExclaimed ? 4 : 0) +
-        (this.startsWithSubject(sample, words) ? 2 : 0) -
+        this.scoreSubject(sample, words) -
         (isExclaimed ? 3 : 0),
       -7,
       7,
     );
   }
 
-  /** Whether `text` starts like "Ana leaves", as opposed to "Ana, leave". */
-  private startsWithSubject(text: string, words: readonly string[]): boolean {
+  /** Scores a `text` that starts like "Ana leaves", as opposed to "Ana, leave". */
+  private scoreSubject(text: string, words: readonly string[]): number {
     const verbIndex = words.findIndex(
       word => !this.nameWords.has(word.toLowerCase()),
     );
-    return (
+    const hasSubject =
       verbIndex > 0 &&
       startsInLowerCase(words[verbIndex]!) &&
-      text.startsWith(words.slice(0, verbIndex + 1).join(' '))
-    );
+      text.startsWith(words.slice(0, verbIndex + 1).join(' '));
+    if (!hasSubject) {
+      return 0;
+    }
+    return DIRECTION_WORDS.has(words[verbIndex]!) ? 4 : 2;
   }
 
   private scoreWord(word: string): number {

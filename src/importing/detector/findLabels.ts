@@ -41,7 +41,7 @@ function appendLabel(
       !isRepeatedCue &&
       placement !== 'run-in' &&
       previous.isEstablished &&
-      !(isKnown && hasSameGap);
+      !(isKnown && (hasSameGap || previous.isDoubtful));
     if (!match.isRegular || isSpeech) {
       return;
     }
@@ -101,7 +101,8 @@ async function applyConvention(
     minCount: convention.examples.length > 100 ? 3 : 2,
     usesCommaDirections:
       convention.model.letterCase === 'upper' || commaRatio > 0.03,
-    labelsEveryParagraph: measureLabelledRatio(convention, lines) > 0.9,
+    labelsEveryParagraph:
+      convention.isAmbiguous && measureLabelledRatio(convention, lines) > 0.9,
     usage: convention.isAmbiguous
       ? await WordUsage.measure(lines, task)
       : undefined,

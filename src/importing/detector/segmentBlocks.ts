@@ -34,7 +34,9 @@ function findClosingLine(lines: readonly MarkedLine[], index: number): number {
   ) {
     const line = lines[current];
     const isNewParagraph =
-      line && line.gapBefore > 0 && startsWithBracket(line.text);
+      line &&
+      line.gapBefore > 0 &&
+      (line.isTechnicalCue || startsWithBracket(line.text));
     if (
       !line ||
       (current > index && (line.label || line.heading || isNewParagraph))

@@ -97,7 +97,7 @@ export const SHOT_PATTERN = createPrefixPattern(
 export const DIRECTION_START_PATTERN = createPrefixPattern(
   `(?:re-?)?enter exit exeunt manet manent flourish alarums? curtain blackout
   pause beat lights_(?:up|down|fade|out|rise|dim) rideau vorhang tel[oó]n
-  входит входят уходит уходят пауза молчание занавес те_же`,
+  входит входят уходит уходят выходят стучат пауза молчание занавес те_же`,
 );
 
 /** Abbreviations whose full stop does not end a name. */
@@ -147,7 +147,7 @@ export const DIRECTION_WORDS = createWordSet(
   reads sings dies kneels sleeps vorige vorigen précédents mêmes dichos
   sort sortent entrent tritt treten beiseite vase vanse aparte entran
   входит входят уходит уходят слышно слышен слышится сценой садится пауза
- стучат кивает падает подает бросается встает целует поет читает плачет смеется умирает`,
+ идет идут выходит играет пьет берет стучат кивает падает подает бросается встает целует поет читает плачет смеется умирает`,
 );
 
 /** Places and times of day, with which a scene's title often ends. */

@@ -127,13 +127,29 @@ test('a monologue whose sentences start alike has no names', async () => {
   );
 });
 
-test('a shared verse is read under a bare name', async () => {
-  const exchange =
+describe('verse under bare names', () => {
+  const EXCHANGE =
     'Ana\nThe tide has left the harbour to the gulls,\nAnd I have left my coat upon the wall.\nBo\nThen fetch it in before the morning comes.\n';
 
-  expect(
-    await readAfter(exchange, `Ana\nI dare not.\nBo\n${' '.repeat(20)}Why?`),
-  ).toEqual(['Ana: I dare not.', 'Bo: Why?']);
+  test.each([
+    [
+      'a shared verse',
+      `Ana\nI dare not.\nBo\n${' '.repeat(20)}Why?`,
+      ['Ana: I dare not.', 'Bo: Why?'],
+    ],
+    [
+      'a speech that ends with a name',
+      'Ana\nI am called\nAna.\nBo\nWhy?',
+      ['Ana: I am called\nAna.', 'Bo: Why?'],
+    ],
+    [
+      'unmarked action',
+      'Ana\nI dare not.\nBo kneels.\nBo\nWhy?',
+      ['Ana: I dare not.', '!Bo kneels.', 'Bo: Why?'],
+    ],
+  ])('reads %s', async (_, text, expectedLines) => {
+    expect(await readAfter(EXCHANGE, text)).toEqual(expectedLines);
+  });
 });
 
 describe('a screenplay', () => {
