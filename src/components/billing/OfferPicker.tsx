@@ -43,7 +43,9 @@ export function OfferPicker({
           >
             {title}
           </AppText>
-          <AppText variant="title">{displayPrice}</AppText>
+          <AppText variant="title" maxFontSizeMultiplier={1.3}>
+            {displayPrice}
+          </AppText>
           <AppText variant="caption" tone="quiet">
             {detail}
           </AppText>

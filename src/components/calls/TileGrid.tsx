@@ -11,7 +11,7 @@ import { CALL_LIMITS } from '../../types/call';
 import { TileView } from './TileView';
 
 /** Fits an avatar above a name. */
-const MIN_TILE_HEIGHT = 80;
+const MIN_TILE_HEIGHT = 72;
 
 interface TileGridProps extends Pick<CallMedia, 'TrackView'> {
   tiles: readonly Tile[];
