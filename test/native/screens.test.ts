@@ -189,6 +189,25 @@ describe('signed in', () => {
     },
   );
 
+  test('an import that starts from a troupe is shared with it', async () => {
+    await openRoute('Troupe', { troupeId: routeParams.troupeId });
+    await pressButton('Share a script');
+    await pressButton(/^Import a script,/);
+    await pressButton(/^Paste text/);
+    fireEvent.changeText(
+      await screen.findByLabelText('Script text'),
+      routeParams.source.text,
+    );
+    await pressButton('Continue');
+    await pressButton('Add to Library');
+
+    await waitFor(() =>
+      expect(
+        session.outbox.operations.getState().map(({ summary }) => summary),
+      ).toContainEqual(expect.stringMatching(/^Share .+ with Quay Players$/)),
+    );
+  });
+
   describe("Android's back button", () => {
     let platformMock;
     beforeAll(() => {

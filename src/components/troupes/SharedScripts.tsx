@@ -92,7 +92,7 @@ export function SharedScripts({
             <Row
               icon={FilePlus}
               title="Import a script"
-              subtitle="Then share it from its options"
+              subtitle="The troupe gets it when you add it"
               hasChevron
               onPress={() => {
                 setIsPicking(false);

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useShareImportedScript } from '../../hooks/troupes/useShareScript';
 import { ImportPasteScreen } from '../../screens/ImportPasteScreen';
 import { ImportPhotosScreen } from '../../screens/ImportPhotosScreen';
 import { ImportPreviewScreen } from '../../screens/ImportPreviewScreen';
@@ -12,7 +13,7 @@ function ImportRoute({
 }: NativeStackScreenProps<StackParams, 'Import'>): ReactElement {
   const { routes } = navigation.getState();
   const flow = {
-    draftOfScriptId: route.params?.draftOfScriptId,
+    ...route.params,
     firstRouteIndex: routes.findIndex(({ key }) => key === route.key),
   };
   return (
@@ -32,8 +33,10 @@ function ImportPreviewRoute({
 }: NativeStackScreenProps<StackParams, 'ImportPreview'>): ReactElement {
   const { flow, source } = route.params;
   const { firstRouteIndex, draftOfScriptId } = flow;
+  const shareImportedScript = useShareImportedScript(flow.troupeId ?? null);
 
   const replaceFlowWithScript = (scriptId: string): void => {
+    shareImportedScript(scriptId);
     // Keeping their keys keeps the earlier screens mounted.
     const earlierRoutes = navigation
       .getState()

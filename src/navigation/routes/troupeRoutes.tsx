@@ -45,7 +45,7 @@ export const troupeRoutes = (
           onOpenCastBoard={scriptId =>
             navigation.navigate('CastBoard', { scriptId })
           }
-          onImport={() => navigation.navigate('Import')}
+          onImport={() => navigation.navigate('Import', params)}
         />
       )}
     </Stack.Screen>
