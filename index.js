@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { createNativeDevices } from './src/device/native/createNativeDevices';
 import { createKeychainPersistence } from './src/device/native/keychainPersistence';
+import { withActivityReload } from './src/device/native/withActivityReload';
 import { MissingSettingsScreen } from './src/screens/MissingSettingsScreen';
 import { readBuildSettings } from './src/services/backend/buildSettings';
 import { createFirebaseClient } from './src/services/backend/firebaseClient';
@@ -18,5 +19,5 @@ if (missingNames.length > 0) {
     createFirebaseClient(firebaseOptions, createKeychainPersistence()),
     createNativeDevices(),
   );
-  registerRootComponent(() => <App services={services} />);
+  registerRootComponent(withActivityReload(() => <App services={services} />));
 }

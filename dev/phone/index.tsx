@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from '../../App';
 import { createNativeDevices } from '../../src/device/native/createNativeDevices';
 import { createKeychainPersistence } from '../../src/device/native/keychainPersistence';
+import { withActivityReload } from '../../src/device/native/withActivityReload';
 import { createServices } from '../../src/services/createServices';
 import { createEmulatorClient } from '../emulators';
 import { createBillingDevices } from './createBillingDevices';
@@ -14,4 +15,4 @@ const services = createServices(firebase, {
   ...createBillingDevices(),
 });
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(withActivityReload(() => <App services={services} />));
