@@ -94,12 +94,8 @@ export const LIBRARY_REQUIREMENTS = {
       ],
     ],
   },
-  'react-native-share': {
-    infoKeys: ['NSPhotoLibraryAddUsageDescription'],
-    androidSettings: [
-      ['app/src/main/res/xml/share_file_paths.xml', '<files-path'],
-    ],
-  },
+  // Its own FileProvider serves the cache, where every shared file is copied.
+  'react-native-share': { infoKeys: ['NSPhotoLibraryAddUsageDescription'] },
   'react-native-svg': {},
   'react-native-video': {},
   // Its own manifest declares its FileProvider.

@@ -113,13 +113,5 @@
         <action android:name="androidx.media3.session.MediaSessionService" />
       </intent-filter>
     </service>
-
-    <provider
-      android:name=".ShareFileProvider"
-      android:authorities="${applicationId}.share"
-      android:exported="false"
-      android:grantUriPermissions="true">
-      <meta-data android:name="android.support.FILE_PROVIDER_PATHS" android:resource="@xml/share_file_paths" />
-    </provider>
   </application>
 </manifest>

@@ -1,4 +1,0 @@
-<paths>
-  <files-path name="files" path="." />
-  <cache-path name="cache" path="." />
-</paths>
