@@ -61,7 +61,7 @@ export interface SharedFile {
   mimeType: string;
 }
 
-/** Android reports `shared` as soon as the user picks an app. */
+/** Android also reports `cancelled` after a successful share, if the receiving app returns no result. */
 export type ShareResult = 'shared' | 'cancelled';
 
 export interface ShareSheet {
