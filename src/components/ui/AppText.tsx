@@ -9,12 +9,13 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
-const SCRIPT_VARIANTS: readonly TextVariant[] = [
-  'dialogue',
-  'currentLine',
-  'speaker',
-  'direction',
-];
+/** How much of the script text setting applies. Names grow least, which leaves the room to the words. */
+const SCRIPT_SCALE_WEIGHTS: Partial<Record<TextVariant, number>> = {
+  dialogue: 1,
+  currentLine: 1,
+  direction: 1,
+  speaker: 0.4,
+};
 
 export function AppText({
   variant = 'body',
@@ -25,7 +26,8 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const { palette, scriptTextScale } = useAppearance();
   const font = typeScale[variant];
-  const scale = SCRIPT_VARIANTS.includes(variant) ? scriptTextScale : 1;
+  const scale =
+    1 + (scriptTextScale - 1) * (SCRIPT_SCALE_WEIGHTS[variant] ?? 0);
   return (
     <Text
       maxFontSizeMultiplier={2}
@@ -46,6 +48,6 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   centered: { textAlign: 'center' },
 });

@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { usePalette } from '../../theme/appearance';
 import { corner, space } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** On a narrower phone, five labels fit only at their normal size. */
+const MIN_WIDTH_FOR_SCALED_LABELS = 360;
 
 interface ControlPanelProps {
   /** The strip above the controls; its children are spread along a row. */
@@ -28,6 +31,20 @@ export function ControlPanel({
   );
 }
 
+/** The end of a status strip. It is truncated, so that the panel's height never changes mid-scene. */
+export function PanelHint({ children }: { children: string }): ReactElement {
+  return (
+    <AppText
+      variant="captionBold"
+      tone="quiet"
+      numberOfLines={1}
+      style={styles.hint}
+    >
+      {children}
+    </AppText>
+  );
+}
+
 interface PanelButtonProps {
   icon: LucideIcon;
   label: string;
@@ -46,6 +63,7 @@ export function PanelButton({
   isActive?: boolean;
 }): ReactElement {
   const palette = usePalette();
+  const { width } = useWindowDimensions();
   const tone = isActive ? 'accent' : 'text';
   return (
     <Touchable
@@ -60,7 +78,7 @@ export function PanelButton({
       <AppText
         variant="micro"
         tone={tone}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={width < MIN_WIDTH_FOR_SCALED_LABELS ? 1 : 1.2}
         isCentered
       >
         {label}
@@ -100,6 +118,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderBottomWidth: 1,
   },
+  hint: { flex: 1, textAlign: 'right' },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',

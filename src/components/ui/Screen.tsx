@@ -8,9 +8,9 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { usePalette } from '../../theme/appearance';
-import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, space } from '../../theme/tokens';
-import { AppText } from './AppText';
+import { MAX_CONTENT_WIDTH, space } from '../../theme/tokens';
 import { IconButton } from './IconButton';
+import { ScreenHeader } from './ScreenHeader';
 import { ToastOutlet } from './ToastOutlet';
 
 interface ScreenProps {
@@ -48,31 +48,21 @@ export function Screen({
     <SafeAreaView style={[styles.fill, { backgroundColor: palette.page }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {title !== undefined && (
-          <View style={[styles.header, { borderColor: palette.hairline }]}>
-            <View style={[styles.headerSide, styles.headerLeft]}>
-              {onBack && (
+          <ScreenHeader
+            title={title}
+            left={
+              onBack ? (
                 <IconButton
                   icon={ChevronLeft}
                   label="Go back"
                   onPress={onBack}
                 />
-              )}
-              {headerLeft}
-            </View>
-            <AppText
-              role="heading"
-              variant="heading"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-              isCentered
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <View style={[styles.headerSide, styles.headerRight]}>
-              {headerRight}
-            </View>
-          </View>
+              ) : (
+                headerLeft
+              )
+            }
+            right={headerRight}
+          />
         )}
         <View style={[styles.fill, styles.column]}>
           {isScrollable ? (
@@ -100,22 +90,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: space.xs,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
-  headerSide: {
-    flexGrow: 1,
-    flexBasis: 2 * MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-  },
-  // Holds one button, so it shrinks before a long title is truncated.
-  headerLeft: { flexShrink: 100, minWidth: MIN_TOUCH_SIZE },
-  title: { flexShrink: 1 },
-  headerRight: { justifyContent: 'flex-end' },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { flexGrow: 1, padding: space.lg, gap: space.md },
   footer: {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAppearance } from '../../theme/appearance';
-import { corner, space } from '../../theme/tokens';
+import { corner } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -12,6 +13,11 @@ interface SegmentsProps<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
+/** A segment's share of the track, in characters: its label, up to where it wraps, plus its padding. */
+function getWidthWeight(label: string): number {
+  return Math.min(label.length, 13) + 6;
+}
+
 export function Segments<Value extends string | number>({
   label,
   options,
@@ -19,6 +25,7 @@ export function Segments<Value extends string | number>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   const { palette, isDark } = useAppearance();
+  const isCompact = useIsCompact();
   const selectedColors = {
     backgroundColor: isDark ? palette.page : palette.card,
   };
@@ -39,6 +46,7 @@ export function Segments<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              isCompact && { flex: getWidthWeight(option.label) },
               { borderColor: palette.field },
               isSelected && selectedColors,
             ]}
@@ -46,7 +54,7 @@ export function Segments<Value extends string | number>({
             <AppText
               variant={isSelected ? 'captionBold' : 'caption'}
               tone={isSelected ? 'text' : 'quiet'}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.3}
               isCentered
             >
               {option.label}
@@ -63,7 +71,7 @@ const styles = StyleSheet.create({
   segment: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
     borderWidth: 3,
     borderRadius: corner.md,
   },

@@ -94,7 +94,8 @@ export function Sheet({
             <AppText
               role="heading"
               variant="heading"
-              numberOfLines={2}
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.3}
               style={styles.fill}
             >
               {title}

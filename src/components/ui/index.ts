@@ -5,7 +5,12 @@ export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipGroup } from './Chip';
 export { ConfirmSheet } from './ConfirmSheet';
-export { ControlPanel, PanelButton, PanelMainButton } from './ControlPanel';
+export {
+  ControlPanel,
+  PanelButton,
+  PanelHint,
+  PanelMainButton,
+} from './ControlPanel';
 export { CueLamp } from './CueLamp';
 export { FormField } from './FormField';
 export { IconButton } from './IconButton';
