@@ -75,9 +75,8 @@ export function ImportPhotosScreen({
 
   return (
     <Screen title="Photos" onBack={onBack} footer={footer}>
-      {hasPhotos ? (
-        <PhotoGrid photos={photos} />
-      ) : (
+      {hasPhotos && <PhotoGrid photos={photos} />}
+      {photos.isLoaded && !hasPhotos && (
         <StatusView
           icon={Camera}
           title="Photograph your pages"

@@ -3,44 +3,45 @@ import { ReadingFailure } from '../components/importing/ReadingFailure';
 import { ReadingProgress } from '../components/importing/ReadingProgress';
 import { ScriptPreview } from '../components/importing/ScriptPreview';
 import { Button, Screen } from '../components/ui';
-import { usePastedText } from '../hooks/importing/usePastedText';
-import { useSourceReading } from '../hooks/importing/useSourceReading';
-import { useSession } from '../hooks/useServices';
+import { useImport } from '../hooks/importing/useImport';
+import type { PreviewSource } from '../hooks/importing/useSourceReading';
 import type { ImportSource } from '../services/importing/readSource';
-import { createScript } from '../services/scripts/createScript';
 import type { ParsedScript } from '../types/parsedScript';
 
 interface ImportPreviewScreenProps {
-  source: ImportSource;
+  source: PreviewSource;
+  /** When given, the import is a new draft, which is compared instead of added. */
+  draftOfScriptId?: string;
   onBack(): void;
   onPaste(): void;
   onRead(source: ImportSource): void;
   onAdded(scriptId: string): void;
-  /** When given, the import is a new draft, which is compared instead of added. */
-  onCompare?(draft: ParsedScript): void;
+  onCompare(scriptId: string, draft: ParsedScript): void;
 }
 
 export function ImportPreviewScreen({
   source,
+  draftOfScriptId,
   onBack,
   onPaste,
   onRead,
   onAdded,
   onCompare,
 }: ImportPreviewScreenProps): ReactElement {
-  const session = useSession();
-  const pastedText = usePastedText();
-  const reading = useSourceReading(source);
+  const { reading, savePreview, addScript } = useImport(
+    source,
+    draftOfScriptId,
+  );
 
-  const addScript = async (
+  const confirmImport = async (
     script: ParsedScript,
     roleNames: readonly string[],
   ): Promise<void> => {
-    const scriptId = await createScript(session, script, roleNames);
-    if (source.kind === 'text' && source.text === pastedText.text) {
-      pastedText.setText('');
+    if (draftOfScriptId === undefined) {
+      onAdded(await addScript(script, roleNames));
+    } else {
+      onCompare(draftOfScriptId, script);
     }
-    onAdded(scriptId);
   };
 
   switch (reading.status) {
@@ -71,9 +72,11 @@ export function ImportPreviewScreen({
     case 'done':
       return (
         <ScriptPreview
-          result={reading.result}
-          isDraft={onCompare !== undefined}
-          onConfirm={onCompare ?? addScript}
+          snapshot={reading.snapshot}
+          isDraft={draftOfScriptId !== undefined}
+          isResumed={source.kind === 'unfinished'}
+          onChange={savePreview}
+          onConfirm={confirmImport}
           onBack={onBack}
         />
       );

@@ -3,7 +3,9 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { AppText, Card, Row, RowGroup, Screen } from '../components/ui';
+import { formatCount } from '../constants/format';
 import { useFilePicker } from '../hooks/importing/useFilePicker';
+import { useImportIndex } from '../hooks/importing/useImportIndex';
 import { usePastedText } from '../hooks/importing/usePastedText';
 import { IMPORT_LIMITS } from '../importing/importLimits';
 import type { ImportSource } from '../services/importing/readSource';
@@ -25,6 +27,7 @@ export function ImportScreen({
 }: ImportScreenProps): ReactElement {
   const pickFile = useFilePicker(onRead);
   const hasPastedText = usePastedText().text !== '';
+  const photoCount = useImportIndex().photoKeys.length;
   return (
     <Screen title={isDraft ? 'New draft' : 'Import'} onBack={onBack}>
       <RowGroup
@@ -53,7 +56,11 @@ export function ImportScreen({
           hasChevron
           icon={Camera}
           title="Photograph pages"
-          subtitle={`Take or choose up to ${IMPORT_LIMITS.photoCount} photos`}
+          subtitle={
+            photoCount > 0
+              ? `Continue with your ${formatCount(photoCount, 'photo')}`
+              : `Take or choose up to ${IMPORT_LIMITS.photoCount} photos`
+          }
           onPress={onPhotograph}
         />
       </RowGroup>

@@ -11,19 +11,23 @@ import { ScriptList } from '../components/library/ScriptList';
 import { SidePanel } from '../components/library/SidePanel';
 import type { AppSection } from '../components/library/SidePanelMenu';
 import { StarterOffer } from '../components/library/StarterOffer';
+import { UnfinishedImports } from '../components/library/UnfinishedImports';
 import { Button, IconButton, Screen, StatusView } from '../components/ui';
 import { ServerLoadingView } from '../components/app/ServerLoadingView';
 import { useLibrary } from '../hooks/library/useLibrary';
 import { useStarterOffer } from '../hooks/library/useStarterOffer';
 import { useIsOnline } from '../hooks/useIsOnline';
+import type { UnfinishedImport } from '../services/importing/importFiles';
 
 interface LibraryScreenProps extends UpNextCardProps {
   onImport(): void;
+  onResumeImport(unfinishedImport: UnfinishedImport): void;
   onOpenSection(section: AppSection): void;
 }
 
 export function LibraryScreen({
   onImport,
+  onResumeImport,
   onOpenSection,
   ...scriptActions
 }: LibraryScreenProps): ReactElement {
@@ -69,6 +73,7 @@ export function LibraryScreen({
             header={
               <>
                 <RefusedChanges />
+                <UnfinishedImports onResume={onResumeImport} />
                 <UpNextCard {...scriptActions} />
               </>
             }
@@ -78,6 +83,7 @@ export function LibraryScreen({
         {!isLoading && !hasScripts && (
           <>
             <RefusedChanges />
+            <UnfinishedImports onResume={onResumeImport} />
             <StatusView
               icon={FilePlus}
               title="Import your first script"

@@ -8,6 +8,7 @@ const mediaKindSchema = z.enum([
   'avatars',
   'synthetic',
   'exports',
+  'imports',
 ]);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 

@@ -47,7 +47,9 @@ test('a PDF with no text layer is read by OCR', async ({ page }) => {
   });
 });
 
-test('photos are read in the order the user arranges', async ({ page }) => {
+test('photos are read in the order the user arranges, and their preview survives a restart', async ({
+  page,
+}) => {
   await startAsNewUser(page);
   const firstPhoto = await createPagePhoto(page, 1);
   const secondPhoto = await createPagePhoto(page, 2);
@@ -67,7 +69,23 @@ test('photos are read in the order the user arranges', async ({ page }) => {
   await expect(getCharacterRow(page, 'Nora')).toContainText('5 lines', {
     timeout: 90000,
   });
+  await getButton(page, 'Edit the title').click();
+  await page.getByLabel('Title', { exact: true }).fill('The Seal');
+  await getButton(page, 'Save').click();
+  // Library, which is covered, lists the new title once it is stored.
+  await page
+    .getByLabel('Finish your import, The Seal')
+    .waitFor({ state: 'attached' });
+
+  await page.reload();
+  await getButton(page, /^Finish your import/).click();
+  await page.getByRole('radio', { name: 'Original' }).click();
+  await getButton(page, 'Next page').click();
+  await expect(page.getByRole('img', { name: 'Page 2' }).first()).toBeVisible();
+  await expectAccessible(page);
   await getButton(page, 'Add to Library').click();
+
+  await expect(page.getByRole('heading', { name: 'The Seal' })).toBeVisible();
   await expect(getText(page, 'Then who has my suitcase?')).toBeVisible();
 });
 

@@ -27,6 +27,7 @@ const POLICIES: Record<MediaKind, MediaPolicy | null> = {
   avatars: avatarsPolicy,
   synthetic: null,
   exports: null,
+  imports: null,
 };
 
 /** The host checks the expiry when a request starts, so a long transfer needs no more. */

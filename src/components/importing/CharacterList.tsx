@@ -86,5 +86,5 @@ export function CharacterList({
 const styles = StyleSheet.create({
   // The bottom padding lets the last row scroll clear of the undo toast.
   content: { paddingHorizontal: space.lg, paddingBottom: 3 * space.xxl },
-  header: { gap: space.xs },
+  header: { gap: space.sm },
 });

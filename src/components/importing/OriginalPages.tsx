@@ -1,26 +1,26 @@
-import { FlashList } from '@shopify/flash-list';
 import FileX from 'lucide-react-native/icons/file-x';
 import { Suspense, useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDevices } from '../../hooks/useServices';
-import type { ReadResult } from '../../services/importing/readSource';
 import { space } from '../../theme/tokens';
 import { LoadingView, StatusView } from '../ui';
-import { PagePhoto } from './PagePhoto';
+import { OriginalPhotos } from './OriginalPhotos';
 
 interface OriginalPagesProps {
-  result: ReadResult;
+  uris: readonly string[];
+  isPdf: boolean;
   initialPageNumber: number;
 }
 
 export function OriginalPages({
-  result: { script, originalUris },
+  uris,
+  isPdf,
   initialPageNumber,
 }: OriginalPagesProps): ReactElement {
   const { PdfView } = useDevices();
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = useCallback(() => setHasFailed(true), []);
-  const pdfUri = script.sourceType === 'pdf' ? originalUris[0] : undefined;
+  const pdfUri = isPdf ? uris[0] : undefined;
 
   if (hasFailed) {
     return (
@@ -43,15 +43,7 @@ export function OriginalPages({
           />
         </Suspense>
       ) : (
-        <FlashList
-          data={originalUris}
-          initialScrollIndex={initialPageNumber - 1}
-          renderItem={({ item: uri, index }) => (
-            <View style={styles.photo}>
-              <PagePhoto uri={uri} pageNumber={index + 1} />
-            </View>
-          )}
-        />
+        <OriginalPhotos uris={uris} initialPageNumber={initialPageNumber} />
       )}
     </View>
   );
@@ -59,5 +51,4 @@ export function OriginalPages({
 
 const styles = StyleSheet.create({
   pages: { flex: 1, paddingHorizontal: space.lg },
-  photo: { paddingBottom: space.sm },
 });

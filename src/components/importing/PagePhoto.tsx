@@ -5,9 +5,15 @@ import { usePalette } from '../../theme/appearance';
 interface PagePhotoProps {
   uri: string;
   pageNumber: number;
+  /** Without it, the photo is a thumbnail as wide as its parent. */
+  size?: { width: number; height: number };
 }
 
-export function PagePhoto({ uri, pageNumber }: PagePhotoProps): ReactElement {
+export function PagePhoto({
+  uri,
+  pageNumber,
+  size,
+}: PagePhotoProps): ReactElement {
   const palette = usePalette();
   return (
     <Image
@@ -15,11 +21,13 @@ export function PagePhoto({ uri, pageNumber }: PagePhotoProps): ReactElement {
       aria-label={`Page ${pageNumber}`}
       source={{ uri }}
       resizeMode="contain"
-      style={[styles.photo, { backgroundColor: palette.field }]}
+      // Android would otherwise decode at the view's size, which blurs when zoomed.
+      resizeMethod={size ? 'none' : 'auto'}
+      style={[size ?? styles.thumbnail, { backgroundColor: palette.field }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { width: '100%', aspectRatio: 3 / 4 },
+  thumbnail: { width: '100%', aspectRatio: 3 / 4 },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useMergeSuggestions } from '../../hooks/importing/useMergeSuggestions';
 import type { PreviewEditor } from '../../hooks/importing/usePreviewEditor';
 import type { LineFilter } from '../../importing/preview/previewRows';
-import type { ReadResult } from '../../services/importing/readSource';
 import { space } from '../../theme/tokens';
 import { Segments, Sheet } from '../ui';
 import { CharacterList } from './CharacterList';
@@ -23,14 +22,14 @@ const TABS = [
 
 interface PreviewTabsProps {
   editor: PreviewEditor;
-  result: ReadResult;
+  originalUris: readonly string[];
   canChooseRoles: boolean;
   onEditSelection(): void;
 }
 
 export function PreviewTabs({
   editor,
-  result,
+  originalUris,
   canChooseRoles,
   onEditSelection,
 }: PreviewTabsProps): ReactElement {
@@ -40,7 +39,8 @@ export function PreviewTabs({
   const merges = useMergeSuggestions(editor);
   const { height, fontScale } = useWindowDimensions();
   const isTitlePinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_TITLE;
-  const hasOriginal = ['pdf', 'photo'].includes(result.script.sourceType);
+  const hasOriginal = originalUris.length > 0;
+  const isPdf = editor.preview.script.sourceType === 'pdf';
 
   const reviewDoubtfulLines = (): void => {
     setLineFilter('doubtful');
@@ -87,7 +87,8 @@ export function PreviewTabs({
       )}
       {tab === 'original' && (
         <OriginalPages
-          result={result}
+          uris={originalUris}
+          isPdf={isPdf}
           initialPageNumber={editor.preview.pageRange?.first ?? 1}
         />
       )}
@@ -97,7 +98,11 @@ export function PreviewTabs({
           isScrollable={false}
           onClose={() => setShownPageNumber(null)}
         >
-          <OriginalPages result={result} initialPageNumber={shownPageNumber} />
+          <OriginalPages
+            uris={originalUris}
+            isPdf={isPdf}
+            initialPageNumber={shownPageNumber}
+          />
         </Sheet>
       )}
     </>

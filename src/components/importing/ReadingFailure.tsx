@@ -1,6 +1,7 @@
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { useFilePicker } from '../../hooks/importing/useFilePicker';
+import type { PreviewSource } from '../../hooks/importing/useSourceReading';
 import type { ImportSource } from '../../services/importing/readSource';
 import { getUserMessage } from '../../types/errors';
 import { Button, StatusView } from '../ui';
@@ -9,10 +10,11 @@ const TITLES = {
   file: "Couldn't read this file",
   text: "Couldn't read this text",
   photos: "Couldn't read these photos",
+  unfinished: "Couldn't reopen this import",
 };
 
 interface ReadingFailureProps {
-  sourceKind: ImportSource['kind'];
+  sourceKind: PreviewSource['kind'];
   error: unknown;
   onBack(): void;
   onPaste(): void;
@@ -54,6 +56,7 @@ export function ReadingFailure({
           />
         </>
       )}
+      {sourceKind === 'unfinished' && <Button label="Back" onPress={onBack} />}
       {sourceKind === 'text' && (
         <Button label="Back to the text" onPress={onBack} />
       )}

@@ -1,21 +1,23 @@
 import Scissors from 'lucide-react-native/icons/scissors';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { usePreviewEditor } from '../../hooks/importing/usePreviewEditor';
 import { useAction } from '../../hooks/useAction';
-import type { ReadResult } from '../../services/importing/readSource';
+import { useIsCompact } from '../../hooks/useIsCompact';
+import type { ImportPreview } from '../../importing/preview/importPreview';
+import type { ImportSnapshot } from '../../services/importing/unfinishedImports';
 import type { ParsedScript } from '../../types/parsedScript';
 import { useToast } from '../../hooks/useToast';
 import { Button, ErrorBanner, IconButton, LeaveGuard, Screen } from '../ui';
 import { PreviewTabs } from './PreviewTabs';
 import { SelectionSheet } from './SelectionSheet';
 
-const MIN_WIDTH_FOR_FULL_TITLE = 360;
-
 interface ScriptPreviewProps {
-  result: ReadResult;
+  snapshot: ImportSnapshot;
   isDraft: boolean;
+  /** A resumed import may hold corrections that can no longer be undone. */
+  isResumed: boolean;
+  onChange(preview: ImportPreview): void;
   onConfirm(
     script: ParsedScript,
     roleNames: readonly string[],
@@ -24,13 +26,15 @@ interface ScriptPreviewProps {
 }
 
 export function ScriptPreview({
-  result,
+  snapshot,
   isDraft,
+  isResumed,
+  onChange,
   onConfirm,
   onBack,
 }: ScriptPreviewProps): ReactElement {
-  const editor = usePreviewEditor(result.script);
-  const { width } = useWindowDimensions();
+  const editor = usePreviewEditor(snapshot.preview, onChange);
+  const isCompact = useIsCompact();
   const { dismissToast } = useToast();
   const [isEditingSelection, setIsEditingSelection] = useState(false);
   const confirmation = useAction(async () => {
@@ -40,9 +44,7 @@ export function ScriptPreview({
 
   return (
     <Screen
-      title={
-        width < MIN_WIDTH_FOR_FULL_TITLE ? 'Check import' : 'Check the import'
-      }
+      title={isCompact ? 'Check import' : 'Check the import'}
       isScrollable={false}
       onBack={onBack}
       headerRight={
@@ -74,7 +76,7 @@ export function ScriptPreview({
     >
       <PreviewTabs
         editor={editor}
-        result={result}
+        originalUris={snapshot.originalUris}
         canChooseRoles={!isDraft}
         onEditSelection={() => setIsEditingSelection(true)}
       />
@@ -85,9 +87,9 @@ export function ScriptPreview({
         />
       )}
       <LeaveGuard
-        isActive={editor.hasCorrections}
-        title="Discard your corrections?"
-        message="This import hasn't been saved. If you leave now, the corrections you made are lost."
+        isActive={isResumed || editor.hasCorrections}
+        title="Discard this import?"
+        message="It isn't in your Library yet. If you leave now, any corrections you made are lost."
       />
     </Screen>
   );

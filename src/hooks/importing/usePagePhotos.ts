@@ -1,8 +1,16 @@
 import { useEffect, useState } from 'react';
+import type { StoredFile } from '../../device/mediaDevices';
 import type { PickedMedia } from '../../device/mediaPicker';
 import { IMPORT_LIMITS } from '../../importing/importLimits';
+import {
+  discardPagePhotos,
+  loadPagePhotos,
+  savePagePhotos,
+  storePhoto,
+} from '../../services/importing/pagePhotos';
 import { useAction } from '../useAction';
-import { useDevices } from '../useServices';
+import { useOnScreenClosed } from '../useOnScreenClosed';
+import { useSession } from '../useServices';
 import { useToast } from '../useToast';
 
 /** About 250 dots per inch for a page that fills the frame. */
@@ -15,6 +23,7 @@ interface PhotoRequest {
 }
 
 export interface PagePhotos {
+  isLoaded: boolean;
   /** In page order. */
   uris: readonly string[];
   isFull: boolean;
@@ -24,26 +33,34 @@ export interface PagePhotos {
   removePhoto(index: number): void;
 }
 
+/** The Photos screen's pages, which survive a restart until the screen closes. */
 export function usePagePhotos(): PagePhotos {
-  const { mediaPicker, scriptFiles } = useDevices();
-  const { showToast, dismissToast } = useToast();
-  const [uris, setUris] = useState<readonly string[]>([]);
-  // Removed photos stay on disk until unmount, so that undo can restore them.
-  const [temporaryUris] = useState(() => new Set<string>());
-  const remainingCount = IMPORT_LIMITS.photoCount - uris.length;
-
-  useEffect(
-    () => () => {
-      dismissToast();
-      temporaryUris.forEach(uri => scriptFiles.deleteTemporaryFile(uri));
-    },
-    [temporaryUris, scriptFiles, dismissToast],
+  const session = useSession();
+  const { mediaPicker } = session.devices;
+  const { showToast, showError, dismissToast } = useToast();
+  const [loadedPhotos, setPhotos] = useState<readonly StoredFile[] | null>(
+    null,
   );
+  const photos = loadedPhotos ?? [];
+  const remainingCount = IMPORT_LIMITS.photoCount - photos.length;
+
+  useEffect(() => {
+    loadPagePhotos(session).then(setPhotos, error => {
+      showError(error);
+      setPhotos([]);
+    });
+  }, [session, showError]);
+
+  useOnScreenClosed(() => {
+    dismissToast();
+    discardPagePhotos(session).catch(showError);
+  });
 
   // A pending Undo would restore a list that predates this change.
-  const changeUris = (nextUris: readonly string[]): void => {
+  const changePhotos = (nextPhotos: readonly StoredFile[]): void => {
     dismissToast();
-    setUris(nextUris);
+    setPhotos(nextPhotos);
+    savePagePhotos(session, nextPhotos).catch(showError);
   };
 
   const pickPhotos = async ({
@@ -63,39 +80,43 @@ export function usePagePhotos(): PagePhotos {
   };
 
   const picking = useAction(async (request: PhotoRequest) => {
-    const pickedUris = (await pickPhotos(request)).map(({ uri }) => uri);
-    pickedUris.forEach(uri => temporaryUris.add(uri));
+    const pickedPhotos = await Promise.all(
+      (await pickPhotos(request)).map(({ uri }) => storePhoto(session, uri)),
+    );
     if (request.replacedUri) {
-      changeUris(
-        uris.map(uri =>
-          uri === request.replacedUri ? (pickedUris[0] ?? uri) : uri,
+      changePhotos(
+        photos.map(photo =>
+          photo.uri === request.replacedUri
+            ? (pickedPhotos[0] ?? photo)
+            : photo,
         ),
       );
       return;
     }
-    changeUris([...uris, ...pickedUris.slice(0, remainingCount)]);
-    if (pickedUris.length > remainingCount) {
+    changePhotos([...photos, ...pickedPhotos.slice(0, remainingCount)]);
+    if (pickedPhotos.length > remainingCount) {
       showToast(
-        `Added ${remainingCount} of ${pickedUris.length} photos. An import takes up to ${IMPORT_LIMITS.photoCount} pages.`,
+        `Added ${remainingCount} of ${pickedPhotos.length} photos. An import takes up to ${IMPORT_LIMITS.photoCount} pages.`,
       );
     }
   });
 
   return {
-    uris,
+    isLoaded: loadedPhotos !== null,
+    uris: photos.map(({ uri }) => uri),
     isFull: remainingCount === 0,
     error: picking.error,
     requestPhotos: picking.run,
     movePhoto(fromIndex, toIndex) {
-      const reorderedUris = [...uris];
-      reorderedUris.splice(toIndex, 0, ...reorderedUris.splice(fromIndex, 1));
-      changeUris(reorderedUris);
+      const reordered = [...photos];
+      reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
+      changePhotos(reordered);
     },
     removePhoto(index) {
-      setUris(uris.filter(uri => uri !== uris[index]));
+      changePhotos(photos.filter(photo => photo !== photos[index]));
       showToast(`Page ${index + 1} removed`, {
         label: 'Undo',
-        onPress: () => setUris(uris),
+        onPress: () => changePhotos(photos),
       });
     },
   };

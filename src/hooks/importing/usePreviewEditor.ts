@@ -1,7 +1,6 @@
 import sumBy from 'lodash/sumBy';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import {
-  createPreview,
   listCharacters,
   selectScenes,
   type ImportPreview,
@@ -29,13 +28,18 @@ export interface PreviewEditor {
   toggleRole(name: string): void;
 }
 
-export function usePreviewEditor(parsedScript: ParsedScript): PreviewEditor {
+/** Calls `onChange` with the first preview, and after every change. */
+export function usePreviewEditor(
+  initialPreview: ImportPreview,
+  onChange: (preview: ImportPreview) => void,
+): PreviewEditor {
   const { showToast, dismissToast } = useToast();
-  const [history, setHistory] = useState<PreviewHistory>(() => ({
-    current: createPreview(parsedScript),
+  const [history, setHistory] = useState<PreviewHistory>({
+    current: initialPreview,
     previous: [],
-  }));
-  const { script, excludedSceneIndexes, pageRange } = history.current;
+  });
+  const preview = history.current;
+  const { script, excludedSceneIndexes, pageRange } = preview;
   const selection = useMemo(() => {
     const scenes = selectScenes({ script, excludedSceneIndexes, pageRange });
     return {
@@ -48,6 +52,9 @@ export function usePreviewEditor(parsedScript: ParsedScript): PreviewEditor {
     };
   }, [script, excludedSceneIndexes, pageRange]);
 
+  const reportChange = useEffectEvent(onChange);
+  useEffect(() => reportChange(preview), [preview]);
+
   // The toast's Undo has no target once the preview has closed.
   useEffect(() => dismissToast, [dismissToast]);
 
@@ -57,7 +64,7 @@ export function usePreviewEditor(parsedScript: ParsedScript): PreviewEditor {
   };
   return {
     ...selection,
-    preview: history.current,
+    preview,
     hasCorrections: history.previous.length > 0,
     applyCorrection(corrected, message) {
       setHistory(current => pushCorrection(current, corrected));

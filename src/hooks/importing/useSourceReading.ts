@@ -1,20 +1,50 @@
 import { useEffect, useState } from 'react';
 import type { ImportProgress } from '../../importing/importOptions';
+import { createPreview } from '../../importing/preview/importPreview';
 import {
   readSource,
   type ImportSource,
-  type ReadResult,
+  type ReadOptions,
 } from '../../services/importing/readSource';
-import { useDevices } from '../useServices';
+import {
+  loadUnfinishedImport,
+  type ImportSnapshot,
+} from '../../services/importing/unfinishedImports';
+import type { Session } from '../../services/session/Session';
+import { useSession } from '../useServices';
 
-type ReadingState =
+export type PreviewSource =
+  ImportSource | { kind: 'unfinished'; importId: string };
+
+export type ReadingState =
   | { status: 'reading'; progress: ImportProgress | null }
   | { status: 'failed'; error: unknown }
-  | { status: 'done'; result: ReadResult };
+  | { status: 'done'; snapshot: ImportSnapshot };
+
+async function loadSnapshot(
+  session: Session,
+  source: PreviewSource,
+  options: ReadOptions,
+): Promise<ImportSnapshot> {
+  if (source.kind === 'unfinished') {
+    return loadUnfinishedImport(session, source.importId);
+  }
+  const { script, originalUris } = await readSource(
+    session.devices,
+    source,
+    options,
+  );
+  const isViewable = ['pdf', 'photo'].includes(script.sourceType);
+  return {
+    preview: createPreview(script),
+    originalUris: isViewable ? originalUris : [],
+    sourceText: source.kind === 'text' ? source.text : undefined,
+  };
+}
 
 /** Reads `source` with the screen kept awake. Unmounting cancels it. */
-export function useSourceReading(source: ImportSource): ReadingState {
-  const devices = useDevices();
+export function useSourceReading(source: PreviewSource): ReadingState {
+  const session = useSession();
   const [state, setState] = useState<ReadingState>({
     status: 'reading',
     progress: null,
@@ -28,16 +58,16 @@ export function useSourceReading(source: ImportSource): ReadingState {
         setState(nextState);
       }
     };
-    const releaseWakeLock = devices.wakeLock.acquire();
-    readSource(devices, source, {
+    const releaseWakeLock = session.devices.wakeLock.acquire();
+    loadSnapshot(session, source, {
       signal,
       onProgress: progress => reportState({ status: 'reading', progress }),
     })
-      .then(result => reportState({ status: 'done', result }))
+      .then(snapshot => reportState({ status: 'done', snapshot }))
       .catch(error => reportState({ status: 'failed', error }))
       .finally(releaseWakeLock);
     return () => controller.abort();
-  }, [devices, source]);
+  }, [session, source]);
 
   return state;
 }

@@ -1,4 +1,4 @@
-import type { ImportSource } from '../../services/importing/readSource';
+import type { PreviewSource } from '../../hooks/importing/useSourceReading';
 
 /** What every step of one import passes to the next. */
 interface ImportFlow {
@@ -14,5 +14,5 @@ export type ImportParams = {
   Import: Omit<ImportFlow, 'firstRouteIndex'> | undefined;
   ImportPaste: { flow: ImportFlow };
   ImportPhotos: { flow: ImportFlow };
-  ImportPreview: { flow: ImportFlow; source: ImportSource };
+  ImportPreview: { flow: ImportFlow; source: PreviewSource };
 };

@@ -51,20 +51,15 @@ function ImportPreviewRoute({
   return (
     <ImportPreviewScreen
       source={source}
+      draftOfScriptId={draftOfScriptId}
       onBack={navigation.goBack}
       onPaste={() => navigation.replace('ImportPaste', { flow })}
       onRead={nextSource =>
         navigation.replace('ImportPreview', { flow, source: nextSource })
       }
       onAdded={replaceFlowWithScript}
-      onCompare={
-        draftOfScriptId === undefined
-          ? undefined
-          : draft =>
-              navigation.navigate('DraftReview', {
-                scriptId: draftOfScriptId,
-                draft,
-              })
+      onCompare={(scriptId, draft) =>
+        navigation.navigate('DraftReview', { scriptId, draft })
       }
     />
   );

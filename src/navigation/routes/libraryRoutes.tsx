@@ -33,6 +33,16 @@ export const libraryRoutes = (
       {({ navigation }) => (
         <LibraryScreen
           onImport={() => navigation.navigate('Import')}
+          onResumeImport={({ id, draftOfScriptId }) => {
+            // Accepting a draft returns to its script.
+            if (draftOfScriptId !== undefined) {
+              navigation.navigate('Script', { scriptId: draftOfScriptId });
+            }
+            navigation.navigate('ImportPreview', {
+              flow: { firstRouteIndex: 1, draftOfScriptId },
+              source: { kind: 'unfinished', importId: id },
+            });
+          }}
           onLearn={target => navigation.navigate('Learn', target)}
           onOpenPlan={scriptId =>
             navigation.navigate('OffBookPlan', { scriptId })

@@ -20,13 +20,13 @@ const TIME_SLICE_MS = 50;
 export type ImportSource =
   FileSource | TextSource | { kind: 'photos'; uris: readonly string[] };
 
-export interface ReadResult {
+interface ReadResult {
   script: ParsedScript;
   /** The copy of the file, or the photos; empty for text. */
   originalUris: readonly string[];
 }
 
-interface ReadOptions {
+export interface ReadOptions {
   /** Aborting cancels the import, and deletes the copy of the file even after success. */
   signal: AbortSignal;
   onProgress(progress: ImportProgress): void;
