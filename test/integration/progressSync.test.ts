@@ -1,9 +1,11 @@
 import { waitForEmptyOutbox } from '../../dev/headless/headlessSession';
 import { learningModule } from '../../src/services/learning/learningModule';
+import { loadPart } from '../../src/services/learning/loadPart';
 import { defineLineProgress } from '../../src/services/learning/progressCollections';
 import { refreshTotals } from '../../src/services/learning/refreshTotals';
+import { defineRoles } from '../../src/services/scripts/scriptCollections';
 import { loadScriptContent } from '../../src/services/scripts/scriptContent';
-import { loadPart, saveLearnAnswer } from '../support/learning';
+import { saveLearnAnswer } from '../support/learning';
 import {
   createTestUser,
   openTestSession,
@@ -52,6 +54,45 @@ test('a second device downloads progress without opening the script', async () =
       defineLineProgress(tablet.userId, scriptId),
     );
     expect(records).toMatchObject([{ id: 'l2', isMemorized: true }]);
+  });
+  stopDownloads();
+});
+
+test("Library's totals cover the results of both devices without opening the script", async () => {
+  const phone = await createTestUser();
+  const scriptId = await uploadTestScript(phone);
+  const tablet = await openTestSession(phone.login);
+  const releaseRoles = tablet.store
+    .getCollection(defineRoles(tablet.userId))
+    .retain();
+  await waitForAssertion(async () =>
+    expect(await loadPart(tablet, scriptId)).not.toBeNull(),
+  );
+  await saveLearnAnswer(tablet, scriptId, 'l7', 'recalled');
+  await saveLearnAnswer(phone, scriptId, 'l2', 'recalled');
+  await saveLearnAnswer(phone, scriptId, 'l4', 'recalled');
+  await refreshTotals(phone, await loadPart(phone, scriptId));
+
+  const stopDownloads = learningModule.start(tablet);
+
+  await waitForAssertion(async () => {
+    const { summary } = await loadPart(tablet, scriptId);
+    expect(summary.totals?.memorizedPercent).toBe(100);
+  });
+  stopDownloads();
+  releaseRoles();
+});
+
+test('totals that a crash left unsaved are stored at the next start', async () => {
+  const phone = await createTestUser();
+  const scriptId = await uploadTestScript(phone);
+  await saveLearnAnswer(phone, scriptId, 'l2', 'recalled');
+
+  const stopDownloads = learningModule.start(phone);
+
+  await waitForAssertion(async () => {
+    const { summary } = await loadPart(phone, scriptId);
+    expect(summary.totals?.memorizedPercent).toBe(25);
   });
   stopDownloads();
 });

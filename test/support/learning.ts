@@ -1,13 +1,7 @@
 import { applyResult } from '../../src/memory/lineResults';
 import { toDate } from '../../src/memory/calendarDays';
-import {
-  defineLineProgress,
-  defineSummaries,
-} from '../../src/services/learning/progressCollections';
+import { loadPart } from '../../src/services/learning/loadPart';
 import { saveLearnStep } from '../../src/services/learning/saveProgress';
-import { defineRoles } from '../../src/services/scripts/scriptCollections';
-import { loadScriptContent } from '../../src/services/scripts/scriptContent';
-import { progressSummarySchema } from '../../src/types/progress';
 
 export const FIRST_DAY = 20000;
 export const FINGERPRINT = { textHash: 'text', cueHash: 'cue' };
@@ -29,24 +23,6 @@ export function applyResults(
       ),
     previous,
   );
-}
-
-/** Reads from the phone's copy what usePart gives a screen. */
-export async function loadPart(session, scriptId) {
-  const { store, userId } = session;
-  const roles = await store.loadCollection(defineRoles(userId));
-  const summaries = await store.loadCollection(defineSummaries(userId));
-  const progress = await store.loadCollection(
-    defineLineProgress(userId, scriptId),
-  );
-  return {
-    content: await loadScriptContent(session, scriptId),
-    role: roles.recordsById.get(scriptId),
-    summary:
-      summaries.recordsById.get(scriptId) ??
-      progressSummarySchema.parse({ id: scriptId }),
-    progressByLineId: progress.recordsById,
-  };
 }
 
 export async function saveLearnAnswer(session, scriptId, lineId, kind) {

@@ -1,8 +1,10 @@
+import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 import type { Unsubscribe } from '../../types/clock';
+import { defineRoles } from '../scripts/scriptCollections';
 import type { Session, SessionModule } from '../session/Session';
 import { defineLineProgress, defineSummaries } from './progressCollections';
-import { getTotalsVersion } from './refreshTotals';
+import { getTotalsVersion, refreshOutdatedTotals } from './refreshTotals';
 
 /** By script id, the `totalsVersion` that this phone's line progress has reached. */
 const downloadedVersionsDefinition = {
@@ -11,11 +13,8 @@ const downloadedVersionsDefinition = {
 };
 
 /** Downloads results from other devices when a summary reveals them, so that they are at hand offline. */
-function startProgressDownloads({
-  userId,
-  store,
-  localValues,
-}: Session): Unsubscribe {
+function startProgressDownloads(session: Session): Unsubscribe {
+  const { userId, store, localValues } = session;
   const summaries = store.getCollection(defineSummaries(userId));
   const versions = localValues.getValue(downloadedVersionsDefinition);
   const stopCallbacksByScriptId = new Map<string, Unsubscribe[]>();
@@ -32,6 +31,8 @@ function startProgressDownloads({
         stopDownload(scriptId);
         // After a storage failure, the next start checks this script again.
         versions.update({ [scriptId]: version }).catch(() => undefined);
+        // Neither device's totals cover the merged results.
+        refreshOutdatedTotals(session, scriptId).catch(() => undefined);
       }
     };
     stopCallbacksByScriptId.set(scriptId, [
@@ -64,4 +65,24 @@ function startProgressDownloads({
   };
 }
 
-export const learningModule: SessionModule = { start: startProgressDownloads };
+/** Learn and Test store the totals when they close, which a crash prevents. */
+async function recoverTotals(session: Session): Promise<void> {
+  const { userId, store } = session;
+  const roles = await store.loadCollection(defineRoles(userId));
+  const summaries = await store.loadCollection(defineSummaries(userId));
+  const lastOpened = maxBy(roles.records, 'lastOpenedAt');
+  const lastLearned = maxBy(summaries.records, 'positionSavedAt');
+  for (const scriptId of new Set([lastOpened?.id, lastLearned?.id])) {
+    if (scriptId !== undefined) {
+      await refreshOutdatedTotals(session, scriptId);
+    }
+  }
+}
+
+export const learningModule: SessionModule = {
+  start(session) {
+    // After a failure, opening the script recomputes the totals.
+    recoverTotals(session).catch(() => undefined);
+    return startProgressDownloads(session);
+  },
+};

@@ -7,8 +7,9 @@ import type { LineProgress } from '../../types/progress';
 import type { Session } from '../session/Session';
 import { createPatch } from '../sync/operations';
 import { createTimeSlicer } from '../timing';
+import { loadPart } from './loadPart';
 import { listCuedLines, listLineStatuses, type Part } from './part';
-import { defineSummaries } from './progressCollections';
+import { defineLineProgress, defineSummaries } from './progressCollections';
 import { enqueueProgress } from './saveProgress';
 
 const MAX_BLOCKING_MS = 8;
@@ -47,5 +48,27 @@ export async function refreshTotals(
     await enqueueProgress(session, script, [
       createPatch(definition, script.id, fields, 'totalsVersion'),
     ]);
+  }
+}
+
+/**
+ * Stores the totals of a script that no screen has open, if the phone holds results that they lack.
+ * Equal versions are left alone, because another device may have newer lines.
+ */
+export async function refreshOutdatedTotals(
+  session: Session,
+  scriptId: string,
+): Promise<void> {
+  const { store, userId } = session;
+  const summaries = await store.loadCollection(defineSummaries(userId));
+  const progress = await store.loadCollection(
+    defineLineProgress(userId, scriptId),
+  );
+  const storedVersion = summaries.recordsById.get(scriptId)?.totalsVersion ?? 0;
+  if (getTotalsVersion(progress.records) > storedVersion) {
+    const part = await loadPart(session, scriptId);
+    if (part) {
+      await refreshTotals(session, part);
+    }
   }
 }

@@ -4,6 +4,7 @@ import {
   overruleAnswer,
   saveAnswer,
 } from '../../../src/services/learning/attempts';
+import { loadPart } from '../../../src/services/learning/loadPart';
 import {
   listLineStatuses,
   listWeakLineIds,
@@ -14,7 +15,7 @@ import {
 } from '../../../src/services/learning/progressCollections';
 import { refreshTotals } from '../../../src/services/learning/refreshTotals';
 import { buildScriptContent } from '../../../src/services/scripts/scriptContent';
-import { loadPart, saveLearnAnswer } from '../../support/learning';
+import { saveLearnAnswer } from '../../support/learning';
 import { openOfflineScript } from '../../support/offlineScript';
 
 const LINE_TEXT = 'Then we are swimming to the island.';
