@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
+import { listDifferingPhrases } from '../../memory/phraseDiff';
 import type { WordDiff } from '../../memory/scoring';
 import { usePalette } from '../../theme/appearance';
 import { AppText } from '../ui';
@@ -14,7 +15,7 @@ interface WordDiffTextProps {
 /** Strikes out the words that only the other text has, and underlines those that it lacks. */
 export function WordDiffText({ text, diff }: WordDiffTextProps): ReactElement {
   const palette = usePalette();
-  const differences = diff.filter(({ kind }) => kind !== 'kept');
+  const differences = listDifferingPhrases(diff);
   // A screen reader announces neither colour nor decoration.
   const descriptions = differences.map(({ start, end, actualText }) =>
     [
@@ -48,9 +49,11 @@ export function WordDiffText({ text, diff }: WordDiffTextProps): ReactElement {
               {/[\p{L}\p{N}]/u.test(text.charAt(start)) && ' '}
             </>
           )}
-          <Text style={[styles.expected, { color: palette.accent }]}>
-            {text.slice(start, end)}
-          </Text>
+          <SpeechText
+            text={text.slice(start, end)}
+            tone="accent"
+            style={styles.expected}
+          />
         </Fragment>
       ))}
       <SpeechText text={text.slice(differences.at(-1)?.end ?? 0)} />
