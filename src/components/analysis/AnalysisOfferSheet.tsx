@@ -19,12 +19,16 @@ export function AnalysisOfferSheet({
     <AnalysisFrame
       {...props}
       footer={
-        <Button
-          label={request.isPending ? busyLabel : 'Analyse this line'}
-          isBusy={request.isPending}
-          isDisabled={!isOnline}
-          onPress={request.run}
-        />
+        <>
+          <OfflineBanner message="Go online to analyse a new line. The ones you have analysed still open." />
+          {isOnline && <ErrorBanner message={request.errorMessage} />}
+          <Button
+            label={request.isPending ? busyLabel : 'Analyse this line'}
+            isBusy={request.isPending}
+            isDisabled={!isOnline}
+            onPress={request.run}
+          />
+        </>
       }
     >
       <AppText>
@@ -34,8 +38,6 @@ export function AnalysisOfferSheet({
       <AppText variant="caption" tone="quiet">
         This uses one analysis. Coming back to it is free, even offline.
       </AppText>
-      <OfflineBanner message="Go online to analyse a new line. The ones you have analysed still open." />
-      {isOnline && <ErrorBanner message={request.errorMessage} />}
     </AnalysisFrame>
   );
 }

@@ -20,14 +20,17 @@ const CHANGE_NOTICES = {
   cue: 'Your cue has changed since you learnt this line.',
 };
 
-function describePassage({ passages, passageIndex }: Learning): string {
+function describePassage({
+  passages,
+  passageIndex,
+}: Learning): string | undefined {
   const sentenceCount = passages.length - 1;
   if (sentenceCount === 0) {
-    return '';
+    return undefined;
   }
   return passageIndex < sentenceCount
-    ? ` · Part ${passageIndex + 1} of ${sentenceCount}`
-    : ' · Whole speech';
+    ? `Part ${passageIndex + 1} of ${sentenceCount}`
+    : 'Whole speech';
 }
 
 function getHint({ position }: Learning, { view }: Recall): string {
@@ -75,7 +78,8 @@ export function PassageView({
         <CurrentLineCard
           key={recall.retryCount}
           isMine
-          heading={speakerName + describePassage(learning)}
+          speakerName={speakerName}
+          detail={describePassage(learning)}
           text={text}
           language={language}
           hiding={

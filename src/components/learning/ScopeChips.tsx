@@ -5,7 +5,7 @@ import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { findNextOwnScene } from '../../rehearsal/runningOrder';
 import type { Part } from '../../services/learning/part';
 import {
@@ -16,8 +16,6 @@ import {
 import { LineRangeSheet } from '../practice/LineRangeSheet';
 import { ScenePickerSheet } from '../script/ScenePickerSheet';
 import { Chip, ChipGroup, MenuSheet } from '../ui';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 interface ScopeChipsProps extends LineChoice {
   part: Part;
@@ -41,8 +39,9 @@ export function ScopeChips({
   const sheetProps = { content, role, onClose: () => setSheet(null) };
   const label = describeScope(content, scope);
   // Keeps both chips on one row, which leaves a small screen to the line.
-  const maxLabelLength =
-    useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 14 : 20;
+  const isCompact = useIsCompact();
+  const weakCount = filterWeakLineIds(part, scopeLineIds).length;
+  const weakLabel = `Weak lines only · ${weakCount}`;
   const sceneId =
     scope.kind === 'scene'
       ? scope.sceneId
@@ -53,12 +52,16 @@ export function ScopeChips({
       <ChipGroup>
         <Chip
           icon={ListFilter}
-          label={truncate(label, { length: maxLabelLength, omission: '…' })}
+          label={truncate(label, {
+            length: isCompact ? 14 : 20,
+            omission: '…',
+          })}
           accessibilityLabel={`Choose lines, now ${label}`}
           onPress={() => setSheet('menu')}
         />
         <Chip
-          label={`Weak lines only · ${filterWeakLineIds(part, scopeLineIds).length}`}
+          label={isCompact ? `Weak · ${weakCount}` : weakLabel}
+          accessibilityLabel={weakLabel}
           isSelected={isWeakOnly}
           onPress={() => onChange({ isWeakOnly: !isWeakOnly })}
         />

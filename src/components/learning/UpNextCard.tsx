@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Mic from 'lucide-react-native/icons/mic';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -56,35 +57,40 @@ export function UpNextCard({
         />
       </View>
       <AppText variant="title" numberOfLines={2}>
-        {canResume
-          ? `${script.title}, ${summary.sceneHeading}`
-          : `Learn ${script.title}`}
+        {canResume ? `${script.title}, ${summary.sceneHeading}` : script.title}
       </AppText>
       <AppText variant="caption" tone="quiet">
         {[describeWork(work), describeDaysLeft(work)]
           .filter(Boolean)
           .join(' · ')}
       </AppText>
-      {(canResume || hasWork) && (
-        <View style={styles.actions}>
-          {canResume && (
-            <Button
-              icon={Play}
-              label="Resume"
-              style={styles.action}
-              onPress={() => onLearn({ scriptId })}
-            />
-          )}
-          {hasWork && !(canResume && isDailyPass) && (
-            <Button
-              variant={canResume ? 'secondary' : 'primary'}
-              label="Today’s lines"
-              style={styles.action}
-              onPress={() => onLearn({ scriptId, scope: { kind: 'today' } })}
-            />
-          )}
-        </View>
-      )}
+      <View style={styles.actions}>
+        {canResume && (
+          <Button
+            icon={Play}
+            label="Resume"
+            style={styles.action}
+            onPress={() => onLearn({ scriptId })}
+          />
+        )}
+        {hasWork && !(canResume && isDailyPass) && (
+          <Button
+            variant={canResume ? 'secondary' : 'primary'}
+            label="Today’s lines"
+            style={styles.action}
+            onPress={() => onLearn({ scriptId, scope: { kind: 'today' } })}
+          />
+        )}
+        {!canResume && !hasWork && (
+          <Button
+            variant="secondary"
+            icon={Mic}
+            label="Run a scene"
+            style={styles.action}
+            onPress={() => firstStepActions.onRehearse(scriptId)}
+          />
+        )}
+      </View>
     </Card>
   );
 }

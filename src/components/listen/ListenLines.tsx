@@ -3,16 +3,16 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Listening } from '../../hooks/listen/useListening';
 import { formatCharacterNames } from '../../memory/lineText';
+import { estimateDurationMs } from '../../rehearsal/lineDuration';
 import type { Step } from '../../rehearsal/runningOrder';
 import { usePalette } from '../../theme/appearance';
 import { corner, space } from '../../theme/tokens';
 import type { Line } from '../../types/script';
 import { CountdownBar } from '../practice/CountdownBar';
+import { CUE_HEIGHT_SHARE } from '../practice/FollowingScrollView';
 import { LineView } from '../script/LineView';
 import { Touchable } from '../ui';
-
-/** The share of the viewport above the current line, which shows the end of its cue. */
-const CUE_HEIGHT_SHARE = 0.18;
+import { TallRowScroller } from './TallRowScroller';
 
 /** A lead-in line has its own row, so that a long one cannot push the speech out of view. */
 interface TranscriptRow {
@@ -30,7 +30,7 @@ function listRows(steps: readonly Step[]): TranscriptRow[] {
 
 /** The transcript. It follows playback, and a tap moves playback to that line. */
 export function ListenLines({
-  listening: { content, steps, stepIndex, segment, player },
+  listening: { content, steps, stepIndex, segment, settings, player },
 }: {
   listening: Listening;
 }): ReactElement {
@@ -40,6 +40,7 @@ export function ListenLines({
   const rowIndex = rows.findIndex(
     ({ line }) => line === steps[stepIndex]?.line,
   );
+  const currentLine = rows[rowIndex]?.line;
   const [initialIndex] = useState(rowIndex);
   const [isLaidOut, setIsLaidOut] = useState(false);
   useEffect(() => {
@@ -85,16 +86,32 @@ export function ListenLines({
   };
 
   return (
-    <FlashList
-      ref={listRef}
-      data={rows}
-      keyExtractor={({ line }) => line.id}
-      getItemType={({ step }) => (step ? 'speech' : 'leadIn')}
-      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-      onLoad={() => setIsLaidOut(true)}
-      contentContainerStyle={styles.content}
-      renderItem={({ item, index }) => renderRow(item, index)}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ line }) => line.id}
+        getItemType={({ step }) => (step ? 'speech' : 'leadIn')}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        onLoad={() => setIsLaidOut(true)}
+        contentContainerStyle={styles.content}
+        renderItem={({ item, index }) => renderRow(item, index)}
+      />
+      {currentLine && segment && segment.kind !== 'pause' && (
+        <TallRowScroller
+          key={`${currentLine.id}/${segment.kind}`}
+          listRef={listRef}
+          rowIndex={rowIndex}
+
+          durationMs={
+            segment.kind === 'speech'
+              ? estimateDurationMs(currentLine.text, content.script.language) /
+                settings.rate
+              : segment.durationMs
+          }
+        />
+      )}
+    </>
   );
 }
 

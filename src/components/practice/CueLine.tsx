@@ -25,7 +25,7 @@ function shortenCue(text: string): string {
 export function CueLine({ speakerName, text }: CueLineProps): ReactElement {
   return (
     <View style={styles.cue}>
-      <AppText variant="speaker" tone="quiet">
+      <AppText variant="speaker" tone="quiet" numberOfLines={1}>
         {speakerName}
       </AppText>
       <SpeechText

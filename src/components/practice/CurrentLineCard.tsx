@@ -1,26 +1,27 @@
 import type { ReactElement, ReactNode } from 'react';
-import { AppText, Card } from '../ui';
+import { Card } from '../ui';
 import { MaskedText, type MaskedTextProps } from './MaskedText';
+import { SpeakerHeading, type SpeakerHeadingProps } from './SpeakerHeading';
 
-interface CurrentLineCardProps extends MaskedTextProps {
-  /** The speaker's name, with anything that belongs beside it. */
-  heading: string;
-  isMine: boolean;
+interface CurrentLineCardProps extends MaskedTextProps, SpeakerHeadingProps {
   /** Shown under the words. */
   children?: ReactNode;
 }
 
 export function CurrentLineCard({
-  heading,
+  speakerName,
+  detail,
   isMine,
   children,
   ...textProps
 }: CurrentLineCardProps): ReactElement {
   return (
     <Card testID="current-line" isHighlighted={isMine}>
-      <AppText variant="speaker" tone={isMine ? 'accent' : 'warning'}>
-        {heading}
-      </AppText>
+      <SpeakerHeading
+        speakerName={speakerName}
+        detail={detail}
+        isMine={isMine}
+      />
       <MaskedText {...textProps} />
       {children}
     </Card>

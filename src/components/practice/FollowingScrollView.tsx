@@ -8,9 +8,14 @@ import {
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useElapsedFraction } from '../../hooks/rehearsal/useElapsedFraction';
 import { space } from '../../theme/tokens';
+import { DrawDistanceContext } from './LazyWordFlow';
 
 /** How far down the viewport the word being said is kept. */
-const READING_POSITION = 0.4;
+export const READING_POSITION = 0.4;
+/** The share of the viewport left to the cue when the line needs the room. */
+export const CUE_HEIGHT_SHARE = 0.2;
+/** How many viewports of a long line are drawn from the one that is scrolled to. */
+const DRAWN_VIEWPORT_COUNT = 3;
 
 interface FollowingScrollViewProps {
   header: ReactNode;
@@ -34,12 +39,14 @@ export function FollowingScrollView({
   const [viewportHeight, setViewportHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [bodyHeight, setBodyHeight] = useState(0);
+  const [viewportIndex, setViewportIndex] = useState(0);
   const isOverflowing = headerHeight + bodyHeight > viewportHeight;
   const progress =
     useElapsedFraction(isOverflowing ? playbackDurationMs : undefined) ??
     spokenProgress;
   const scrollOffset = Math.max(
     0,
+    headerHeight - CUE_HEIGHT_SHARE * viewportHeight,
     headerHeight + progress * bodyHeight - READING_POSITION * viewportHeight,
   );
   useEffect(() => {
@@ -50,6 +57,14 @@ export function FollowingScrollView({
     <ScrollView
       ref={scrollRef}
       onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+      scrollEventThrottle={100}
+      onScroll={event =>
+        setViewportIndex(
+          Math.floor(
+            event.nativeEvent.contentOffset.y / Math.max(1, viewportHeight),
+          ),
+        )
+      }
       contentContainerStyle={styles.content}
     >
       <Pressable
@@ -66,7 +81,11 @@ export function FollowingScrollView({
         <View
           onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
         >
-          {children}
+          <DrawDistanceContext
+            value={(viewportIndex + DRAWN_VIEWPORT_COUNT) * viewportHeight}
+          >
+            {children}
+          </DrawDistanceContext>
         </View>
       </Pressable>
     </ScrollView>

@@ -5,12 +5,13 @@ import {
   type ComponentProps,
   type ReactElement,
 } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { selectHiddenIndexes } from '../../memory/hiding';
 import { tokenizeWords } from '../../memory/words';
 import { splitIntoChunks, type TextChunk } from '../../rehearsal/textChunks';
 import { useAppearance } from '../../theme/appearance';
 import type { Hiding } from '../../types/hiding';
+import { LazyWordFlow } from './LazyWordFlow';
 import { WordChunk } from './WordChunk';
 
 const SPACE_WIDTH = 6.5;
@@ -94,8 +95,10 @@ export function MaskedText({
 
   return (
     <View accessible role="group" aria-label={describeChunks(chunks, isHidden)}>
-      <View aria-hidden style={[styles.words, { direction }]}>
-        {chunks.map((chunk, index) => (
+      <LazyWordFlow
+        items={chunks}
+        direction={direction}
+        renderItem={(chunk, index) => (
           <WordChunk
             key={index}
             chunk={chunk}
@@ -104,12 +107,8 @@ export function MaskedText({
             spaceWidth={SPACE_WIDTH * scriptTextScale * fontScale}
             onPeek={peekAtWord}
           />
-        ))}
-      </View>
+        )}
+      />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  words: { flexDirection: 'row', flexWrap: 'wrap' },
-});

@@ -30,7 +30,8 @@ export function RecorderLine({
       }
     >
       <CurrentLineCard
-        heading={`${formatCharacterNames(content, line.characterIds)} · Line ${index + 1} of ${items.length}`}
+        speakerName={formatCharacterNames(content, line.characterIds)}
+        detail={`Line ${index + 1} of ${items.length}`}
         isMine
         text={line.text}
         language={content.script.language}

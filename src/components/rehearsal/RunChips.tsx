@@ -1,5 +1,7 @@
+import Hand from 'lucide-react-native/icons/hand';
 import type { ReactElement } from 'react';
 import type { Rehearsal } from '../../hooks/rehearsal/useRehearsal';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { getHoldScope, setHoldScope } from '../../rehearsal/holds';
 import type { Step } from '../../rehearsal/runningOrder';
 import { Chip, ChipGroup } from '../ui';
@@ -13,6 +15,9 @@ export function RunChips({
 }): ReactElement {
   const holdScope = getHoldScope(holds.value, line);
   const toggledScope = holdScope === 'none' ? 'scene' : 'none';
+  const isCompact = useIsCompact();
+  const holdLabel =
+    holdScope === 'line' ? 'Holding this line' : 'Hold for my pauses';
   return (
     <ChipGroup isCentered>
       <Chip
@@ -22,9 +27,9 @@ export function RunChips({
       />
       {preferences.value.advanceMode === 'speech' && (
         <Chip
-          label={
-            holdScope === 'line' ? 'Holding this line' : 'Hold for my pauses'
-          }
+          icon={Hand}
+          label={isCompact ? 'Hold' : holdLabel}
+          accessibilityLabel={holdLabel}
           isSelected={holdScope !== 'none'}
           onPress={() =>
             holds.update(setHoldScope(holds.value, line, toggledScope))

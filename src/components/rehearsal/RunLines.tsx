@@ -32,6 +32,11 @@ export function RunLines({
   const isWaitingForLine = run.phase === 'running' && run.isLive;
   const isPlayingCue = run.phase === 'running' && !run.isLive;
 
+  const pauseMs =
+    isWaitingForLine && advanceMode === 'pause'
+      ? 1000 * pauseSeconds
+      : undefined;
+
   return (
     <FollowingScrollView
       key={run.turnId}
@@ -39,7 +44,7 @@ export function RunLines({
       playbackDurationMs={
         isPlayingCue
           ? estimateDurationMs(text, language) / playbackRate
-          : undefined
+          : pauseMs
       }
       onPress={isWaitingForLine ? () => run.runner.skipForward() : undefined}
       header={
@@ -62,7 +67,8 @@ export function RunLines({
       }
     >
       <CurrentLineCard
-        heading={step.speakerName + (step.isMine ? ' · Your line' : '')}
+        speakerName={step.speakerName}
+        detail={step.isMine ? 'Your line' : undefined}
         isMine={step.isMine}
         text={text}
         language={language}
@@ -77,11 +83,8 @@ export function RunLines({
         {step.isMine && (
           <ChosenAction scriptId={content.script.id} lineId={step.line.id} />
         )}
-        {isWaitingForLine && advanceMode === 'pause' && (
-          <CountdownBar
-            key={run.promptedWordCount}
-            durationMs={1000 * pauseSeconds}
-          />
+        {pauseMs !== undefined && (
+          <CountdownBar key={run.promptedWordCount} durationMs={pauseMs} />
         )}
       </CurrentLineCard>
     </FollowingScrollView>

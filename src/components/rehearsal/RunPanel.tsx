@@ -8,10 +8,10 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ComponentProps, ReactElement } from 'react';
 import type { Rehearsal } from '../../hooks/rehearsal/useRehearsal';
 import {
-  AppText,
   ControlPanel,
   CueLamp,
   PanelButton,
+  PanelHint,
   PanelMainButton,
 } from '../ui';
 
@@ -57,9 +57,7 @@ export function RunPanel({
       status={
         <>
           <CueLamp {...describeLamp(rehearsal)} />
-          <AppText variant="captionBold" tone="quiet">
-            {describeAdvanceMode(rehearsal)}
-          </AppText>
+          <PanelHint>{describeAdvanceMode(rehearsal)}</PanelHint>
         </>
       }
     >

@@ -36,7 +36,7 @@ export function LineView({
         <AppText
           variant={isAction ? 'direction' : 'speaker'}
           tone={isMine ? 'accent' : 'quiet'}
-          numberOfLines={numberOfLines}
+          numberOfLines={numberOfLines && !isAction ? 1 : numberOfLines}
           style={styles.fill}
         >
           {isAction ? line.text : speakerName}

@@ -35,7 +35,9 @@ export function TapeHeader({
           <AppText variant="label" numberOfLines={1}>
             {title}
           </AppText>
-          <ChevronDown size={16} color={darkPalette.quiet} />
+          <View>
+            <ChevronDown size={16} color={darkPalette.quiet} />
+          </View>
         </Touchable>
       </View>
       <View style={[styles.group, styles.slate]}>

@@ -104,7 +104,9 @@ export function TapePanel({
         <TakeStatus tape={tape} />
       </View>
       <View style={styles.sound}>
-        <AudioLines size={16} color={darkPalette[color]} />
+        <View>
+          <AudioLines size={16} color={darkPalette[color]} />
+        </View>
         <AppText variant="captionBold" tone="quiet" numberOfLines={1}>
           {summary}
         </AppText>

@@ -6,9 +6,11 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useSpokenTest } from '../../hooks/learning/useSpokenTest';
 import { formatCharacterNames } from '../../memory/lineText';
+import { truncateToLastWords } from '../../memory/words';
 import { getCuedLine } from '../../services/learning/part';
 import { MicrophoneSheet } from '../audio/MicrophoneSheet';
 import { LineCue } from '../learning/LineCue';
+import { SpeakerHeading } from '../practice/SpeakerHeading';
 import {
   AppText,
   Banner,
@@ -18,10 +20,14 @@ import {
   ControlPanel,
   CueLamp,
   PanelButton,
+  PanelHint,
   PanelMainButton,
 } from '../ui';
 import { AnswerCard } from './AnswerCard';
 import { TestFrame, type TestModeProps } from './TestFrame';
+
+/** Keeps the latest words of a long speech on screen. */
+const TRANSCRIPT_WORD_COUNT = 20;
 
 const LAMPS = {
   paused: { state: 'off', label: 'Paused' },
@@ -59,9 +65,7 @@ export function SpokenTest(props: TestModeProps): ReactElement {
             status={
               <>
                 <CueLamp {...LAMPS[test.phase]} />
-                <AppText variant="captionBold" tone="quiet">
-                  Dried? Say “Line”
-                </AppText>
+                <PanelHint>Say “Line” if you dry</PanelHint>
               </>
             }
           >
@@ -100,15 +104,25 @@ export function SpokenTest(props: TestModeProps): ReactElement {
             {...getCuedLine(part.content, line)}
           />
           <Card isHighlighted>
-            <AppText variant="speaker" tone="accent">
-              {formatCharacterNames(part.content, line.characterIds)} · Your
-              line
-            </AppText>
+            <SpeakerHeading
+              isMine
+              speakerName={formatCharacterNames(
+                part.content,
+                line.characterIds,
+              )}
+              detail="Your line"
+            />
             <AppText
               variant="currentLine"
               tone={test.transcript ? 'text' : 'quiet'}
             >
-              {test.transcript || 'Say it from memory'}
+              {test.transcript
+                ? truncateToLastWords(
+                    test.transcript,
+                    part.content.script.language,
+                    TRANSCRIPT_WORD_COUNT,
+                  )
+                : 'Say it from memory'}
             </AppText>
           </Card>
         </>

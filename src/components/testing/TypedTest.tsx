@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnswerDraft } from '../../hooks/learning/useAnswerDraft';
 import { useAction } from '../../hooks/useAction';
+import { formatCharacterNames } from '../../memory/lineText';
 import { getCuedLine } from '../../services/learning/part';
 import { space } from '../../theme/tokens';
 import { SCRIPT_LIMITS } from '../../types/script';
@@ -82,7 +83,11 @@ export function TypedTest(props: TestModeProps): ReactElement {
       <TextField
         autoFocus
         multiline
-        label="Your line"
+        label={
+          line && part.role.characterIds.length > 1
+            ? `Your line, as ${formatCharacterNames(part.content, line.characterIds)}`
+            : 'Your line'
+        }
         placeholder="Case and punctuation don’t count"
         maxLength={SCRIPT_LIMITS.lineTextLength}
         value={text}
@@ -94,5 +99,10 @@ export function TypedTest(props: TestModeProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1, marginHorizontal: space.xs },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    marginHorizontal: space.xs,
+    paddingHorizontal: space.sm,
+  },
 });

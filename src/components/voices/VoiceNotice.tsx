@@ -1,11 +1,12 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
 import { usePlan } from '../../hooks/billing/usePlan';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { CastVoices } from '../../hooks/voices/useCastVoices';
 import { getUserMessage, hasErrorCode } from '../../types/errors';
 import { PaywallSheet } from '../billing/PaywallSheet';
-import { Banner, OfflineBanner } from '../ui';
+import { Banner } from '../ui';
 import { getOfferLabel } from './voiceText';
 
 interface VoiceNoticeProps {
@@ -21,7 +22,10 @@ function VoiceBanner({
   const plan = usePlan();
   if (!useIsOnline()) {
     return (
-      <OfflineBanner message="Saved cues play in the synthetic voice, and new ones in the neutral voice." />
+      <Banner
+        icon={WifiOff}
+        message="Offline. New cues use the neutral voice."
+      />
     );
   }
   if (hasErrorCode(syntheticError, 'voice-time-used')) {
