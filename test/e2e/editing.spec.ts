@@ -6,6 +6,7 @@ import {
   expectAccessible,
   getButton,
   getText,
+  openDestination,
   openScript,
   startAsNewUser,
   test,
@@ -139,6 +140,10 @@ test('a new draft keeps a note and sends a changed line back for review', async 
   await getButton(page, 'Close').click();
   await getButton(page, 'Go back').click();
   await expect(page.getByTestId('up-next')).toContainText('1 line to review');
+
+  await openDestination(page, 'Notes');
+  await expect(getButton(page, 'The Ferry, 1 note')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a scene whose lines are all cut accepts a new line', async ({ page }) => {

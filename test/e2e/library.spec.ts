@@ -76,6 +76,7 @@ test('a renamed script shows its new title in the Library', async ({
   await getButton(page, 'Go back').click();
 
   await expect(getButton(page, /^The Late Ferry, Ana/)).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('deleting the only script empties the Library', async ({ page }) => {

@@ -49,6 +49,7 @@ test('runs a scene hands-free and offers the next one', async ({ page }) => {
   await sayText(page, SECOND_LINE);
 
   await expect(getText(page, 'End of scene')).toBeVisible();
+  await expectAccessible(page);
   expect(await getSpokenTexts(page)).toEqual([FIRST_CUE, SECOND_CUE]);
   await getButton(page, 'Next scene').click();
   await expect(getCurrentLine(page)).toHaveAccessibleName(

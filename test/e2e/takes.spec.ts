@@ -58,7 +58,7 @@ test('acceptance 6: only the kept, trimmed take is exported', async ({
   const videos = await shareVideos(page);
 
   expect(videos).toMatchObject([
-    { name: 'AnaLee_Ben_OnTheQuay.mp4', format: 'MP4' },
+    { name: 'AnaLee_Ben_OnTheQuay.mp4', format: 'MP4', height: 720 },
   ]);
   const [{ durationMs, videoDurationMs, peakAmplitude }] = videos;
   expect(durationMs).toBeGreaterThan(4000);

@@ -4,6 +4,7 @@ import {
   createAttemptHeader,
   saveAnswer,
 } from '../../../src/services/learning/attempts';
+import { loadPart } from '../../../src/services/learning/loadPart';
 import { createScript } from '../../../src/services/scripts/createScript';
 import {
   createPatch,
@@ -11,7 +12,6 @@ import {
 } from '../../../src/services/sync/operations';
 import { defineTakes } from '../../../src/services/tape/takes';
 import { defineTroupes } from '../../../src/services/troupes/troupeCollections';
-import { loadPart } from '../../support/learning';
 import { SHORT_SCRIPT } from '../../support/scripts';
 import { TAKE_DETAILS } from '../../support/takes';
 
