@@ -4,7 +4,6 @@ import { loadPart } from '../../src/services/learning/loadPart';
 import { defineLineProgress } from '../../src/services/learning/progressCollections';
 import { refreshTotals } from '../../src/services/learning/refreshTotals';
 import { defineRoles } from '../../src/services/scripts/scriptCollections';
-import { loadScriptContent } from '../../src/services/scripts/scriptContent';
 import { saveLearnAnswer } from '../support/learning';
 import {
   createTestUser,
@@ -13,13 +12,23 @@ import {
   waitForAssertion,
 } from '../support/sessions';
 
+/** Resolves once the script and the role have downloaded. */
+async function openSecondDevice({ login, userId }, scriptId) {
+  const session = await openTestSession(login);
+  const releaseRoles = session.store
+    .getCollection(defineRoles(userId))
+    .retain();
+  await waitForAssertion(async () =>
+    expect(await loadPart(session, scriptId)).not.toBeNull(),
+  );
+  releaseRoles();
+  return session;
+}
+
 test('progress merges line by line, and a stale result loses to a newer one', async () => {
   const phone = await createTestUser();
   const scriptId = await uploadTestScript(phone);
-  const tablet = await openTestSession(phone.login);
-  await waitForAssertion(async () =>
-    expect(await loadScriptContent(tablet, scriptId)).not.toBeNull(),
-  );
+  const tablet = await openSecondDevice(phone, scriptId);
 
   tablet.devices.connectivity.setOnline(false);
   await saveLearnAnswer(tablet, scriptId, 'l2', 'again');
@@ -61,13 +70,7 @@ test('a second device downloads progress without opening the script', async () =
 test("Library's totals cover the results of both devices without opening the script", async () => {
   const phone = await createTestUser();
   const scriptId = await uploadTestScript(phone);
-  const tablet = await openTestSession(phone.login);
-  const releaseRoles = tablet.store
-    .getCollection(defineRoles(tablet.userId))
-    .retain();
-  await waitForAssertion(async () =>
-    expect(await loadPart(tablet, scriptId)).not.toBeNull(),
-  );
+  const tablet = await openSecondDevice(phone, scriptId);
   await saveLearnAnswer(tablet, scriptId, 'l7', 'recalled');
   await saveLearnAnswer(phone, scriptId, 'l2', 'recalled');
   await saveLearnAnswer(phone, scriptId, 'l4', 'recalled');
@@ -80,7 +83,6 @@ test("Library's totals cover the results of both devices without opening the scr
     expect(summary.totals?.memorizedPercent).toBe(100);
   });
   stopDownloads();
-  releaseRoles();
 });
 
 test('totals that a crash left unsaved are stored at the next start', async () => {

@@ -1,5 +1,4 @@
-import debounce from 'lodash/debounce';
-import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 import { listWeakLineIds, type Part } from '../../services/learning/part';
 import { defineLineProgress } from '../../services/learning/progressCollections';
@@ -18,39 +17,37 @@ const HIDDEN_TOTALS_DELAY_MS = 60000;
 function useTotalsRefresh(part: Part | null, delayMs: number): void {
   const session = useSession();
   const { showError } = useToast();
-  const scheduleRefresh = useMemo(
-    () =>
-      debounce(
-        (latest: Part) => void refreshTotals(session, latest).catch(showError),
-        delayMs,
-      ),
-    [session, showError, delayMs],
-  );
-  const handleChange = useEffectEvent(() => {
-    if (part) {
-      scheduleRefresh(part);
-    }
+  const pendingPartRef = useRef<Part | null>(null);
+  const markPending = useEffectEvent(() => {
+    pendingPartRef.current = part;
   });
+  const flushTotals = useCallback(() => {
+    if (pendingPartRef.current) {
+      refreshTotals(session, pendingPartRef.current).catch(showError);
+      pendingPartRef.current = null;
+    }
+  }, [session, showError]);
+
   // The stored totals are no dependency, or a refused write would repeat for ever.
-  useEffect(
-    () => handleChange(),
-    [
-      part?.content,
-      part?.role,
-      part?.progressByLineId,
-      part?.summary.plan?.offBookDay,
-    ],
-  );
   useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      scheduleRefresh.flush,
-    );
+    markPending();
+    const timerId = setTimeout(flushTotals, delayMs);
+    return () => clearTimeout(timerId);
+  }, [
+    part?.content,
+    part?.role,
+    part?.progressByLineId,
+    part?.summary.plan?.offBookDay,
+    flushTotals,
+    delayMs,
+  ]);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', flushTotals);
     return () => {
       subscription.remove();
-      scheduleRefresh.flush();
+      flushTotals();
     };
-  }, [scheduleRefresh]);
+  }, [flushTotals]);
 }
 
 /** Null until read from the phone. Keeps the script's summary current while mounted. */
