@@ -82,6 +82,8 @@ test("Library's totals cover the results of both devices without opening the scr
     const { summary } = await loadPart(tablet, scriptId);
     expect(summary.totals?.memorizedPercent).toBe(100);
   });
+  await waitForEmptyOutbox(phone);
+  await waitForEmptyOutbox(tablet);
   stopDownloads();
 });
 
@@ -96,5 +98,6 @@ test('totals that a crash left unsaved are stored at the next start', async () =
     const { summary } = await loadPart(phone, scriptId);
     expect(summary.totals?.memorizedPercent).toBe(25);
   });
+  await waitForEmptyOutbox(phone);
   stopDownloads();
 });
