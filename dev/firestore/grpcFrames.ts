@@ -34,3 +34,13 @@ export function splitGrpcFrames(bytes: Buffer): FrameSplit {
   }
   return { frames, remainder, isCorrupt: false };
 }
+
+export function getGrpcPayload(frame: Buffer): Buffer {
+  return frame.subarray(HEADER_BYTE_COUNT);
+}
+
+export function createGrpcFrame(payload: Uint8Array): Buffer {
+  const header = Buffer.alloc(HEADER_BYTE_COUNT);
+  header.writeUInt32BE(payload.length, 1);
+  return Buffer.concat([header, payload]);
+}

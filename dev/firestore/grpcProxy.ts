@@ -13,6 +13,7 @@ import {
 } from 'node:http2';
 import { HOST, ports } from '../ports';
 import { splitGrpcFrames } from './grpcFrames';
+import { ListenTargets } from './ListenTargets';
 
 const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen';
 /** The SDK answers this status by reopening the stream at once. */
@@ -64,6 +65,20 @@ function forwardIntactFrames(
   });
 }
 
+/** When the client leaves, removes its targets instead of closing `upstream`. */
+function forwardListenRequests(
+  downstream: ServerHttp2Stream,
+  upstream: ClientHttp2Stream,
+): void {
+  const targets = new ListenTargets();
+  const sendFrames = (frames: Buffer[]): void =>
+    frames.forEach(frame => upstream.write(frame));
+  downstream.on('data', (chunk: Buffer) =>
+    sendFrames(targets.readRequests(chunk)),
+  );
+  downstream.on('close', () => sendFrames(targets.createRemovalFrames()));
+}
+
 export async function startGrpcProxy(): Promise<void> {
   const server = createServer();
   server.on('session', clientSession => {
@@ -76,8 +91,7 @@ export async function startGrpcProxy(): Promise<void> {
       downstream.on('error', noop);
       forwardStatus(upstream, downstream);
       if (headers[':path'] === LISTEN_PATH) {
-        // The emulator never sees the stream close, so no commit can race with that.
-        downstream.pipe(upstream, { end: false });
+        forwardListenRequests(downstream, upstream);
         forwardIntactFrames(upstream, downstream);
         upstream.on('end', () => downstream.end());
         downstream.on('end', () => downstream.end());
