@@ -34,6 +34,8 @@ class WordCounts {
 export class DirectionModel {
   private readonly directions = new WordCounts();
   private readonly speeches = new WordCounts();
+  /** The words of entrances and exits, which name the silent parts too. */
+  private readonly entranceWords = new WordCounts();
   private readonly nameWords: ReadonlySet<string>;
   private readonly personalWords: ReadonlySet<string> | undefined;
 
@@ -53,6 +55,11 @@ export class DirectionModel {
         const previousLine = blocks[index - 1]?.firstLine;
         const isSpeech =
           firstLine.label ?? previousLine?.label?.placement === 'own-line';
+        if (!isSpeech && DIRECTION_START_PATTERN.test(text)) {
+          this.entranceWords.addText(
+            firstLine.text.slice(0, MAX_SCORED_LENGTH),
+          );
+        }
         text
           .slice(0, MAX_SCORED_LENGTH * 4)
           .split(BRACKETED_PATTERN)
@@ -109,7 +116,11 @@ export class DirectionModel {
       startsInLowerCase(words[verbIndex]!) &&
       text.startsWith(words.slice(0, verbIndex + 1).join(' '));
     if (!hasSubject) {
-      return 0;
+      const [subject = '', verb = ''] = words;
+      const isSilentPart =
+        subject.length > 3 &&
+        this.entranceWords.counts.has(subject.toLowerCase());
+      return isSilentPart && DIRECTION_WORDS.has(verb) ? 6 : 0;
     }
     return DIRECTION_WORDS.has(words[verbIndex]!) ? 4 : 2;
   }

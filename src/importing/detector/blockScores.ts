@@ -38,7 +38,7 @@ function scoreLayout(
   profile: LayoutProfile,
   isDirectionIndent: (indent: number) => boolean,
 ): number {
-  const { indent, styledPrefix, gapBefore } = block.firstLine;
+  const { indent, styledPrefix, gapBefore, followsRule } = block.firstLine;
   const distance = indent - profile.speechIndent;
   const isAligned = profile.isSpeechIndent(indent);
   if (profile.hasActionColumn) {
@@ -54,6 +54,7 @@ function scoreLayout(
   return (
     (isAligned ? 0 : isSetApart ? 6 : 1.5) +
     (block.isItalic || styledPrefix?.text === block.text ? italicScore : 0) +
+    (followsRule ? 4 : 0) +
     scoreWidth(block, profile)
   );
 }

@@ -1,15 +1,14 @@
 import type { LayoutLine } from '../layout/layoutDocument';
+import {
+  markStyleBoundaries,
+  removePartialNames,
+  restoreEmphasis,
+} from './labelStyle';
 import { parseTail, type LabelTail } from './labelTail';
 import { getNameKey, isUpperCaseName } from './names';
-import {
-  formatDirection,
-  splitWords,
-  startsInLowerCase,
-  startsWithBracket,
-} from './textPatterns';
+import { formatDirection, startsInLowerCase } from './textPatterns';
 import {
   CONJUNCTION_PATTERN,
-  DIRECTION_WORDS,
   HONORIFIC_PATTERN,
   INITIALLED_NAME_PATTERN,
   SENTENCE_WORD_PATTERN,
@@ -93,57 +92,12 @@ function createLabel(
   };
 }
 
-/** Spells out what only style shows: the end of a bold name, or an italic direction after it. */
-function markStyleBoundaries({
-  text,
-  styledPrefix,
-  italicPhrases,
-}: LayoutLine): string {
-  if (!styledPrefix && !italicPhrases) {
-    return text;
-  }
-  const direction = italicPhrases?.[0] ?? '';
-  const start = text.indexOf(direction);
-  const rest = text.slice(start + direction.length);
-  const followsName =
-    start > 0 && /^[^:\t([]{0,50}[^.:!?\t([—–-] $/.test(text.slice(0, start));
-  const endsLabel = /[.:]$/.test(direction) || /^(?:$|\s?[.:\t—–-])/.test(rest);
-  if (followsName && endsLabel && !startsWithBracket(direction)) {
-    const name = text.slice(0, start).replace(/, $/, ' ');
-    return name + direction.replace(/^(.*?)([.:]?)$/, '[$1]$2') + rest;
-  }
-  const length = styledPrefix?.text.length ?? 0;
-  return length > 0 &&
-    /^[^.:,] [^\s([:—–-]/.test(text.slice(length - 1, length + 2))
-    ? `${text.slice(0, length)}\t${text.slice(length + 1)}`
-    : text;
-}
-
-/** Drops "K. Edw" where bold or italic type shows that the name is "K. Edw. Third". */
-function removePartialNames(
-  labels: Label[],
-  { styledPrefix }: LayoutLine,
-): Label[] {
-  const index = labels.findIndex(
-    ({ name, placement }) =>
-      placement === 'run-in' &&
-      `${name}.` === styledPrefix?.text &&
-      !splitWords(name).some(
-        word =>
-          startsInLowerCase(word) || DIRECTION_WORDS.has(word.toLowerCase()),
-      ),
-  );
-  return labels.slice(Math.max(0, index));
-}
-
-export function findLabelCandidates(
-  line: LayoutLine,
+function parseCandidates(
+  lineText: string,
   lineIndex: number,
+  honorificKeys?: ReadonlySet<string>,
 ): Label[] {
-  if (MID_SENTENCE_PATTERN.test(line.text)) {
-    return [];
-  }
-  const markedText = markStyleBoundaries(line)
+  const markedText = lineText
     .replace(CORNER_BRACKET_PATTERN, '$1:$2')
     .replace(BARE_EXTENSION_PATTERN, ' ($1)')
     .replace(
@@ -162,7 +116,9 @@ export function findLabelCandidates(
     }
     if (
       /[.,]$/.test(name) ||
-      (text[index] === '.' && continuesAfterPeriod(name, text.slice(index + 1)))
+      (text[index] === '.' &&
+        continuesAfterPeriod(name, text.slice(index + 1)) &&
+        !honorificKeys?.has(getNameKey(name)))
     ) {
       continue;
     }
@@ -189,6 +145,26 @@ export function findLabelCandidates(
       ),
     );
   }
+  return labels;
+}
+
+export function findLabelCandidates(
+  line: LayoutLine,
+  lineIndex: number,
+  honorificKeys?: ReadonlySet<string>,
+): Label[] {
+  if (MID_SENTENCE_PATTERN.test(line.text)) {
+    return [];
+  }
+  const markedText = markStyleBoundaries(line);
+  const markedLabels = parseCandidates(markedText, lineIndex, honorificKeys);
+  const labels =
+    markedText === line.text
+      ? markedLabels
+      : restoreEmphasis(
+          markedLabels,
+          parseCandidates(line.text, lineIndex, honorificKeys),
+        );
   const prefixLength = line.styledPrefix?.text.length ?? Infinity;
   return prefixLength > MAX_LABEL_LENGTH
     ? labels

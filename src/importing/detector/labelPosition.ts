@@ -8,7 +8,12 @@ import {
   sampleEvenly,
 } from '../statistics';
 import type { Label } from './labelCandidates';
-import { endsSentence, isUpperCase, startsWithBracket } from './textPatterns';
+import {
+  endsSentence,
+  isUpperCase,
+  startsInLowerCase,
+  startsWithBracket,
+} from './textPatterns';
 import {
   CONJUNCTION_PATTERN,
   INTERJECTION_PATTERN,
@@ -92,7 +97,14 @@ export function createPositionTest(
     ((lines[lineIndex]!.isPageStart === true && !lines[lineIndex]!.page) ||
       inRange(getOffset(lines, lineIndex), MIN_CUE_OFFSET - 2, cueOffset + 4));
 
-  return ({ lineIndex, placement, separator, letterCase, directionStyle }) => {
+  return ({
+    name,
+    lineIndex,
+    placement,
+    separator,
+    letterCase,
+    directionStyle,
+  }) => {
     const line = lines[lineIndex]!;
     const previousLine = lines[lineIndex - 1]!;
     // A typed speech often has no full stop, and "Bo:" after it is still a label.
@@ -107,10 +119,16 @@ export function createPositionTest(
     const isInCueColumn =
       letterCase === 'upper' && isAligned(line) && isAboveDialogue(lineIndex);
     const isItalicSentence =
-      placement === 'run-in' &&
-      directionStyle !== 'bracket' &&
       line.isItalic === true &&
-      !hasItalicSpeeches;
+      !hasItalicSpeeches &&
+      (placement === 'run-in'
+        ? directionStyle !== 'bracket'
+        : examples[0]!.placement === 'run-in' &&
+          startsInLowerCase(line.text.slice(name.length + 1)));
+    const isShiftedByDirection =
+      directionStyle === 'bracket' &&
+      placement === 'own-line' &&
+      Math.min(cueOffset, getOffset(lines, lineIndex)) >= MIN_CUE_OFFSET;
     // Screenplays set whole flashbacks in italics, cues included.
     const italicWeight = separator === 'none' && letterCase === 'upper' ? 1 : 2;
     const count =
@@ -120,7 +138,9 @@ export function createPositionTest(
         italicWeight +
       Number(isItalicSentence) +
       Number(!isAligned(line)) *
-        (isAboveDialogue(lineIndex) ? 1 : alignmentWeight) +
+        (isAboveDialogue(lineIndex) || isShiftedByDirection
+          ? 1
+          : alignmentWeight) +
       Number(isMidSentence) * (isAmbiguous && placement === 'run-in' ? 2 : 1);
     // A punctuated name alone after a finished sentence is a label that was set wrongly.
     const isMisplaced =

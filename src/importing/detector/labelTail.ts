@@ -19,7 +19,7 @@ export interface LabelTail {
 }
 
 const SEPARATOR_PATTERN =
-  /^\s*(?:(\.?\s?[:：])|(\.?\s*(?:[—–]|--+)|\.-|\.? ?-(?= |$))|(\.(?!\.)))?\s*/;
+  /^\s*(?:(\.?\s?[:：])|(\.?\s*(?:[—–]|--+)|\.-|\.? ?-(?= |$))|(,?\.(?!\.)))?\s*/;
 const COMMA_DIRECTION_PATTERN = /^, ?([^.:—–!?]{2,200}?)(?=[.:—–]|--|$)/;
 
 function parseSeparator(text: string): {
@@ -43,7 +43,7 @@ function parseSeparator(text: string): {
 }
 
 export function parseTail(text: string): LabelTail | undefined {
-  if (text.startsWith(',')) {
+  if (text.startsWith(',') && text[1] !== '.') {
     const bracketedText = text.replace(
       COMMA_DIRECTION_PATTERN,
       (_, direction: string) =>

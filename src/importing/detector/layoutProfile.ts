@@ -72,12 +72,10 @@ export function measureLayout(
   const speechIndent = getMedian(
     sampleLines.map(line => Math.round(line.indent)),
   );
-  const outdentedLines = lines.filter(
-    line =>
-      !line.label &&
-      !line.isItalic &&
-      line.indent < speechIndent - 2 - indentTolerance,
-  );
+  const isOutdented = (line: MarkedLine) =>
+    !line.label &&
+    !line.isItalic &&
+    line.indent < speechIndent - 2 - indentTolerance;
   const runOnLines = lines.filter(
     (line, index) =>
       index > 0 &&
@@ -98,6 +96,9 @@ export function measureLayout(
     sampleLines.map(line => Math.round(line.width)),
     0.98,
   );
+  // A speech that completes a verse starts far right, and the other speeches at the margin.
+  const hasSharedVerses =
+    isVerse && !isScreenplay && getMatchRatio(speechLines, isOutdented) > 0.2;
   const hangingIndents = runInLines.flatMap(
     line => line.cellIndents?.[1] ?? [],
   );
@@ -113,7 +114,9 @@ export function measureLayout(
     hasActionColumn:
       getMedian(labelLines.map(line => Math.round(line.indent))) >
         speechIndent + 3 &&
-      outdentedLines.length >= Math.max(1, labelLines.length * 0.05),
+      lines.filter(isOutdented).length >=
+        Math.max(1, labelLines.length * 0.05) &&
+      !hasSharedVerses,
     speechIndent,
     speechWidth,
     maxSpeechWidth:

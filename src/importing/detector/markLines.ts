@@ -2,6 +2,7 @@ import type { ImportTask } from '../ImportTask';
 import type { LayoutDocument, LayoutLine } from '../layout/layoutDocument';
 import { getMatchRatio } from '../statistics';
 import { findHomonymNames } from './findHomonymNames';
+import { findHonorificNames } from './findHonorificNames';
 import { findLabels, type AcceptedLabel } from './findLabels';
 import { parseHeading, type Heading } from './headings';
 import { findLabelCandidates, parseStatedLabel } from './labelCandidates';
@@ -33,6 +34,10 @@ export interface MarkedLine extends LayoutLine {
   isTechnicalCue?: boolean;
 }
 
+export function isEstablishedLabel(line: MarkedLine): boolean {
+  return line.label?.isEstablished ?? false;
+}
+
 /** Returns the text of `line` that is neither its heading nor its label. */
 export function getOwnText(line: MarkedLine | undefined): string {
   return (
@@ -49,6 +54,7 @@ export async function markLines(
 ): Promise<MarkedLine[]> {
   const lines: MarkedLine[] = [];
   const homonymKeys = findHomonymNames(document.lines);
+  const honorificKeys = findHonorificNames(document.lines);
   const candidatesByLine = await task.map(
     document.lines,
     (layoutLine, index) => {
@@ -74,7 +80,7 @@ export async function markLines(
         line.isTechnicalCue = true;
         return [];
       }
-      const candidates = findLabelCandidates(line, index);
+      const candidates = findLabelCandidates(line, index, honorificKeys);
       const [candidate] = candidates;
       if (!candidate || homonymKeys.has(candidate.key)) {
         return candidates;

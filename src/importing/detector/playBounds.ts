@@ -2,9 +2,10 @@ import difference from 'lodash/difference';
 import takeWhile from 'lodash/takeWhile';
 import type { LayoutLine } from '../layout/layoutDocument';
 import { getMatchRatio } from '../statistics';
-import type { MarkedLine } from './markLines';
+import { findPlayEnd } from './findPlayEnd';
+import { isEstablishedLabel, type MarkedLine } from './markLines';
 import { isTitleLine } from './supplementaryText';
-import { BACK_MATTER_PATTERN, CAST_HEADING_PATTERN } from './vocabulary';
+import { CAST_HEADING_PATTERN } from './vocabulary';
 
 /** A range of line indexes; `end` is exclusive. */
 interface Bounds {
@@ -17,7 +18,7 @@ const LICENCE_HEADER_END_PATTERN =
 const LICENCE_FOOTER_PATTERN =
   /^\W*(?:ENDE?|FIN) (?:\w+ ){1,2}(?:PROJE[CK]?T GUTENBERG|ETEXT)/i;
 const TITLE_FIELD_PATTERN = /^(?:title|credit|authors?|by):/i;
-const FADE_IN_PATTERN = /^(?:FADE IN|OVER BLACK)/;
+const FADE_IN_PATTERN = /^(?:FADE IN|(?:OVER|ON|IN) BLACK|BLACK SCREEN)/;
 const MAX_TITLE_PAGE_LINE_COUNT = 20;
 
 /** Returns the lines between Project Gutenberg's header and its licence. */
@@ -29,10 +30,6 @@ export function findLicenceBounds(lines: readonly LayoutLine[]): Bounds {
     ({ text }, index) => index > start && LICENCE_FOOTER_PATTERN.test(text),
   );
   return { start, end: end < 0 ? lines.length : end };
-}
-
-function isEstablishedLabel(line: MarkedLine): boolean {
-  return line.label?.isEstablished ?? false;
 }
 
 /** A cast list ends at a heading, or where one of its names comes round again. */
@@ -149,25 +146,6 @@ function startsWithTitle([line, nextLine]: readonly MarkedLine[]): boolean {
   );
 }
 
-function findPlayEnd(lines: readonly MarkedLine[], start: number): number {
-  const labelIndexes = lines.flatMap((line, index) =>
-    isEstablishedLabel(line) ? index : [],
-  );
-  const minIndex = Math.max(
-    start,
-    labelIndexes[Math.floor(labelIndexes.length * 0.97)] ?? Infinity,
-  );
-  const end = lines.findIndex(
-    ({ text, role }, index) =>
-      index > minIndex &&
-      !role &&
-      lines[index - 1]!.label?.placement !== 'own-line' &&
-      BACK_MATTER_PATTERN.test(text) &&
-      /^\p{Lu}/u.test(text),
-  );
-  return end < 0 || end === lines.length - 1 ? lines.length : end;
-}
-
 /** Returns the lines of the play itself, without its front and back matter. */
 function findPlayBounds(lines: readonly MarkedLine[]): Bounds {
   const titlePageEnd = findTitlePageEnd(lines);
@@ -182,8 +160,11 @@ function findPlayBounds(lines: readonly MarkedLine[]): Bounds {
   const fadeInIndex = lines.findIndex(
     ({ text }, index) => index < openingEnd && FADE_IN_PATTERN.test(text),
   );
+  const opensWithFadeIn =
+    fadeInIndex >= matterEnd &&
+    !hasCuedSpeech(lines.slice(matterEnd, fadeInIndex));
   const start =
-    (fadeInIndex >= matterEnd ? fadeInIndex : firstSceneIndex) ||
+    (opensWithFadeIn ? fadeInIndex : firstSceneIndex) ||
     Number(startsWithTitle(lines));
   return { start, end: findPlayEnd(lines, start) };
 }

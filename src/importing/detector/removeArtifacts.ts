@@ -173,7 +173,10 @@ export async function removeArtifacts(
       RULE_PATTERN.test(line.text) ||
       SIDES_MARK_PATTERN.test(line.text)
     ) {
-      inheritedProperties = { gapBefore: 2 };
+      inheritedProperties = {
+        gapBefore: 2,
+        followsRule: RULE_PATTERN.test(line.text),
+      };
     } else {
       keptLines.push(
         cleanLine(

@@ -1,6 +1,8 @@
 import type { LayoutLine } from '../layout/layoutDocument';
-import { countValues } from '../statistics';
+import { countValues, getMatchRatio } from '../statistics';
+import { RULE_RATIO } from './labelPosition';
 import { endsSentence, splitWords } from './textPatterns';
+import { JOINT_SPEAKER_PATTERN } from './vocabulary';
 
 const WORD = "\\p{Lu}[\\p{L}'’-]+";
 const SPEECH_START = '(?= [\\p{Lu}(["“‘¿¡])';
@@ -8,7 +10,15 @@ const SHORT_NAME_PATTERN = new RegExp(
   `^(?:(?:Mrs?|Ms|Dr)\\. )?${WORD}${SPEECH_START}`,
   'u',
 );
-const LONG_NAME_PATTERN = new RegExp(`^${WORD} ${WORD}${SPEECH_START}`, 'u');
+/** Two words, of which the second can be an initial: "Lady Voss" or "Sir E". */
+const LONG_NAME_PATTERN = new RegExp(
+  `^${WORD} (?:${WORD}|\\p{Lu})${SPEECH_START}`,
+  'u',
+);
+const JOINT_NAME_PATTERN = new RegExp(
+  `^(${WORD}) (?:&|and) (${WORD})${SPEECH_START}`,
+  'u',
+);
 const MIN_NAME_COUNT = 3;
 const MAX_SAMPLE_LINE_COUNT = 2000;
 
@@ -65,15 +75,44 @@ export function separateBareNames(
     counts.get(name)! >= MIN_NAME_COUNT &&
     !words.has(name.toLowerCase());
   const names = [...namesByLine.values()].filter(isName);
+  const distinctNames = [...new Set(names)];
   if (
-    new Set(names).size < 2 ||
+    distinctNames.length < 2 ||
     names.length < Math.max(firstLines.length * 0.4, labelCount * 3)
   ) {
     return undefined;
   }
-  return lines.map(line => {
+  // Where a gap precedes each speech, "Ana Voss" at the start of a wrapped line is spoken.
+  const needsGap =
+    getMatchRatio(
+      firstLines.filter(line => isName(namesByLine.get(line))),
+      line => line.gapBefore > 0,
+    ) >= RULE_RATIO;
+  // "All", or "Georgina" for the usual "Geo".
+  const isRareName = (name: string) =>
+    JOINT_SPEAKER_PATTERN.test(name) ||
+    (!words.has(name.toLowerCase()) &&
+      distinctNames.some(commonName => name.startsWith(commonName)));
+  const findName = (line: LayoutLine): string | undefined => {
     const name = namesByLine.get(line);
-    return name && isName(name)
+    if (
+      name === undefined ||
+      (needsGap &&
+        line.gapBefore === 0 &&
+        !line.isPageStart &&
+        line !== lines[0])
+    ) {
+      return undefined;
+    }
+    const [jointName, ...parts] = JOINT_NAME_PATTERN.exec(line.text) ?? [];
+    if (parts.some(isName)) {
+      return jointName;
+    }
+    return isName(name) || (needsGap && isRareName(name)) ? name : undefined;
+  };
+  return lines.map(line => {
+    const name = findName(line);
+    return name
       ? { ...line, text: `${name}\t${line.text.slice(name.length + 1)}` }
       : line;
   });

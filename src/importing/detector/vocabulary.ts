@@ -56,6 +56,9 @@ export const BACK_MATTER_PATTERN = createWholePattern(
   appendix anmerkungen notas примечания комментарии transcriber.s_notes?`,
 );
 
+export const CURTAIN_PATTERN =
+  /^\W?(?:(?:the|slow|quick|der|le) )?(?:curtain|rideau|vorhang|tel[oó]n|sipario|занавес)(?: falls| fällt| tombe)?\W{0,2}$/i;
+
 /** Annotated editions print their notes after each scene. */
 export const NOTES_HEADING_PATTERN = /^(?:foot)?notes(?::[\divx,. ]*|\.)?$/i;
 
@@ -96,7 +99,7 @@ export const SHOT_PATTERN = createPrefixPattern(
 
 export const DIRECTION_START_PATTERN = createPrefixPattern(
   `(?:re-?)?enter exit exeunt manet manent flourish alarums? curtain blackout
-  pause beat lights_(?:up|down|fade|out|rise|dim) rideau vorhang tel[oó]n
+  pause beat lights_(?:up|down|fade|out|rise|dim) rideau vorhang verwandlung tel[oó]n
   входит входят уходит уходят выходят стучат пауза молчание занавес те_же`,
 );
 

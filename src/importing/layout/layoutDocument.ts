@@ -43,6 +43,8 @@ export interface LayoutLine extends StyledText {
   page?: number;
   /** After a page break, `gapBefore` is unknown. */
   isPageStart?: boolean;
+  /** Whether a row of dashes or asterisks precedes the line. */
+  followsRule?: boolean;
   role?: LineRole;
   /** Whether a name or heading is to be kept exactly as written. */
   isVerbatim?: boolean;

@@ -50,6 +50,19 @@ function mergeRuns(runs: readonly TextRun[]): TextRun[] {
   return mergedRuns.map(run => ({ ...run, text: normalizeLineText(run.text) }));
 }
 
+/** A number takes the style of the name after it, as in "2 _Guard._" */
+function getFirstRun(
+  [firstRun, secondRun]: readonly TextRun[],
+  lineText: string,
+): TextRun | undefined {
+  return firstRun &&
+    secondRun &&
+    /^\d\.?$/.test(firstRun.text) &&
+    lineText[firstRun.text.length] === ' '
+    ? { ...secondRun, text: `${firstRun.text} ${secondRun.text}` }
+    : firstRun;
+}
+
 export function createStyledText(runs: readonly TextRun[]): StyledText {
   const text = normalizeLineText(joinRuns(runs));
   const spacedPrefix = runs[0]?.isLetterSpaced
@@ -59,7 +72,7 @@ export function createStyledText(runs: readonly TextRun[]): StyledText {
     return { text, styledPrefix: spacedPrefix };
   }
   const mergedRuns = mergeRuns(runs);
-  const [firstRun] = mergedRuns;
+  const firstRun = getFirstRun(mergedRuns, text);
   const italicPhrases = mergedRuns
     .filter(run => run.isItalic && /\p{L}/u.test(run.text))
     .map(run => run.text);

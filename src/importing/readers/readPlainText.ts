@@ -13,10 +13,14 @@ const MAX_WRAP_WIDTH = 125;
 const MAX_ITALIC_LINE_COUNT = 40;
 const UNDERSCORE_PATTERN = /(?<!_)_(?!_)/;
 const TYPED_LABEL_PATTERN = /^\p{L}+(?: [\p{L}\d]+)?(?: \([^()]*\))? ?:/u;
-/** Transcribers write bold, small capitals and letter-spacing as =Ana=, +Ana+ or ~Ana~. */
+/** Transcribers write bold, small capitals and letter-spacing as =Ana=, ~Ana~, ·Ana· and the like. */
 const TRANSCRIBED_BOLD_PATTERN =
-  /(?<![^\s([])([=+~])\1?(\p{L}[^=+~]{0,60}[^\s=+~])\1{1,2}/gu;
+  /(?<![^\s([])([=+~·#$])\1?(\p{L}[^=+~·#$]{0,60}[^\s=+~·#$])\1{1,2}/gu;
 const MARKDOWN_HEADING_PATTERN = /^#{1,6} /;
+/** A column of unpaired braces joins simultaneous speeches. */
+const BRACE_COLUMN_PATTERN =
+  /\{(?<!\S.)(?!\S|.{0,200}\})|\}(?<!\S.|\{.{0,200})(?!\S)/g;
+const MIN_DOUBLE_SPACED_LINE_COUNT = 4;
 
 function hasClosingUnderscore(
   sourceLines: readonly string[],
@@ -88,6 +92,22 @@ function isHardWrapped(lines: readonly LayoutLine[]): boolean {
   );
 }
 
+/** In double-spaced text, a blank line precedes even the lines that continue a sentence. */
+function removeDoubleSpacing(lines: LayoutLine[]): LayoutLine[] {
+  const runOnLines = lines.filter(
+    ({ text }) => /^\p{Ll}/u.test(text) && !TYPED_LABEL_PATTERN.test(text),
+  );
+  const isDoubleSpaced =
+    runOnLines.length >= MIN_DOUBLE_SPACED_LINE_COUNT &&
+    getMatchRatio(runOnLines, line => line.gapBefore > 0) > 0.7;
+  return isDoubleSpaced
+    ? lines.map(line => ({
+        ...line,
+        gapBefore: Math.floor(line.gapBefore / 2),
+      }))
+    : lines;
+}
+
 export async function readPlainText(
   sourceLines: readonly string[],
   task: ImportTask,
@@ -99,6 +119,7 @@ export async function readPlainText(
     const text = normalizeCharacters(sourceLine)
       .replaceAll('\t', TAB_SPACES)
       .replace(MARKDOWN_HEADING_PATTERN, '')
+      .replace(BRACE_COLUMN_PATTERN, ' ')
       .replace(TRANSCRIBED_BOLD_PATTERN, '**$2**');
     const styledText = createStyledText(parseEmphasis(text, index));
     if (styledText.text === '') {
@@ -116,5 +137,10 @@ export async function readPlainText(
     });
     gapBefore = 0;
   });
-  return { lines, isWrapped: isHardWrapped(lines), indentTolerance: 1 };
+  const isWrapped = isHardWrapped(lines);
+  return {
+    lines: isWrapped ? removeDoubleSpacing(lines) : lines,
+    isWrapped,
+    indentTolerance: 1,
+  };
 }

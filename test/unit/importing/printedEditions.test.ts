@@ -1,12 +1,6 @@
 import { importText } from '../../../src/importing/importScript';
+import { readAfter } from '../../support/importing/readAfter';
 import { listLines } from '../../support/importing/summaries';
-
-/** Returns the lines of `text`, read after enough of `exchange` to establish its convention. */
-async function readAfter(exchange: string, text: string) {
-  const opening = exchange.repeat(12);
-  const openingLength = listLines(await importText(opening)).length;
-  return listLines(await importText(opening + text)).slice(openingLength);
-}
 
 describe('prose with run-in names', () => {
   const EXCHANGE =
