@@ -102,6 +102,18 @@ module.exports = [
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   {
+    files: ['App.tsx', 'src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        {
+          property: 'toSorted',
+          message: 'Hermes lacks it. Use lodash/sortBy.',
+        },
+      ],
+    },
+  },
+  {
     files: PURE_LAYERS.map(layer => `src/${layer}/**/*.ts`),
     rules: {
       'no-restricted-imports': [
