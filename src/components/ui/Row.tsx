@@ -3,11 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, Switch, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../../theme/appearance';
 import { corner, space } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
+
+/** At the default font scale. Below it, the trailing control wraps. */
+const MIN_BODY_WIDTH = 168;
 
 interface RowProps {
   title: string;
@@ -40,6 +43,8 @@ export function Row({
   isDisabled,
 }: RowProps): ReactElement {
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const bodyStyle = [styles.body, { flexBasis: MIN_BODY_WIDTH * fontScale }];
   const tileColor = isDestructive ? palette.dangerSurface : palette.accentTile;
   const body = (
     <>
@@ -76,12 +81,12 @@ export function Row({
           aria-label={subtitle ? `${title}, ${subtitle}` : title}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={styles.body}
+          style={bodyStyle}
         >
           {body}
         </Touchable>
       ) : (
-        <View style={styles.body}>{body}</View>
+        <View style={bodyStyle}>{body}</View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
@@ -131,7 +136,6 @@ const styles = StyleSheet.create({
   body: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 168,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -152,5 +156,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingRight: space.lg,
+    paddingVertical: space.xs,
   },
 });
