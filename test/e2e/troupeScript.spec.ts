@@ -121,5 +121,6 @@ test('the cast board opens the recorder on the chosen part and scene', async () 
   await getButton(masha, /^On deck/).click();
 
   await expect(getButton(masha, 'Record')).toBeVisible();
-  await expect(getText(masha, 'Ben · line 3 of 3')).toBeVisible();
+  await expect(masha.getByRole('heading', { name: 'Ben' })).toBeVisible();
+  await expect(getText(masha, 'Line 3 of 3')).toBeVisible();
 });
