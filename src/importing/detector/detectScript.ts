@@ -18,6 +18,7 @@ import { findLicenceBounds, splitPlay } from './playBounds';
 import { removeArtifacts } from './removeArtifacts';
 import { segmentBlocks } from './segmentBlocks';
 import { separateBareNames } from './separateBareNames';
+import { separateEnclosedNames } from './separateEnclosedNames';
 import { SpeechFormatter } from './SpeechFormatter';
 import { splitDualDialogue } from './splitDualDialogue';
 import { splitEmbeddedLabels } from './splitEmbeddedLabels';
@@ -29,16 +30,19 @@ interface DetectedScript {
   scenes: ParsedScene[];
 }
 
-/** Names with no separator are the weakest evidence, so they count only if no others are found. */
+/** Names in brackets or with no separator are weak evidence, and count only if no others are found. */
 async function markSpeakers(
   document: LayoutDocument,
   task: ImportTask,
 ): Promise<MarkedLine[]> {
   const markedLines = await markLines(document, task);
-  const lines = separateBareNames(
-    document.lines,
-    markedLines.filter(line => line.label).length,
-  );
+  const labelCount = markedLines.filter(line => line.label).length;
+  if (labelCount > markedLines.length * 0.1) {
+    return markedLines;
+  }
+  const lines =
+    separateEnclosedNames(document.lines, labelCount) ??
+    separateBareNames(document.lines, labelCount);
   return lines ? markLines({ ...document, lines }, task) : markedLines;
 }
 

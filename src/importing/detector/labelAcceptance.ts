@@ -2,7 +2,7 @@ import type { LayoutLine } from '../layout/layoutDocument';
 import type { Label } from './labelCandidates';
 import { isInterjection, type LabelConvention } from './labelConvention';
 import { canBeVocative, type LabelMatch } from './labelMatches';
-import { isStanzaOpening } from './labelPosition';
+import { isItalicSubject, isStanzaOpening } from './labelPosition';
 import { getNameKey } from './names';
 import { CONJUNCTION_PATTERN, JOINT_SPEAKER_PATTERN } from './vocabulary';
 import type { WordUsage } from './WordUsage';
@@ -61,6 +61,17 @@ function isPlausibleMixedCaseName(
   );
 }
 
+function startsItalicParagraph(
+  { name, lineIndex, separator }: Label,
+  lines: readonly LayoutLine[],
+): boolean {
+  return (
+    separator === 'none' &&
+    isItalicSubject(name, lines[lineIndex]!) &&
+    lines[lineIndex + 1]?.isItalic === true
+  );
+}
+
 export function isAcceptable(
   { label, isRegular }: LabelMatch,
   evidence: Evidence,
@@ -92,7 +103,8 @@ export function isAcceptable(
     !(isRegular || isUnmistakable) ||
     !convention.hasSpeech(label) ||
     isInterjection(label) ||
-    isStanzaOpening(label, lines)
+    isStanzaOpening(label, lines) ||
+    startsItalicParagraph(label, lines)
   ) {
     return false;
   }

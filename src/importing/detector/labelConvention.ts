@@ -214,7 +214,9 @@ function createConvention(
   const countCaseMismatches = ({
     letterCase,
     separator,
+    placement,
     name,
+    lineIndex,
   }: Label): number => {
     if (
       INITIALLED_NAME_PATTERN.test(name) ||
@@ -222,7 +224,18 @@ function createConvention(
     ) {
       return 0;
     }
-    return separator === 'colon' || letterCase === 'upper' ? 1 : Infinity;
+    const { gapBefore, isItalic } = document.lines[lineIndex]!;
+    // A transcriber sometimes misses the small capitals of a name that starts a paragraph.
+    const isCaseSlip =
+      letterCase === 'title' &&
+      separator === model.separator &&
+      placement === model.placement &&
+      (placement === 'run-in' || separator === 'none') &&
+      gapBefore > 0 &&
+      !isItalic;
+    return separator === 'colon' || letterCase === 'upper' || isCaseSlip
+      ? 1
+      : Infinity;
   };
   return {
     model,

@@ -38,6 +38,14 @@ function getOffset(lines: readonly LayoutLine[], lineIndex: number): number {
   return lines[lineIndex]!.indent - (lines[lineIndex + 1]?.indent ?? 0);
 }
 
+/** Whether `name` can be the subject of an italic direction, as in "ANA _opens the door._" */
+export function isItalicSubject(
+  name: string,
+  { text, isItalic }: LayoutLine,
+): boolean {
+  return isItalic === true && startsInLowerCase(text.slice(name.length + 1));
+}
+
 function createAlignmentTest(
   exampleLines: readonly LayoutLine[],
   tolerance: number,
@@ -123,8 +131,7 @@ export function createPositionTest(
       !hasItalicSpeeches &&
       (placement === 'run-in'
         ? directionStyle !== 'bracket'
-        : examples[0]!.placement === 'run-in' &&
-          startsInLowerCase(line.text.slice(name.length + 1)));
+        : examples[0]!.placement === 'run-in' && isItalicSubject(name, line));
     const isShiftedByDirection =
       directionStyle === 'bracket' &&
       placement === 'own-line' &&

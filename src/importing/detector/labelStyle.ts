@@ -25,7 +25,7 @@ export function markStyleBoundaries({
     /^[^:\t([]{0,50}[^.:!?\t([—–-] $/.test(text.slice(0, start));
   const endsLabel = /[.:]$/.test(direction) || /^(?:$|\s?[.:\t—–-])/.test(rest);
   // "ANA _rises._ BO _follows her._" has no spoken words.
-  const isNarration = isItalic && /\p{Ll}/u.test(rest);
+  const isNarration = isItalic && /^[^([\p{Ll}]*\p{Ll}/u.test(rest);
   if (
     followsName &&
     endsLabel &&

@@ -5,6 +5,9 @@ import { ACRONYMS, LOWER_CASE_WORDS } from './vocabulary';
 /** Lower-case parts that an upper-case name can have: McCOY, 1st MAN, ANA and BO. */
 const LOWER_CASE_PART_PATTERN =
   /\b(?:Ma?c|De|Di|La|Le)(?=[A-Z])|\d(?:st|nd|rd|th)|\b(?:and|et|und|de|von|Mrs?|Ms|Dr|Mme|Mlle)\b| [yи] |ß/g;
+/** Older editions set only the name in capitals, as in "Sir TOBIAS". */
+const RANK_PATTERN =
+  /^(?:Sir|Lady|Lord|Miss|Madame?|Master|Dame|Don|Do[nñ]n?a|Old|Young|Capt(?:ain|\.)|Col(?:onel|\.)|Major|Doctor|Herr|Frau) (?=[A-Z]{3})/;
 const ROMAN_NUMERAL_PATTERN = /^X{0,3}(?:IX|IV|V?I{0,3})$/;
 
 /** Returns a key that is equal for spellings that differ in case, accents or punctuation. */
@@ -16,7 +19,10 @@ export function getNameKey(name: string): string {
 
 export function isUpperCaseName(name: string): boolean {
   return (
-    isUpperCase(name) || isUpperCase(name.replace(LOWER_CASE_PART_PATTERN, ''))
+    isUpperCase(name) ||
+    isUpperCase(
+      name.replace(RANK_PATTERN, '').replace(LOWER_CASE_PART_PATTERN, ''),
+    )
   );
 }
 

@@ -4,6 +4,7 @@ import { getOwnText, type MarkedLine } from './markLines';
 import {
   endsSentence,
   isBracketed,
+  isUpperCase,
   startsInLowerCase,
   startsWithBracket,
 } from './textPatterns';
@@ -153,7 +154,8 @@ export async function segmentBlocks(
       block.text += `\n${line.text}`;
       block.lineCount++;
       block.maxWidth = Math.max(block.maxWidth, line.width);
-      block.isItalic &&= line.isItalic ?? false;
+      // An italic direction can end with a name in upright capitals.
+      block.isItalic &&= line.isItalic ?? isUpperCase(line.text);
     } else {
       blocks.push({
         firstLine: line,

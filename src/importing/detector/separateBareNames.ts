@@ -53,9 +53,6 @@ export function separateBareNames(
   lines: readonly LayoutLine[],
   labelCount: number,
 ): LayoutLine[] | undefined {
-  if (labelCount > lines.length * 0.1) {
-    return undefined;
-  }
   const firstLines = lines.filter(
     (line, index) =>
       !line.role &&

@@ -112,7 +112,8 @@ export const HONORIFIC_PATTERN = new RegExp(
 );
 
 /** "Mrs. H" is the same in capitals and in title case. */
-export const INITIALLED_NAME_PATTERN = /^(?:Mrs?|Ms|Dr|Mme|Mlle)\.? \p{Lu}$/u;
+export const INITIALLED_NAME_PATTERN =
+  /^(?:Mrs?|Ms|Dr|Mme|Mlle)\.? (?:[OD]['’]|Ma?c|De ?)?\p{Lu}$/u;
 
 export const CONJUNCTION_PATTERN =
   /\s*[,&/+]\s*(?:and )?| (?:and|et|und|y|e|и|і|й|та|en|och|og) /i;

@@ -53,8 +53,69 @@ describe('names with no separator', () => {
   });
 });
 
+describe('enclosed names', () => {
+  test.each(['{Ana.} ', '{Ana}\n\n', '[Ana] ', '<Ana> ', '|ANA|\n'])(
+    'reads %j',
+    async label => {
+      const otherLabel = label.replace('Ana', 'Bo').replace('ANA', 'BO');
+      const exchange = `${label}Is it late?\n\n${otherLabel}It is late.\n\n`;
+
+      expect(await readAfter(exchange, exchange)).toEqual([
+        'Ana: Is it late?',
+        'Bo: It is late.',
+      ]);
+    },
+  );
+
+  test('takes no repeated direction in a monologue for a name', async () => {
+    const { scenes } = await importText(
+      '[Pause] Is it late?\n\n[She laughs] It is late.\n\n'.repeat(4),
+    );
+
+    expect(
+      new Set(
+        scenes.flatMap(scene => scene.lines).flatMap(line => line.speakers),
+      ),
+    ).toEqual(new Set(['Speaker']));
+  });
+});
+
+describe('names in capitals on their own line', () => {
+  const OWN_LINE_EXCHANGE = `ANA\n\n${QUESTION}\n\nBO\n\nThey are still out.\n\n`;
+
+  test.each([
+    [
+      'a rank in title case',
+      'Sir TOBIAS\n\nCall them.',
+      'Sir Tobias: Call them.',
+    ],
+    [
+      'a name that is once in title case',
+      'Ana\n\nCall them.',
+      'Ana: Call them.',
+    ],
+    [
+      'an italic direction that starts with a possessive',
+      "ANA'S _face is hidden by the shadow of the door, and she_\n_does not move._",
+      "!ANA'S face is hidden by the shadow of the door, and she does not move.",
+    ],
+    [
+      'an italic direction that ends with a name',
+      '_They are still out in this weather, and have not come back to_\nANA.',
+      '!They are still out in this weather, and have not come back to ANA.',
+    ],
+  ])('reads %s', async (_, text, expectedLine) => {
+    expect(await readAfter(OWN_LINE_EXCHANGE, text)).toEqual([expectedLine]);
+  });
+});
+
 describe('run-in names', () => {
   test.each([
+    [
+      'a name that is once in title case',
+      'Ana. Call them.',
+      ['Ana: Call them.'],
+    ],
     [
       'emphasis at the end of a first sentence',
       'ANA. The boat is _mine_. Leave it.',
@@ -101,6 +162,14 @@ describe('run-in names', () => {
     expect(
       await readAfter(italicExchange, '2 _Sail_. Make way there!'),
     ).toEqual(['2 Sail: Make way there!']);
+  });
+
+  test('reads a surname that is abbreviated to a prefix and an initial', async () => {
+    const titleCaseExchange = `Ana. ${QUESTION}\n\nBo. They are still out.\n\n`;
+
+    expect(
+      await readAfter(titleCaseExchange, "Mrs. O'D. Make way there!"),
+    ).toEqual(["Mrs. O'D: Make way there!"]);
   });
 
   test('takes a title for a whole name if many different words follow it', async () => {
