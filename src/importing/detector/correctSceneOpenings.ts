@@ -48,7 +48,7 @@ function inferSoliloquyLabel(
   model: DirectionModel,
 ): AcceptedLabel | undefined {
   const [listedName = ''] = castLine.text
-    .replace(/^spoken by /i, '')
+    .replace(/^(?:spoken by|enter) /i, '')
     .split(/[([]|, \p{Ll}/u, 1);
   const isSoliloquy =
     !castLine.firstLine.label &&
@@ -84,8 +84,11 @@ export function correctSceneOpenings(
       blocks[index - 1]?.firstLine.heading ??
       /^scene\W?$/i.test(blocks[index - 1]?.text ?? ''),
     );
+  let isBeforeFirstSpeech = false;
   return blocks.map((block, index) => {
     const { firstLine } = block;
+    isBeforeFirstSpeech ||=
+      firstLine.heading !== undefined && !firstLine.heading.isSlugline;
     const canBeDescription =
       isUnderHeading(index) ||
       (isUnderHeading(index - 1) &&
@@ -101,10 +104,12 @@ export function correctSceneOpenings(
         text: `${firstLine.label!.name}. ${block.text}`,
       };
     }
-    if (isUnderHeading(index - 1) && !firstLine.label && !firstLine.heading) {
+    if (isBeforeFirstSpeech && !firstLine.label && !firstLine.heading) {
       const label = inferSoliloquyLabel(blocks[index - 1]!, block, cast, model);
+      isBeforeFirstSpeech = !label;
       return { ...block, firstLine: { ...firstLine, label } };
     }
+    isBeforeFirstSpeech &&= !firstLine.label;
     return block;
   });
 }

@@ -176,7 +176,12 @@ function countFormMismatches(
     return 0;
   }
   if (label.separator === 'space') {
-    return model.separator === 'gap' ? 1 : Infinity;
+    const lacksSeparator =
+      isSamePlacement &&
+      model.letterCase === 'upper' &&
+      model.separator !== 'none' &&
+      /^\p{Lu}[\p{Ll} '’]/u.test(label.speech);
+    return model.separator === 'gap' || lacksSeparator ? 1 : Infinity;
   }
   // Under bare cues, "EDWARD. He is tall." and "EDWARD (40) enters." are action.
   const isBareCue = model.separator === 'none' && model.letterCase === 'upper';

@@ -23,7 +23,9 @@ const NON_SPEAKER_PATTERNS = [
   CAST_HEADING_PATTERN,
 ];
 
-const FOOTNOTE_PATTERN = /^\[\d{1,3}\] \P{Lu}*\p{Lu}\P{Lu}/u;
+/** A note's number, as in "[1]", "(1)" or "f(1)", before a sentence rather than a label. */
+const FOOTNOTE_PATTERN =
+  /^fn?[[({]\d{1,3}[\])}] |^[[({]\d{1,3}[\])}] (?![\p{L} ]{1,20}:)\P{Lu}*\p{Lu}\P{Lu}/u;
 /** A line with no lower case outside parentheses. */
 const CUE_OR_LYRIC_PATTERN = /^[^\p{Ll}(]*(?:\(|$)/u;
 

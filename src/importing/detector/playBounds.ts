@@ -41,8 +41,10 @@ function findCastListEnd(lines: readonly MarkedLine[]): number {
     lines.slice(start, end).filter(isEstablishedLabel).length;
   if (
     castIndex < 0 ||
-    // The first line is the title, even where it is also a character's name.
-    (castIndex > 1 && isEstablishedLabel(lines[castIndex - 1]!)) ||
+    // One word under a name can be a speech, unless that name is the title on the first line.
+    (castIndex > 1 &&
+      isEstablishedLabel(lines[castIndex - 1]!) &&
+      !lines[castIndex]!.text.includes(' ')) ||
     countLabels(0, castIndex) > countLabels(castIndex) * 0.1
   ) {
     return 0;

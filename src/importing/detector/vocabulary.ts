@@ -70,7 +70,8 @@ export const NON_SPEAKER_PATTERN = createWholePattern(
   `(?:[sv]?f\\/?x|lx|sound|music|lights?|lighting)(?:_effects?|_(?:cue|q)_?#?\\d{0,3})?
   (?:[sv]?fx|lx)_?\\d{1,3} grams atmos (?:stage_)?directions? setting set time
   place location at_rise character scene szene (?:foot)?notes? n\\.?b title subtitle super caption chyron insert
-  (?:the_)?end curtain blackout intermission interval omitted later continuous beat pause
+  (?:the_)?end (?:the_)?curtain(?:_falls|_rises)? foreword preface
+  blackout intermission interval omitted later continuous beat pause
   silence song duet air finale exit exeunt enter author by written_by contact copyright
   rideau vorhang tel[oó]n sipario занавес пауза молчание fin finis ende конец`,
 );

@@ -16,6 +16,9 @@ const TYPED_LABEL_PATTERN = /^\p{L}+(?: [\p{L}\d]+)?(?: \([^()]*\))? ?:/u;
 /** Transcribers write bold, small capitals and letter-spacing as =Ana=, ~Ana~, ·Ana· and the like. */
 const TRANSCRIBED_BOLD_PATTERN =
   /(?<![^\s([])([=+~·#$])\1?(\p{L}[^=+~·#$]{0,60}[^\s=+~·#$])\1{1,2}/gu;
+/** Transcribers bracket a ligature or an accented letter inside a word: Ph[oe]be, R[=a]ma. */
+const BRACKETED_LETTER_PATTERN =
+  /\[(?:(?<=\p{L}.)|(?=..\]\p{L}))(?:([OAoa][Ee])|[=.')^~:]([A-Za-z])|([A-Za-z])[=.'])\]/gu;
 const MARKDOWN_HEADING_PATTERN = /^#{1,6} /;
 /** A column of unpaired braces joins simultaneous speeches. */
 const BRACE_COLUMN_PATTERN =
@@ -120,6 +123,7 @@ export async function readPlainText(
       .replaceAll('\t', TAB_SPACES)
       .replace(MARKDOWN_HEADING_PATTERN, '')
       .replace(BRACE_COLUMN_PATTERN, ' ')
+      .replace(BRACKETED_LETTER_PATTERN, '$1$2$3')
       .replace(TRANSCRIBED_BOLD_PATTERN, '**$2**');
     const styledText = createStyledText(parseEmphasis(text, index));
     if (styledText.text === '') {

@@ -37,6 +37,26 @@ describe('prose with run-in names', () => {
       ['Ana: Will you call them? Bo. Look at me.', 'Bo: I will not.'],
     ],
     [
+      'a footnote numbered in parentheses',
+      '(3) You can see it from here.',
+      ['!(3) You can see it from here.'],
+    ],
+    [
+      'a footnote with a prefix',
+      'f(3) i.e. my harbour.',
+      ['!f(3) i.e. my harbour.'],
+    ],
+    [
+      'a bracketed ligature',
+      'Ana. Call Ph[oe]be and R[=a]ma. [R.]',
+      ['Ana: Call Phoebe and Rama. [R.]'],
+    ],
+    [
+      'an unlabelled soliloquy after an entrance',
+      'SCENE II\n\nA shed.\n\nEnter Ana.\n\nWhere have I left my oars?',
+      ['!A shed.', '!Enter Ana.', 'Ana: Where have I left my oars?'],
+    ],
+    [
       'a footnote between speeches',
       '[3] The harbour is a mile away.\n\nAna. Call them.',
       ['![3] The harbour is a mile away.', 'Ana: Call them.'],
@@ -212,5 +232,28 @@ describe('a screenplay', () => {
       'Ray: No, after you.',
       '!Nobody moves.',
     ]);
+  });
+});
+
+test('reads a name in capitals that once lacks its full stop', async () => {
+  const exchange = 'ANA. Is it late?\n\nBO. It is late.\n\n';
+
+  expect(await readAfter(exchange, 'ANA Call them.')).toEqual([
+    'Ana: Call them.',
+  ]);
+});
+
+test('keeps a preface out of a play that is named after a character', async () => {
+  const frontMatter =
+    'ANA\n\nA note by the translator\n\nI have kept the rhymes.\n\nANA\n\nPersons of the play\n\nA pilot and a cook\n\n';
+  const { scenes } = await importText(
+    frontMatter + 'ANA\nIs it late?\n\nBO\nIt is late.\n\n'.repeat(30),
+  );
+
+  expect(scenes[0]).toMatchObject({
+    isSupplementary: true,
+    lines: expect.arrayContaining([
+      expect.objectContaining({ text: 'I have kept the rhymes.' }),
+    ]),
   });
 });
