@@ -20,6 +20,9 @@ const RULE_PATTERN = /^[*_=~#•-][\s*_=~#•-]{2,}$|^\*$|^\[Illustration\]$/;
 /** Where an audition starts and ends in sides. Without an arrow or "HERE", it can be a speech. */
 const SIDES_MARK_PATTERN =
   /^(?:[<←][ <=-]*(?:START|END|STOP)(?: HERE)?|(?:START|END|STOP)(?: HERE)?[ >=-]*[>→]|(?:START|END) HERE)$/;
+/** The same marks, in a cell of their own beside a line of the script. */
+const SIDES_CELL_PATTERN =
+  /^(?:START|BEGIN|END|STOP)(?: HERE)?(?: #?\d)?[ :>=→-]*\t|\t(?:[<←][ <=-]*(?:START|END|STOP)(?: HERE)?|(?:START|END) HERE)$/;
 const MARGIN_MARK_PATTERN =
   /^(?:FTLN \d+\s+|\d{1,4}[.)]?\t)|(?:\t| {2})\d{1,4}$|\s\*$/g;
 /** Some electronic editions repeat a copyright notice between acts. */
@@ -123,7 +126,10 @@ function findWatermarkLetters(lines: readonly LayoutLine[]): Set<number> {
 }
 
 function cleanLine(line: LayoutLine): LayoutLine {
-  const unmarkedText = line.text.replace(MARGIN_MARK_PATTERN, '').trim();
+  const bodyText = line.cellIndents
+    ? line.text.replace(SIDES_CELL_PATTERN, '')
+    : line.text;
+  const unmarkedText = bodyText.replace(MARGIN_MARK_PATTERN, '').trim();
   const text = removeLetterSpacing(unmarkedText);
   if (text === line.text || text === '') {
     return line;

@@ -29,8 +29,10 @@ export interface PageRow {
 const BASELINE_TOLERANCE = 0.45;
 const MIN_SPACE_WIDTH = 0.12;
 const MIN_CELL_GAP = 1.6;
+const MIN_LINE_NUMBER_GAP = 0.7;
 
 const MIN_COLUMN_ROW_COUNT = 8;
+const LINE_NUMBER_PATTERN = /^\d{0,3}[05]$/;
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 export function getRowText(row: PageRow): string {
@@ -54,6 +56,10 @@ function createRow(fragments: readonly TextFragment[]): PageRow {
     fragment.fontSize < fontSize * 0.8 &&
     fragment.baseline < baseline - 1 &&
     /^\d+$/.test(fragment.text);
+  // A long line can nearly touch its number, which is in smaller type.
+  const isLineNumber = (fragment: TextFragment) =>
+    fragment.fontSize < fontSize * 0.92 &&
+    LINE_NUMBER_PATTERN.test(fragment.text);
   const cells: RowCell[] = [];
   for (const fragment of fragments
     .filter(item => !isFootnoteMark(item))
@@ -61,8 +67,9 @@ function createRow(fragments: readonly TextFragment[]): PageRow {
     const { text, left, right } = fragment;
     const cell = cells.at(-1);
     const gap = cell ? (left - cell.right) / fontSize : Infinity;
+    const minGap = isLineNumber(fragment) ? MIN_LINE_NUMBER_GAP : MIN_CELL_GAP;
     // The arrow of a "START -->" mark can nearly touch the text.
-    if (cell && gap < MIN_CELL_GAP && !/->$|→$/.test(cell.runs.at(-1)!.text)) {
+    if (cell && gap < minGap && !/->$|→$/.test(cell.runs.at(-1)!.text)) {
       const space = gap > MIN_SPACE_WIDTH ? ' ' : '';
       const run = removeOverprint(fragment, cell);
       cell.text += space + run.text;
