@@ -1,14 +1,24 @@
 import clamp from 'lodash/clamp';
 import type { ImportTask } from '../ImportTask';
+import type { LayoutLine } from '../layout/layoutDocument';
 import { createPositionMatcher, incrementCount } from '../statistics';
 import type { DirectionModel } from './DirectionModel';
 import type { LayoutProfile } from './layoutProfile';
 import type { Block } from './segmentBlocks';
-import { findBracketEnd, isBracketed, startsWithBracket } from './textPatterns';
+import {
+  endsSentence,
+  findBracketEnd,
+  isBracketed,
+  startsWithBracket,
+} from './textPatterns';
+import { DIRECTION_START_PATTERN } from './vocabulary';
 
 // Every score is the log odds that a block is action rather than speech.
 const CLEAR_WORDING_SCORE = 1.5;
 const RIGHT_ALIGNED_DISTANCE = 35;
+const MIN_RIGHT_ALIGNED_DISTANCE = 8;
+const MIN_STANZA_LINE_COUNT = 3;
+const VERSE_START_PATTERN = /^['"‘“«]?\p{Lu}(?!\p{Lu})/u;
 
 export function isMarkedDirection({ text }: Block): boolean {
   // Older editions leave "[Exit." open.
@@ -33,10 +43,46 @@ function scoreWidth(
   return Number.isFinite(maxSpeechWidth) && lineCount > 1 ? -6 : 0;
 }
 
+/** Whether every line starts with a capital, even inside a sentence, as in verse. */
+function isStanza({ text, lineCount }: Block): boolean {
+  if (lineCount < MIN_STANZA_LINE_COUNT) {
+    return false;
+  }
+  const lines = text.split('\n');
+  return (
+    !DIRECTION_START_PATTERN.test(text) &&
+    lines.every(line => VERSE_START_PATTERN.test(line)) &&
+    !lines.slice(0, -1).every(endsSentence)
+  );
+}
+
+/** Returns a test of whether a line starts, or if far indented ends, where `directionLines` do. */
+function createDirectionPositionTest(
+  directionLines: readonly LayoutLine[],
+  { indentTolerance, speechIndent }: LayoutProfile,
+): (line: LayoutLine) => boolean {
+  const getRightEdge = (line: LayoutLine) => line.indent + line.width;
+  const matchesIndent = createPositionMatcher(
+    directionLines.map(line => line.indent),
+    indentTolerance,
+    0.15,
+  );
+  const matchesRightEdge = createPositionMatcher(
+    directionLines.map(getRightEdge),
+    indentTolerance,
+    0.3,
+  );
+  return line =>
+    matchesIndent(line.indent) ||
+    (!line.cellIndents &&
+      line.indent - speechIndent >= MIN_RIGHT_ALIGNED_DISTANCE &&
+      matchesRightEdge(getRightEdge(line)));
+}
+
 function scoreLayout(
   block: Block,
   profile: LayoutProfile,
-  isDirectionIndent: (indent: number) => boolean,
+  isDirectionPosition: (line: LayoutLine) => boolean,
 ): number {
   const { indent, styledPrefix, gapBefore, followsRule } = block.firstLine;
   const distance = indent - profile.speechIndent;
@@ -48,13 +94,14 @@ function scoreLayout(
     return isAligned || distance < 3 ? -14 : 4;
   }
   const isSetApart =
-    isDirectionIndent(indent) || distance > RIGHT_ALIGNED_DISTANCE;
+    isDirectionPosition(block.firstLine) || distance > RIGHT_ALIGNED_DISTANCE;
   // Where directions have their own indent, italics in line with a speech are a quotation or a song.
   const italicScore = isAligned && !isSetApart && gapBefore === 0 ? 2 : 7;
   return (
     (isAligned ? 0 : isSetApart ? 6 : 1.5) +
     (block.isItalic || styledPrefix?.text === block.text ? italicScore : 0) +
     (followsRule ? 4 : 0) +
+    (isStanza(block) ? -7 : 0) +
     scoreWidth(block, profile)
   );
 }
@@ -79,7 +126,7 @@ export async function scoreBlocks(
   };
   const actionCounts = new Map<string, number>();
   const speechCounts = new Map<string, number>();
-  const directionIndents: number[] = [];
+  const directionLines: LayoutLine[] = [];
   let markedCount = 0;
   let hasSpeaker = false;
 
@@ -92,7 +139,7 @@ export async function scoreBlocks(
     const isMarked = isMarkedDirection(block) || block.isItalic;
     const score = isMarkedDirection(block) ? 0 : model.scoreText(block.text);
     if (isMarked || score > CLEAR_WORDING_SCORE * 2) {
-      directionIndents.push(indent);
+      directionLines.push(block.firstLine);
     }
     if (isMarked) {
       markedCount++;
@@ -109,10 +156,9 @@ export async function scoreBlocks(
     return score;
   });
 
-  const isDirectionIndent = createPositionMatcher(
-    directionIndents,
-    profile.indentTolerance,
-    0.15,
+  const isDirectionPosition = createDirectionPositionTest(
+    directionLines,
+    profile,
   );
   return task.map(blocks, (block, index) => {
     if (!isUndecided(block)) {
@@ -126,7 +172,7 @@ export async function scoreBlocks(
     return (
       wordingScores[index]! +
       clamp(Math.log(priorOdds), -3, 3) +
-      scoreLayout(block, profile, isDirectionIndent)
+      scoreLayout(block, profile, isDirectionPosition)
     );
   });
 }

@@ -18,6 +18,8 @@ export interface ClassifiedBlock extends Block {
 type Context = 'no-speaker' | 'name' | 'speech' | 'marked-action' | 'action';
 
 const DOUBTFUL_SCORE = 1;
+/** One to four words that neither exclaim nor ask. */
+const SETTING_PATTERN = /^[^\s!?]+(?: [^\s!?]+){0,3}$/;
 
 /** Returns the log odds of action that the preceding block implies. */
 function scoreContext(
@@ -46,7 +48,7 @@ function scoreContext(
     return -12;
   }
   if (isTechnicalCue) {
-    return 12;
+    return context === 'speech' ? 12 : 20;
   }
   // A screenplay repeats the cue after action.
   if (context === 'action' && profile.isScreenplay) {
@@ -66,6 +68,16 @@ function scoreContext(
 
   if (context === 'action' && isSameIndent) {
     return isScreenplay ? 10 : hasGaps ? 3 : 0;
+  }
+  // A speech in italics, such as a song or a letter, stays in italics.
+  if (
+    context === 'speech' &&
+    block.isItalic &&
+    previous.isItalic &&
+    !isMarkedDirection(previous) &&
+    hasGaps
+  ) {
+    return -12;
   }
   if (isPageStart) {
     return 0;
@@ -94,6 +106,15 @@ function scoreNextCue(
   const isResumed =
     next?.firstLine.label?.isContinued && !next.firstLine.isPageStart;
   return isResumed && isScreenplay && !hasGaps && !hasActionColumn ? 6 : 0;
+}
+
+/** A few words set apart just above a heading are the next scene's setting. */
+function scoreNextHeading(block: Block, next: Block | undefined): number {
+  const isSetting =
+    next?.firstLine.heading &&
+    block.firstLine.gapBefore > 0 &&
+    SETTING_PATTERN.test(block.text);
+  return isSetting ? 4 : 0;
 }
 
 function getStatedKind(
@@ -174,6 +195,7 @@ export async function classifyBlocks(
       ? Infinity
       : scores[index]! +
         scoreNextCue(blocks[index + 1], profile) +
+        scoreNextHeading(block, blocks[index + 1]) +
         scoreContext(block, blocks[index - 1]!, context, profile);
     const classifiedBlock = {
       kind: certainKind ?? (score > 0 ? 'action' : 'speech'),

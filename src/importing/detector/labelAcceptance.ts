@@ -72,6 +72,20 @@ function startsItalicParagraph(
   );
 }
 
+/** Whether `label` opens the document above a title in capitals, as its author's name does. */
+function isAuthorName(
+  { lineIndex, letterCase, placement, separator }: Label,
+  lines: readonly LayoutLine[],
+): boolean {
+  return (
+    lineIndex === 0 &&
+    letterCase === 'title' &&
+    placement === 'own-line' &&
+    separator === 'none' &&
+    /^[^\p{Ll}!?]*\p{Lu}$/u.test(lines[1]?.text ?? '')
+  );
+}
+
 export function isAcceptable(
   { label, isRegular }: LabelMatch,
   evidence: Evidence,
@@ -104,7 +118,8 @@ export function isAcceptable(
     !convention.hasSpeech(label) ||
     isInterjection(label) ||
     isStanzaOpening(label, lines) ||
-    startsItalicParagraph(label, lines)
+    startsItalicParagraph(label, lines) ||
+    isAuthorName(label, lines)
   ) {
     return false;
   }

@@ -38,10 +38,15 @@ const DECORATION_PATTERN =
 const CORNER_BRACKET_PATTERN = /^([^「:：]{1,20})「(.*?)」?$/;
 /** "ANA V.O." for "ANA (V.O.)". */
 const BARE_EXTENSION_PATTERN = / (V[./]?O\.?|O[./]?S\.?|O[./]C\.?)(?=$|:| \()/;
+/** "ANA;" is a typing or OCR error for a punctuated name. */
+const SEMICOLON_NAME_PATTERN = /^(\p{Lu}[\p{Lu} .'’]{1,30});/u;
 const CONTINUED_PATTERN =
   / ?\( ?(?:cont(?:inued|inuing|['’‘]?d|\.)?\.?|suite|forts\.|продолж\S*) ?\)| CONT['’]D\.?$/gi;
 /** Two words in lower case start a label only before a colon or a dash. */
 const MID_SENTENCE_PATTERN = /^\p{Ll}+ \p{Ll}[^:：—–\t-]*$/u;
+/** A name that only its capitals separate from the speech: "ANA", "1ST MAN", "McCOY" or "DR. J". */
+const UNSEPARATED_NAME_PATTERN =
+  /^(?:(?:MRS?|MS|DR)\.? \p{Lu}|(?:\d(?:ST|ND|RD|TH|st|nd|rd|th) )?(?:\p{Lu}[\p{Lu}.'’-]* ){0,3}(?:Ma?c)?[\p{Lu}'’-]{2,}(?: #?\d)?)(?= [\p{Lu}"“‘'¿¡….])/u;
 const PARTICLE_PATTERN = /^(?:v\.|v[ao]n|d[eiu]) (?=\S+$)/;
 
 function hasNameLength(name: string): boolean {
@@ -99,6 +104,7 @@ function parseCandidates(
 ): Label[] {
   const markedText = lineText
     .replace(CORNER_BRACKET_PATTERN, '$1:$2')
+    .replace(SEMICOLON_NAME_PATTERN, '$1.')
     .replace(BARE_EXTENSION_PATTERN, ' ($1)')
     .replace(
       DECORATION_PATTERN,
@@ -130,10 +136,7 @@ function parseCandidates(
       labels.push(createLabel(lineIndex, name, tail, isContinued));
     }
   }
-  const upperCaseName =
-    /^(?:\p{Lu}[\p{Lu}.'’-]* ){0,3}[\p{Lu}'’-]{2,}(?: #?\d)?(?= [\p{Lu}"“‘'¿¡….])/u.exec(
-      head,
-    )?.[0];
+  const upperCaseName = UNSEPARATED_NAME_PATTERN.exec(head)?.[0];
   if (upperCaseName && !labels.some(label => label.name === upperCaseName)) {
     const speech = text.slice(upperCaseName.length + 1);
     labels.push(

@@ -12,13 +12,13 @@ import {
   createSpeechTest,
 } from './labelPosition';
 import type { Separator } from './labelTail';
-import { isUpperCase } from './textPatterns';
+import { isUpperCase, startsInLowerCase } from './textPatterns';
 import { INITIALLED_NAME_PATTERN, INTERJECTION_PATTERN } from './vocabulary';
 
 /** A refrain repeats as a name does, but goes on after a comma. */
 const CLAUSE_PATTERN = /, \p{Ll}/u;
-/** The full stop of "WALTER, JR." or "J.D." belongs to the name. */
-const ABBREVIATED_END_PATTERN = /[ .](?:[JS][Rr]|\p{Lu})$/u;
+/** The full stop of "WALTER, JR.", "J.D." or "K." belongs to the name. */
+const ABBREVIATED_END_PATTERN = /[ .](?:[JS][Rr]|\p{Lu})$|^(?![IVX])\p{Lu}$/u;
 
 /** How one document writes its speakers' names. */
 export interface LabelConvention {
@@ -170,7 +170,8 @@ function countFormMismatches(
       (label.separator === 'none' || label.separator === 'gap')) ||
     (label.separator === 'gap' && model.separator === 'space') ||
     (label.separator === 'period' &&
-      model.separator === 'none' &&
+      ['none', 'space', 'gap'].includes(model.separator) &&
+      !startsInLowerCase(label.speech) &&
       ABBREVIATED_END_PATTERN.test(label.name));
   if (isSamePlacement && isSameSeparator) {
     return 0;

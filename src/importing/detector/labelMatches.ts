@@ -38,6 +38,7 @@ async function removeIncompleteNames(
       const lastWord = label.name.split(' ').at(-1)!;
       if (
         isRegular &&
+        label.name.length > matches[index]!.label.name.length &&
         counts.get(label.key)! > 1 &&
         !INTERJECTION_PATTERN.test(lastWord)
       ) {

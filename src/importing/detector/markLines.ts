@@ -26,6 +26,9 @@ const NON_SPEAKER_PATTERNS = [
 /** A note's number, as in "[1]", "(1)" or "f(1)", before a sentence rather than a label. */
 const FOOTNOTE_PATTERN =
   /^fn?[[({]\d{1,3}[\])}] |^[[({]\d{1,3}[\])}] (?![\p{L} ]{1,20}:)\P{Lu}*\p{Lu}\P{Lu}/u;
+/** Russian editions end a note that translates a phrase with the phrase's language. */
+const TRANSLATION_NOTE_PATTERN =
+  /\((?:англ|фр|франц|нем|лат|ит|итал|исп|греч|польск)\.\)\.?$/;
 /** A line with no lower case outside parentheses. */
 const CUE_OR_LYRIC_PATTERN = /^[^\p{Ll}(]*(?:\(|$)/u;
 
@@ -46,6 +49,15 @@ export function getOwnText(line: MarkedLine | undefined): string {
     (line?.heading
       ? line.heading.description
       : (line?.label?.speech ?? line?.text)) ?? ''
+  );
+}
+
+function isFootnote({ text, gapBefore, isPageStart }: LayoutLine): boolean {
+  // A note's number on a line of its own is removed as a page number.
+  const isNumbered = isPageStart || /^[\d*]/.test(text);
+  return (
+    (gapBefore > 0 && FOOTNOTE_PATTERN.test(text)) ||
+    (isNumbered && TRANSLATION_NOTE_PATTERN.test(text))
   );
 }
 
@@ -75,10 +87,7 @@ export async function markLines(
       if (line.role || line.heading) {
         return [];
       }
-      if (
-        PRODUCTION_CUE_PATTERN.test(line.text) ||
-        (line.gapBefore > 0 && FOOTNOTE_PATTERN.test(line.text))
-      ) {
+      if (PRODUCTION_CUE_PATTERN.test(line.text) || isFootnote(line)) {
         line.isTechnicalCue = true;
         return [];
       }

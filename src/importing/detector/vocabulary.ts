@@ -149,10 +149,13 @@ export const MINOR_ROLE_PATTERN = new RegExp(
 export const DIRECTION_WORDS = createWordSet(
   `enters exits exit exeunt aside pause beat sits stands rises turns looks nods smiles
   laughs laughing sighs shrugs walks crosses picks stares whispers quietly softly offstage
-  reads sings dies kneels sleeps vorige vorigen précédents mêmes dichos
+  reads sings dies kneels sleeps enter fight kills stabs trumpet trumpets
+  vorige vorigen précédents mêmes dichos
   sort sortent entrent tritt treten beiseite vase vanse aparte entran
   входит входят уходит уходят слышно слышен слышится сценой садится пауза
- идет идут выходит играет пьет берет стучат кивает падает подает бросается встает целует поет читает плачет смеется умирает`,
+ идет идут выходит играет пьет берет стучат кивает падает подает бросается встает целует поет читает плачет смеется умирает
+  пьют встают садятся смеются поют молча обнимает кланяется уводит уводят уносят
+  вбегает убегает подходит отходит появляется скрывается задумывается`,
 );
 
 /** Places and times of day, with which a scene's title often ends. */
