@@ -62,8 +62,13 @@ export class SpeechFormatter {
     const hasInlineDirections =
       parentheses.length >= 10 &&
       getMatchRatio(parentheses, text => model.isPersonal(text)) < 0.15;
-    // Verse gives directions their own lines, and keeps parentheses inside a line for speech.
-    if (hasInlineDirections || (hasOwnLineDirections && !profile.isVerse)) {
+    // Verse and screenplays give directions their own lines, and keep parentheses inside a line for speech.
+    const hasSpokenParentheses =
+      profile.isVerse || (profile.isScreenplay && profile.hasActionColumn);
+    if (
+      hasInlineDirections ||
+      (hasOwnLineDirections && !hasSpokenParentheses)
+    ) {
       this.parenthesesPrior = 4;
     } else {
       this.parenthesesPrior = hasEvidence && !hasOwnLineDirections ? -1 : 0.5;

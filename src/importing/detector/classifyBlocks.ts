@@ -144,6 +144,7 @@ function getMarkedKind(
     next &&
     !next.firstLine.label &&
     !next.firstLine.heading &&
+    !(next.firstLine.isTechnicalCue && next.firstLine.isPageStart) &&
     !isMarkedDirection(next);
   if (isMarkedDirection(block)) {
     const isInsideSpeech =

@@ -4,7 +4,12 @@ import { isInterjection, type LabelConvention } from './labelConvention';
 import { canBeVocative, type LabelMatch } from './labelMatches';
 import { isItalicSubject, isStanzaOpening } from './labelPosition';
 import { getNameKey } from './names';
-import { CONJUNCTION_PATTERN, JOINT_SPEAKER_PATTERN } from './vocabulary';
+import {
+  CONJUNCTION_PATTERN,
+  JOINT_SPEAKER_PATTERN,
+  MINOR_ROLE_PATTERN,
+  SENTENCE_WORD_PATTERN,
+} from './vocabulary';
 import type { WordUsage } from './WordUsage';
 
 export interface Evidence {
@@ -21,6 +26,8 @@ export interface Evidence {
 }
 
 const MAX_RARE_NAME_WORD_COUNT = 4;
+const MAX_TITLE_BLOCK_LINE_COUNT = 3;
+const MIN_TITLED_LABEL_COUNT = 10;
 
 export function isEstablished(
   { key }: Label,
@@ -72,17 +79,23 @@ function startsItalicParagraph(
   );
 }
 
-/** Whether `label` opens the document above a title in capitals, as its author's name does. */
-function isAuthorName(
-  { lineIndex, letterCase, placement, separator }: Label,
-  lines: readonly LayoutLine[],
+/** Whether `label` is a title or an author, which open the document and never recur. */
+function isTitleBlockLine(
+  { key, name, lineIndex, letterCase, placement, separator }: Label,
+  { lines, nameCounts, convention }: Evidence,
 ): boolean {
+  const nextText = lines[lineIndex + 1]?.text ?? '';
   return (
-    lineIndex === 0 &&
+    lineIndex < MAX_TITLE_BLOCK_LINE_COUNT &&
+    lineIndex < convention.examples[0]!.lineIndex &&
+    convention.examples.length >= MIN_TITLED_LABEL_COUNT &&
+    (nameCounts.get(key) ?? 0) <= 1 &&
     letterCase === 'title' &&
     placement === 'own-line' &&
     separator === 'none' &&
-    /^[^\p{Ll}!?]*\p{Lu}$/u.test(lines[1]?.text ?? '')
+    !MINOR_ROLE_PATTERN.test(name) &&
+    !/[!?,]/.test(nextText) &&
+    !SENTENCE_WORD_PATTERN.test(nextText)
   );
 }
 
@@ -119,7 +132,7 @@ export function isAcceptable(
     isInterjection(label) ||
     isStanzaOpening(label, lines) ||
     startsItalicParagraph(label, lines) ||
-    isAuthorName(label, lines)
+    isTitleBlockLine(label, evidence)
   ) {
     return false;
   }

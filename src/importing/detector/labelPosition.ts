@@ -1,4 +1,5 @@
 import inRange from 'lodash/inRange';
+import range from 'lodash/range';
 import type { LayoutDocument, LayoutLine } from '../layout/layoutDocument';
 import {
   createPositionMatcher,
@@ -25,6 +26,7 @@ export const RULE_RATIO = 0.85;
 /** The ratio of examples from which a trait counts as an accepted variant. */
 export const VARIANT_RATIO = 0.04;
 
+const MIN_RUN_ON_LINE_COUNT = 20;
 const MIN_CUE_INDENT = 18;
 /** How far right of its dialogue a screenplay's cue starts. */
 export const MIN_CUE_OFFSET = 5;
@@ -72,6 +74,22 @@ function createAlignmentTest(
     (isCentered && matchesCenter(getCenter(line)));
 }
 
+/** Whether the lines that continue a sentence start elsewhere than labels do. */
+function hasHangingIndent(
+  lines: readonly LayoutLine[],
+  isAligned: (line: LayoutLine) => boolean,
+): boolean {
+  const runOnIndexes = sampleEvenly(range(1, lines.length)).filter(
+    index =>
+      lines[index]!.gapBefore === 0 && !endsSentence(lines[index - 1]!.text),
+  );
+  return (
+    runOnIndexes.length >= MIN_RUN_ON_LINE_COUNT &&
+    getMatchRatio(runOnIndexes, index => isAligned(lines[index]!)) <
+      VARIANT_RATIO
+  );
+}
+
 /** Returns a count of the ways in which a label's position and style differ from the examples'. */
 export function createPositionTest(
   examples: readonly Label[],
@@ -89,6 +107,8 @@ export function createPositionTest(
   const hasItalicSpeeches =
     getMatchRatio(exampleLines, line => line.isItalic) >= 0.3;
   const isAligned = createAlignmentTest(exampleLines, indentTolerance);
+  const hasLabelColumn =
+    examples[0]!.placement === 'run-in' && hasHangingIndent(lines, isAligned);
   const wrapWidth = getPercentile(
     sampleEvenly(lines).map(line => line.width),
     0.95,
@@ -121,6 +141,7 @@ export function createPositionTest(
     const isMidSentence =
       isWrapped &&
       canEndSentence &&
+      !(hasLabelColumn && isAligned(line)) &&
       !hasGap(line) &&
       previousLine.width > wrapWidth * 0.75 &&
       !endsSentence(previousLine.text);

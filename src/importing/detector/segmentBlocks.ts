@@ -5,10 +5,11 @@ import {
   endsSentence,
   isBracketed,
   isUpperCase,
+  splitWords,
   startsInLowerCase,
   startsWithBracket,
 } from './textPatterns';
-import { DIRECTION_START_PATTERN } from './vocabulary';
+import { DIRECTION_START_PATTERN, DIRECTION_WORDS } from './vocabulary';
 
 /** Consecutive lines that are all speech or all direction. */
 export interface Block {
@@ -23,6 +24,7 @@ export interface Block {
 
 const MAX_BLOCK_LINE_COUNT = 200;
 const MAX_BRACKET_LINE_COUNT = 40;
+const MAX_SHORT_DIRECTION_WORD_COUNT = 6;
 const BRACKET_PATTERN = /[()[\]]/;
 
 /** Returns the index of the line that closes a bracket left open at `index`, or else `index`. */
@@ -63,6 +65,18 @@ function isShortLine(
   return (
     previous.width + (line.width * firstWordLength) / line.text.length <
     profile.speechWidth * 0.9
+  );
+}
+
+/** Whether `text` is a short statement with a word typical of directions, such as "She faints." */
+function canBeDirection(text: string): boolean {
+  if (!text.endsWith('.')) {
+    return false;
+  }
+  const words = splitWords(text.toLowerCase());
+  return (
+    words.length <= MAX_SHORT_DIRECTION_WORD_COUNT &&
+    words.some(word => DIRECTION_WORDS.has(word))
   );
 }
 
@@ -129,6 +143,7 @@ function continuesBlock(
     isDeliberateBreak ||
     canEndDialogue ||
     line.isPageStart ||
+    (!profile.hasGaps && canBeDirection(line.text)) ||
     DIRECTION_START_PATTERN.test(line.text)
   );
 }

@@ -150,6 +150,10 @@ export const DIRECTION_WORDS = createWordSet(
   `enters exits exit exeunt aside pause beat sits stands rises turns looks nods smiles
   laughs laughing sighs shrugs walks crosses picks stares whispers quietly softly offstage
   reads sings dies kneels sleeps enter fight kills stabs trumpet trumpets
+  draws faints swoons kisses embraces knock knocks knocking
+  frappe assied embrasse klopft küsst küßt umarmt стук бьются дерутся закрывает
+  открывает отворяет отворяется показывается вынимает снимает проходит
+  надевает отдает бросает поднимает показывает вздыхает хохочет засыпает
   vorige vorigen précédents mêmes dichos
   sort sortent entrent tritt treten beiseite vase vanse aparte entran
   входит входят уходит уходят слышно слышен слышится сценой садится пауза

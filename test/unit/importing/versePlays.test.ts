@@ -48,12 +48,47 @@ test('a long direction is recognized by its right alignment', async () => {
   expect(lines).toEqual(['Ana: Give me the rope.', `!${direction}`]);
 });
 
-test('an author above the title is no character', async () => {
+test.each([
+  'Иван Северов\nНОЧЬ НА ПРИСТАНИ',
+  'Иван Северов\nНочь на пристани',
+  'Пристань\nДраматическая сцена',
+])('the title block %j names no character', async titleBlock => {
   const script = await importText(
-    `Иван Северов\nНОЧЬ НА ПРИСТАНИ\n${RUSSIAN_EXCHANGE.repeat(8)}`,
+    `${titleBlock}\n${RUSSIAN_EXCHANGE.repeat(8)}`,
   );
 
   expect(listSpeeches(script)[0]).toMatch(/^Анна: /);
+});
+
+test.each(['Стук в дверь.', 'Все пьют молча.', 'Анна закрывает лицо руками.'])(
+  'the unmarked direction %j under a full line of verse is action',
+  async direction => {
+    const verse = 'Когда бы ты прислала мне письмо.';
+
+    expect(
+      await readAfter(RUSSIAN_EXCHANGE, `Анна\n${verse}\n${direction}`),
+    ).toEqual([`Анна: ${verse}`, `!${direction}`]);
+  },
+);
+
+test('a name in the column of names interrupts an unfinished sentence', async () => {
+  const exchange =
+    '  Ann. I saw the lantern swinging on the quay\n    And thought that you had come to take me home.\n  Bor. I would have come before the turn of tide\n    If you had sent a word to say you stayed.\n';
+  const lines = await readAfter(
+    exchange.repeat(3),
+    '  Ann. You never asked me! How was I to guess,\n  Bor. The whole town knew it.',
+  );
+
+  expect(lines.at(-1)).toBe('Bor: The whole town knew it.');
+});
+
+test('a setting just above a scene heading is not spoken', async () => {
+  const lines = await readAfter(
+    EXCHANGE,
+    `ANA:\n  Give me the rope.\n\n  Dover.\n\nSCENE II\n\n${EXCHANGE}`,
+  );
+
+  expect(lines.slice(0, 2)).toEqual(['Ana: Give me the rope.', '!Dover.']);
 });
 
 test('a numbered translation note is not spoken', async () => {

@@ -15,6 +15,7 @@ function printRows(rows: Row[]) {
 }
 
 const EXCHANGE = printRows([
+  { 0: 'INT. HALL - NIGHT\n' },
   { 0: 'Rain runs down the long windows of the hall, and nobody moves.\n' },
   { 20: 'ANA' },
   { 10: 'Is it late already?\n' },
@@ -102,3 +103,26 @@ test.each<Row>([{ 0: 'START HERE' }, { 0: 'END #2' }, { 50: '<-- END' }])(
     ).toEqual(['Ana: I never did.']);
   },
 );
+
+test('does not speak a song title in the dialogue column', async () => {
+  const lines = await readRows([
+    { 0: '[Music.]' },
+    { 0: '(CONTINUED)' },
+    { 11: 'SONG 2: ONE MORE CUP' },
+  ]);
+
+  expect(lines.at(-1)).toBe('!SONG 2: ONE MORE CUP');
+});
+
+test('speaks parentheses inside a sentence where parentheticals have their own lines', async () => {
+  const lines = await readRows([
+    { 20: 'ANA' },
+    { 15: '(softly)' },
+    { 10: 'Bring the boat (unless the' },
+    { 10: 'wind has turned) at ten.' },
+  ]);
+
+  expect(lines).toEqual([
+    'Ana: [softly] Bring the boat (unless the wind has turned) at ten.',
+  ]);
+});
