@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { ports } from '../../dev/ports';
 import {
@@ -22,7 +23,13 @@ export async function startMetro(
 ): Promise<void> {
   await startService({
     command: 'expo',
-    args: ['start', '--localhost', `--port=${ports.metro}`],
+    args: [
+      'start',
+      '--localhost',
+      `--port=${ports.metro}`,
+      // By default Metro uses only one of two cores.
+      `--max-workers=${availableParallelism()}`,
+    ],
     // Metro binds to "localhost", which must resolve to the address that the proxy uses.
     env: {
       ...EXPO_ENVIRONMENT,
