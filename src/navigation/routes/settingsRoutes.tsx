@@ -1,13 +1,13 @@
-import { AboutScreen } from '../../screens/AboutScreen';
+import { AboutCuelightScreen } from '../../screens/AboutCuelightScreen';
 import { PrivacyScreen } from '../../screens/PrivacyScreen';
-import { SettingsScreen } from '../../screens/SettingsScreen';
+import { AppSettingsScreen } from '../../screens/AppSettingsScreen';
 import { Stack } from '../Stack';
 
 export const settingsRoutes = (
   <>
     <Stack.Screen name="Settings">
       {({ navigation }) => (
-        <SettingsScreen
+        <AppSettingsScreen
           onBack={navigation.goBack}
           onOpenStorage={() => navigation.navigate('Storage')}
           onOpenPrivacy={() => navigation.navigate('Privacy')}
@@ -20,7 +20,7 @@ export const settingsRoutes = (
       {({ navigation }) => <PrivacyScreen onBack={navigation.goBack} />}
     </Stack.Screen>
     <Stack.Screen name="About">
-      {({ navigation }) => <AboutScreen onBack={navigation.goBack} />}
+      {({ navigation }) => <AboutCuelightScreen onBack={navigation.goBack} />}
     </Stack.Screen>
   </>
 );

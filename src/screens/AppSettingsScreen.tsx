@@ -17,7 +17,7 @@ interface SettingsScreenProps {
   onOpenAbout(): void;
 }
 
-export function SettingsScreen({
+export function AppSettingsScreen({
   onBack,
   onOpenStorage,
   onOpenPrivacy,

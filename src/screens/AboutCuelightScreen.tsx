@@ -17,7 +17,11 @@ import { space } from '../theme/tokens';
 
 const LIBRARIES = [...EMBEDDED_LIBRARIES, ...credits.libraries];
 
-export function AboutScreen({ onBack }: { onBack(): void }): ReactElement {
+export function AboutCuelightScreen({
+  onBack,
+}: {
+  onBack(): void;
+}): ReactElement {
   const { showError } = useToast();
   return (
     <Screen title="About" isScrollable={false} onBack={onBack}>
