@@ -15,7 +15,7 @@ export { expect };
 const LISTENER_REMOVAL_TIMEOUT_MS = 3000;
 
 /** Keeps later tests fast. A page that is offline or signed out rejects, which is harmless. */
-function removeFirestoreListeners(context: BrowserContext) {
+export function removeFirestoreListeners(context: BrowserContext) {
   const removals = context
     .pages()
     .map(page =>
