@@ -9,7 +9,7 @@ import { ExportDataRow } from '../components/settings/ExportDataRow';
 import { SignOutRow } from '../components/settings/SignOutRow';
 import { Row, RowGroup, Screen } from '../components/ui';
 
-interface SettingsScreenProps {
+interface AppSettingsScreenProps {
   onBack(): void;
   onOpenStorage(): void;
   onOpenPrivacy(): void;
@@ -23,7 +23,7 @@ export function AppSettingsScreen({
   onOpenPrivacy,
   onOpenBlockedPeople,
   onOpenAbout,
-}: SettingsScreenProps): ReactElement {
+}: AppSettingsScreenProps): ReactElement {
   return (
     <Screen title="Settings" onBack={onBack}>
       <DisplaySettings />
